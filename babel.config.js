@@ -1,0 +1,2 @@
+// Jest's transform for every workspace. Metro needs no Babel settings.
+module.exports = { presets: ['babel-preset-expo'] }
