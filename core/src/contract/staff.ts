@@ -1,0 +1,107 @@
+import { z } from 'zod'
+import { DayField, Id, InviteCode, text, Weekday } from './fields'
+import { Done, type RouteTable } from './route'
+import { PayInput, PayTerms } from './terms'
+
+/** Pending, active and former members together. */
+export const MAX_MEMBERS_PER_STORE = 2000
+export const MAX_MEMBERSHIPS_PER_USER = 100
+
+export const MembershipState = z.enum(['pending', 'active', 'left'])
+
+export const Member = z.object({
+    id: Id,
+    storeId: Id,
+    name: z.string(),
+    phone: z.string().nullable(),
+    state: MembershipState,
+    staffNumber: z.number().nullable(),
+    joinedAt: z.string().nullable(),
+    leftAt: z.string().nullable(),
+    fixedWeekdays: z.array(z.number()),
+})
+export type Member = z.infer<typeof Member>
+
+export const MemberDetail = Member.extend({ terms: z.array(PayTerms) })
+export type MemberDetail = z.infer<typeof MemberDetail>
+
+export const MemberInput = z.object({
+    legalName: text(40),
+    joinedAt: DayField,
+    fixedWeekdays: z.array(Weekday).max(7),
+})
+
+export const ActivationInput = PayInput.safeExtend({
+    ...MemberInput.shape,
+    fixedWeekdays: MemberInput.shape.fixedWeekdays.default([]),
+})
+
+export const JoinInput = z.object({ code: InviteCode })
+
+const byStoreCode = {
+    access: 'signedIn',
+    perMinute: 20,
+    input: JoinInput,
+} as const
+
+export const staffRoutes = {
+    findInvitation: {
+        ...byStoreCode,
+        method: 'GET',
+        path: '/invitation',
+        summary: 'The store behind a store code',
+        reply: z.object({ storeName: z.string(), address: z.string() }),
+    },
+    joinStore: {
+        ...byStoreCode,
+        method: 'POST',
+        path: '/members',
+        summary: 'Ask to join a store',
+        reply: Member,
+    },
+    listMembers: {
+        method: 'GET',
+        path: '/stores/:storeId/members',
+        access: 'owner',
+        summary: "A store's pending, active and former members",
+        reply: z.array(Member),
+    },
+    member: {
+        method: 'GET',
+        path: '/members/:membershipId',
+        access: 'ownerOrSelf',
+        summary: 'A member, with their pay history',
+        reply: MemberDetail,
+    },
+    activateMember: {
+        method: 'POST',
+        path: '/members/:membershipId/activate',
+        access: 'owner',
+        summary: 'Take on a pending member',
+        input: ActivationInput,
+        reply: MemberDetail,
+    },
+    declineMember: {
+        method: 'POST',
+        path: '/members/:membershipId/decline',
+        access: 'owner',
+        summary: 'Turn down a pending member',
+        reply: Done,
+    },
+    updateMember: {
+        method: 'PATCH',
+        path: '/members/:membershipId',
+        access: 'owner',
+        summary: 'Change the legal name, hire date or fixed weekdays',
+        input: MemberInput.partial(),
+        reply: MemberDetail,
+    },
+    endMembership: {
+        method: 'POST',
+        path: '/members/:membershipId/end',
+        access: 'owner',
+        summary: 'Set the last day employed, and drop the shifts after it',
+        input: z.object({ leftAt: DayField }),
+        reply: MemberDetail,
+    },
+} as const satisfies RouteTable

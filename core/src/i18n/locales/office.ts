@@ -1,0 +1,3 @@
+export const en = { errors: {}, notices: {} }
+
+export const ko: typeof en = { errors: {}, notices: {} }

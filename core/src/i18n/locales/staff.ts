@@ -1,0 +1,72 @@
+export const en = {
+    errors: {
+        unknownInviteCode: 'No store has this code. Check it with the owner.',
+        alreadyMember: 'You have already joined this store, or asked to.',
+        notPending: 'This member has already been taken on.',
+        notActivated: 'Take this member on first.',
+        employmentOverlaps:
+            'This overlaps the same person’s other employment at this store.',
+        leftBeforeJoined: 'The last day cannot be before the hire date.',
+        workOutsideEmployment:
+            'There is work or a shift on {{date, fullDay}}, which would fall outside the employment. Choose another date, or remove it first.',
+        lastEntry:
+            'This is the only entry, so it can be changed but not deleted.',
+        dateTaken: 'Another entry already starts on that date.',
+        weekStartLocked:
+            'The pay week cannot change once a pay stub has been sent.',
+    },
+    notices: {
+        joinRequested: {
+            title: '{{name}} asked to join',
+            body: 'Set their wage to take them on.',
+        },
+        activated: {
+            title: 'You have been taken on',
+            body: 'You can clock in from {{joinedAt, fullDay}}.',
+        },
+        declined: {
+            title: 'Your request to join was declined',
+            body: 'Ask the owner if this is a mistake.',
+        },
+        membershipEnded: {
+            title: 'Your last day is {{leftAt, fullDay}}',
+            body: 'Your records and pay stubs stay readable.',
+        },
+    },
+}
+
+export const ko: typeof en = {
+    errors: {
+        unknownInviteCode:
+            '이 코드를 쓰는 매장이 없어요. 사장님께 확인해 주세요.',
+        alreadyMember: '이미 합류했거나 합류를 요청한 매장이에요.',
+        notPending: '이미 승인된 직원이에요.',
+        notActivated: '먼저 직원을 승인해 주세요.',
+        employmentOverlaps: '같은 직원의 다른 재직 기간과 겹쳐요.',
+        leftBeforeJoined: '마지막 근무일은 입사일보다 앞설 수 없어요.',
+        workOutsideEmployment:
+            '{{date, fullDay}}의 근무 기록이나 일정이 재직 기간을 벗어나요. 다른 날짜를 고르거나 그 근무를 먼저 정리해 주세요.',
+        lastEntry: '하나뿐인 항목은 고칠 수는 있지만 지울 수는 없어요.',
+        dateTaken: '그 날짜에 시작하는 항목이 이미 있어요.',
+        weekStartLocked:
+            '급여명세서를 보낸 뒤에는 주 시작 요일을 바꿀 수 없어요.',
+    },
+    notices: {
+        joinRequested: {
+            title: '{{name}} 님이 합류를 요청했어요',
+            body: '급여를 정하고 승인해 주세요.',
+        },
+        activated: {
+            title: '합류가 승인되었어요',
+            body: '{{joinedAt, fullDay}}부터 출근할 수 있어요.',
+        },
+        declined: {
+            title: '합류 요청이 거절되었어요',
+            body: '착오라면 사장님께 문의해 주세요.',
+        },
+        membershipEnded: {
+            title: '마지막 근무일은 {{leftAt, fullDay}}이에요',
+            body: '근무 기록과 급여명세서는 계속 볼 수 있어요.',
+        },
+    },
+}
