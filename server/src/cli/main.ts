@@ -1,0 +1,16 @@
+#!/usr/bin/env node
+import { program } from 'commander'
+import { version } from '../../../package.json'
+import { addServeCommand } from './serve'
+
+program
+    .name('part-time-staff')
+    .description('Attendance, schedules and payroll for small Korean stores')
+    .version(version)
+addServeCommand(program)
+
+try {
+    await program.parseAsync()
+} catch (error) {
+    program.error(error instanceof Error ? error.message : String(error))
+}

@@ -1,0 +1,37 @@
+export const attendance = `
+create table "clockRecords" (
+    id text not null primary key,
+    "storeId" text not null references stores,
+    "membershipId" text not null references memberships,
+    "shiftId" text,
+    kind text not null,
+    "serverTime" bigint not null,
+    time bigint not null,
+    lat double precision,
+    lng double precision,
+    "accuracyM" double precision,
+    "distanceM" double precision,
+    method text not null,
+    platform text,
+    status text not null,
+    "flagReason" text,
+    mark text,
+    "awaitsReview" integer not null
+);
+create index "recordsByMember" on "clockRecords" ("membershipId", time);
+create index "recordsToReview" on "clockRecords" ("storeId", time) where "awaitsReview" = 1;
+
+create table "workSessions" (
+    id text not null primary key,
+    "storeId" text not null references stores,
+    "membershipId" text not null references memberships,
+    "userId" text not null references users,
+    "inRecordId" text not null references "clockRecords",
+    "outRecordId" text references "clockRecords",
+    start bigint not null,
+    "end" bigint,
+    state text not null
+);
+create index "sessionsByMember" on "workSessions" ("membershipId", start);
+create unique index "oneOpenSession" on "workSessions" ("userId") where state = 'open'
+`

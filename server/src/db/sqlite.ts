@@ -1,0 +1,58 @@
+import { createRequire } from 'node:module'
+import type Sqlite from 'better-sqlite3'
+import { Kysely, SqliteDialect } from 'kysely'
+import type { Database } from './database'
+import { groupCommit } from './groupCommit'
+import type { Tables } from './tables/index'
+
+const MAX_CACHED_STATEMENTS = 500
+
+export function openSqliteFile(
+    file: string,
+    options?: Sqlite.Options,
+): Sqlite.Database {
+    // Version 13 carries its binaries, but crashes on Node 20.
+    const name =
+        parseInt(process.versions.node) >= 22
+            ? 'better-sqlite3'
+            : 'better-sqlite3-node20'
+    const Driver = createRequire(import.meta.url)(name) as typeof Sqlite
+    return new Driver(file, options)
+}
+
+export function sqliteDatabase(connection: Sqlite.Database): Database {
+    connection.pragma('journal_mode = WAL')
+    // In WAL mode the default does not sync each commit.
+    connection.pragma('synchronous = FULL')
+    connection.pragma('fullfsync = ON')
+    connection.pragma('foreign_keys = ON')
+
+    // Kysely would prepare every statement afresh.
+    const statements = new Map<string, Sqlite.Statement>()
+    const prepare = (sql: string): Sqlite.Statement => {
+        let statement = statements.get(sql)
+        if (!statement) {
+            if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear()
+            statement = connection.prepare(sql)
+            statements.set(sql, statement)
+        }
+        return statement
+    }
+    const read = new Kysely<Tables>({
+        dialect: new SqliteDialect({
+            database: { prepare, close: () => connection.close() },
+        }),
+    })
+
+    return {
+        read,
+        write: groupCommit(read, {
+            run: (sql) => prepare(sql).run(),
+            inTransaction: () => connection.inTransaction,
+        }),
+        close: async () => {
+            await read.destroy()
+            connection.close()
+        },
+    }
+}

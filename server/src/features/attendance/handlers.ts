@@ -1,0 +1,4 @@
+import type { attendanceRoutes } from '@staff/core/contract/attendance'
+import type { Handlers } from '../../http/handler'
+
+export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {}

@@ -1,0 +1,3 @@
+import type { TimerJob } from '../../timers'
+
+export const clockJobs: TimerJob[] = []

@@ -1,0 +1,4 @@
+import type { salesRoutes } from '@staff/core/contract/sales'
+import type { Handlers } from '../../http/handler'
+
+export const salesHandlers: Handlers<typeof salesRoutes> = {}

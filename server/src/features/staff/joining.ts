@@ -1,0 +1,81 @@
+import {
+    MAX_MEMBERS_PER_STORE,
+    MAX_MEMBERSHIPS_PER_USER,
+    type staffRoutes,
+} from '@staff/core/contract/staff'
+import type { Db } from '../../db/database'
+import type { StoreRow } from '../../db/tables/staff'
+import { newId } from '../../db/values'
+import type { Handler } from '../../http/handler'
+import { Refusal, refuseAtLimit } from '../../http/refusal'
+import { notify } from '../inbox/notify'
+import { memberById, presentMembership } from './members'
+
+export async function storeByInviteCode(
+    db: Db,
+    code: string,
+): Promise<StoreRow> {
+    const store = await db
+        .selectFrom('stores')
+        .selectAll()
+        .where('inviteCode', '=', code)
+        .executeTakeFirst()
+    if (!store)
+        throw new Refusal(404, 'unknownInviteCode', {}, { field: 'code' })
+    return store
+}
+
+export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
+    { code },
+    context,
+) => {
+    const { db, now, today, caller } = context
+    const store = await storeByInviteCode(db, code)
+    const own = await db
+        .selectFrom('memberships')
+        .select(['storeId', 'leftAt'])
+        .where('userId', '=', caller.id)
+        .execute()
+    if (
+        own.some(
+            ({ storeId, leftAt }) =>
+                storeId === store.id && (leftAt === null || leftAt >= today),
+        )
+    ) {
+        throw new Refusal(409, 'alreadyMember')
+    }
+    refuseAtLimit(own.length, MAX_MEMBERSHIPS_PER_USER)
+    const { count } = await db
+        .selectFrom('memberships')
+        .select(db.fn.countAll<number>().as('count'))
+        .where('storeId', '=', store.id)
+        .executeTakeFirstOrThrow()
+    refuseAtLimit(count, MAX_MEMBERS_PER_STORE)
+
+    const { name } = await db
+        .selectFrom('users')
+        .select('displayName as name')
+        .where('id', '=', caller.id)
+        .executeTakeFirstOrThrow()
+    const id = newId()
+    await db
+        .insertInto('memberships')
+        .values({
+            id,
+            storeId: store.id,
+            userId: caller.id,
+            name,
+            fixedWeekdays: '[]',
+            createdAt: now,
+        })
+        .execute()
+    await notify(context, {
+        userId: store.ownerId,
+        storeId: store.id,
+        kind: 'joinRequested',
+        params: { name },
+        opens: 'member',
+        subject: id,
+    })
+    return presentMembership(await memberById(db, id), today)
+}

@@ -1,0 +1,81 @@
+import {
+    MAX_STORES_PER_OWNER,
+    type Store,
+    type storeRoutes,
+} from '@staff/core/contract/stores'
+import type { Db } from '../../db/database'
+import type { StoreRow } from '../../db/tables/staff'
+import { flag, newId } from '../../db/values'
+import type { Context, Handlers } from '../../http/handler'
+import { Refusal, refuseAtLimit } from '../../http/refusal'
+import { newInviteCode, newQrSecret } from './secrets'
+import { ownedStores, presentStore, storeById } from './stores'
+
+export async function changeStore(
+    context: Context,
+    id: string,
+    changes: Partial<StoreRow>,
+): Promise<Store> {
+    const store = await context.db
+        .updateTable('stores')
+        .set({ ...changes, id })
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirstOrThrow()
+    return presentStore(context, store)
+}
+
+/** Moving the week after a stub is sent could pay a week twice, or not at all. */
+async function checkWeekCanMove(
+    db: Db,
+    storeId: string,
+    weekStartDay: number,
+): Promise<void> {
+    if ((await storeById(db, storeId)).weekStartDay === weekStartDay) return
+    const sent = await db
+        .selectFrom('payStubs')
+        .select('id')
+        .where('storeId', '=', storeId)
+        .where('sentAt', 'is not', null)
+        .limit(1)
+        .executeTakeFirst()
+    if (sent)
+        throw new Refusal(409, 'weekStartLocked', {}, { field: 'weekStartDay' })
+}
+
+export const storeHandlers: Handlers<typeof storeRoutes> = {
+    createStore: async ({ fivePlusStaff, ...details }, context) => {
+        const { db, now, today, caller } = context
+        refuseAtLimit((await ownedStores(context)).length, MAX_STORES_PER_OWNER)
+        const store: StoreRow = {
+            ...details,
+            id: newId(),
+            ownerId: caller.id,
+            qrEnabled: 0,
+            qrSecret: newQrSecret(),
+            inviteCode: await newInviteCode(db),
+            createdAt: now,
+        }
+        await db.insertInto('stores').values(store).execute()
+        await db
+            .insertInto('storeSizes')
+            .values({
+                storeId: store.id,
+                from: today,
+                fivePlusStaff: flag(fivePlusStaff),
+            })
+            .execute()
+        return presentStore(context, store)
+    },
+
+    updateStore: async ({ storeId, ...changes }, context) => {
+        if (changes.weekStartDay !== undefined)
+            await checkWeekCanMove(context.db, storeId, changes.weekStartDay)
+        return changeStore(context, storeId, changes)
+    },
+
+    renewInviteCode: async ({ storeId }, context) =>
+        changeStore(context, storeId, {
+            inviteCode: await newInviteCode(context.db),
+        }),
+}

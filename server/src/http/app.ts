@@ -1,0 +1,62 @@
+import helmet from '@fastify/helmet'
+import rateLimit from '@fastify/rate-limit'
+import fastify, {
+    type FastifyInstance,
+    type FastifyServerOptions,
+} from 'fastify'
+import { registerPages } from '../features/pages'
+import type { Services } from '../services'
+import { replyWithError } from './errors'
+import { guardLocalMode } from './localGuard'
+import { openApiDocument } from './openapi'
+import { registerApi } from './pipeline'
+import { notFound } from './refusal'
+import { serveWebApp } from './webApp'
+
+const JSON_BODY_LIMIT = 64 * 1024
+
+const contentSecurityPolicy = {
+    directives: {
+        // The QR decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        upgradeInsecureRequests: null,
+    },
+}
+
+export async function createApp(
+    services: Services,
+    options: FastifyServerOptions = {},
+): Promise<FastifyInstance> {
+    const { settings, database } = services
+    const app = fastify({
+        bodyLimit: JSON_BODY_LIMIT,
+        frameworkErrors: replyWithError,
+        ...options,
+    })
+    app.removeContentTypeParser('text/plain')
+    app.setErrorHandler(replyWithError)
+    app.setNotFoundHandler(() => {
+        throw notFound()
+    })
+    if (settings.local) guardLocalMode(app, settings.host)
+    await app.register(rateLimit, { global: false })
+
+    app.get('/health', async () => {
+        await database.read.selectFrom('stores').select('id').limit(1).execute()
+        return { status: 'ok' }
+    })
+    let openApi: object | undefined
+    app.get('/openapi.json', () => (openApi ??= openApiDocument()))
+    await registerApi(app, services)
+
+    // Only what a browser shows pays for these headers.
+    await app.register(async (pages) => {
+        await pages.register(helmet, { contentSecurityPolicy })
+        await registerPages(pages, services)
+        if (settings.webFolder) await serveWebApp(pages, settings.webFolder)
+    })
+    return app
+}

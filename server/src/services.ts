@@ -1,0 +1,10 @@
+import type { Instant } from '@staff/core/time/seoul'
+import type { Database } from './db/database'
+import type { Settings } from './settings'
+
+/** All that the server takes from outside, so that tests can set each part. */
+export interface Services {
+    readonly database: Database
+    readonly clock: () => Instant
+    readonly settings: Settings
+}

@@ -1,0 +1,18 @@
+import type { Routes } from '@staff/core/contract/routes'
+import { clockSamples } from './clock'
+import { officeSamples } from './office'
+import { payrollSamples } from './payroll'
+import type { Samples } from './sample'
+import { scheduleSamples } from './schedule'
+import { signInSamples } from './signIn'
+import { staffSamples } from './staff'
+
+/** One good call of every route, from which the access and bad-input tests work. */
+export const samples: Samples<Routes> = {
+    ...signInSamples,
+    ...staffSamples,
+    ...scheduleSamples,
+    ...clockSamples,
+    ...payrollSamples,
+    ...officeSamples,
+}

@@ -1,0 +1,24 @@
+import type { accountRoutes } from '@staff/core/contract/account'
+import type { inboxRoutes } from '@staff/core/contract/inbox'
+import type { signInRoutes } from '@staff/core/contract/signIn'
+import { newId } from '../../db/values'
+import type { Samples } from './sample'
+
+export const signInSamples: Samples<
+    typeof signInRoutes & typeof accountRoutes & typeof inboxRoutes
+> = {
+    signInOptions: () => ({ input: {} }),
+    signInWithKakao: () => ({ input: { token: 'Newcomer' } }),
+    signInWithNaver: () => ({ input: { token: 'Newcomer' } }),
+    signOut: () => ({ input: {} }),
+    me: () => ({ input: {} }),
+    updateMe: () => ({
+        input: {
+            displayName: 'Renamed',
+            phone: '010-0000-0000',
+            pushToken: 'sample',
+        },
+    }),
+    inbox: () => ({ input: { before: newId() } }),
+    markInboxRead: () => ({ input: { upTo: newId() } }),
+}
