@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
+import { chromium, type Browser } from 'playwright-core'
+
+function findChromium(): string {
+    const onPath = (process.env.PATH ?? '')
+        .split(delimiter)
+        .flatMap((folder) =>
+            ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+                join(folder, name),
+            ),
+        )
+    const program =
+        process.env.CHROMIUM ?? onPath.find((path) => existsSync(path))
+    if (!program)
+        throw new Error('Install Chromium, or set CHROMIUM to its path.')
+    return program
+}
+
+export const launchChromium = (
+    args: readonly string[] = [],
+): Promise<Browser> =>
+    chromium.launch({
+        executablePath: findChromium(),
+        args: ['--disable-gpu', '--disable-quic', ...args],
+    })

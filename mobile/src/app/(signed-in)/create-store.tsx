@@ -1,0 +1,1 @@
+export { CreateStoreScreen as default } from '@/screens/store/CreateStoreScreen'

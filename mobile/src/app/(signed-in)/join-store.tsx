@@ -1,0 +1,1 @@
+export { JoinStoreScreen as default } from '@/screens/start/JoinStoreScreen'

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, Text } from 'react-native-paper'
+import { messageOf } from '@/api/apiError'
+import { AppDialog } from './AppDialog'
+import { Callout } from './Callout'
+import { WriteButton } from './WriteButton'
+
+interface ConfirmDialogProps {
+    readonly title: string
+    readonly text?: string
+    readonly confirmLabel: string
+    /** The dialog closes when this succeeds, and shows why when it fails. */
+    readonly onConfirm: () => Promise<unknown>
+    readonly onClose: () => void
+    readonly children?: ReactNode
+}
+
+export function ConfirmDialog({
+    title,
+    text,
+    confirmLabel,
+    onConfirm,
+    onClose,
+    children,
+}: ConfirmDialogProps): ReactNode {
+    const { t } = useTranslation()
+    const [pending, setPending] = useState(false)
+    const [failure, setFailure] = useState<string>()
+
+    function confirm(): void {
+        setPending(true)
+        onConfirm().then(onClose, (error: unknown) => {
+            setFailure(messageOf(error))
+            setPending(false)
+        })
+    }
+
+    return (
+        <AppDialog
+            title={title}
+            onClose={onClose}
+            actions={
+                <>
+                    <Button onPress={onClose}>{t('common.cancel')}</Button>
+                    <WriteButton
+                        mode="contained"
+                        loading={pending}
+                        onPress={confirm}
+                    >
+                        {confirmLabel}
+                    </WriteButton>
+                </>
+            }
+        >
+            {text !== undefined && <Text variant="bodyMedium">{text}</Text>}
+            {children}
+            {failure !== undefined && <Callout tone="error" text={failure} />}
+        </AppDialog>
+    )
+}

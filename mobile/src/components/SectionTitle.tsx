@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import { layout } from './layout'
+
+interface SectionTitleProps {
+    readonly title: string
+    /** For use inside a padded column, which has its own margins. */
+    readonly flush?: boolean
+    /** A button at the end of the line. */
+    readonly children?: ReactNode
+}
+
+export function SectionTitle({
+    title,
+    flush = false,
+    children,
+}: SectionTitleProps): ReactNode {
+    const { colors } = useTheme()
+    return (
+        <View style={[layout.row, styles.line, !flush && styles.inset]}>
+            <Text
+                role="heading"
+                variant="titleSmall"
+                style={[layout.grow, { color: colors.primary }]}
+            >
+                {title}
+            </Text>
+            {children}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    line: { minHeight: 36, marginTop: 8 },
+    inset: { paddingLeft: 16, paddingRight: 8 },
+})

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Switch, Text, useTheme } from 'react-native-paper'
+import { layout } from './layout'
+
+interface SwitchRowProps {
+    readonly label: string
+    readonly hint?: string
+    readonly value: boolean
+    readonly disabled?: boolean
+    readonly onChange: (value: boolean) => void
+}
+
+export function SwitchRow({
+    label,
+    hint,
+    value,
+    disabled,
+    onChange,
+}: SwitchRowProps): ReactNode {
+    const { colors } = useTheme()
+    return (
+        <View>
+            <View style={[layout.row, styles.line]}>
+                <Text variant="bodyLarge" style={layout.grow}>
+                    {label}
+                </Text>
+                <Switch
+                    accessibilityLabel={label}
+                    value={value}
+                    disabled={disabled}
+                    onValueChange={onChange}
+                />
+            </View>
+            {hint !== undefined && (
+                <Text
+                    variant="bodySmall"
+                    style={{ color: colors.onSurfaceVariant }}
+                >
+                    {hint}
+                </Text>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({ line: { minHeight: 44 } })

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { FormStatus } from '@/api/useApiForm'
+import { WriteButton } from '../WriteButton'
+
+interface SubmitButtonProps {
+    readonly form: FormStatus
+    readonly label?: string
+}
+
+export function SubmitButton({ form, label }: SubmitButtonProps): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <WriteButton
+            mode="contained"
+            loading={form.pending}
+            onPress={form.submit}
+        >
+            {form.canRetry ? t('common.retry') : (label ?? t('common.save'))}
+        </WriteButton>
+    )
+}

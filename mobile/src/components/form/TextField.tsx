@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react'
+import { useController, type FieldValues } from 'react-hook-form'
+import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native-paper'
+import type { FieldProps } from './field'
+import { FieldNote } from './FieldNote'
+
+export interface TextFieldProps<Values extends FieldValues>
+    extends
+        FieldProps<Values>,
+        Pick<
+            TextInputProps,
+            | 'inputMode'
+            | 'keyboardType'
+            | 'multiline'
+            | 'numberOfLines'
+            | 'autoCapitalize'
+            | 'autoCorrect'
+            | 'placeholder'
+            | 'onSubmitEditing'
+            | 'right'
+        > {
+    /** Shown after the value: won, min. */
+    readonly unit?: string
+    readonly style?: StyleProp<ViewStyle>
+}
+
+export function TextField<Values extends FieldValues>({
+    control,
+    name,
+    label,
+    hint,
+    unit,
+    style,
+    ...input
+}: Readonly<TextFieldProps<Values>>): ReactNode {
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name })
+    const typed: string | number | null | undefined = value
+    return (
+        <View style={style}>
+            <TextInput
+                ref={ref}
+                mode="outlined"
+                label={label}
+                // On the web, Paper's label is not the field's accessible name.
+                accessibilityLabel={label}
+                value={String(typed ?? '')}
+                onChangeText={onChange}
+                onBlur={onBlur}
+                error={error !== undefined}
+                right={
+                    unit === undefined ? undefined : (
+                        <TextInput.Affix text={unit} />
+                    )
+                }
+                {...input}
+            />
+            <FieldNote error={error?.message} hint={hint} />
+        </View>
+    )
+}

@@ -1,0 +1,8 @@
+import type { Control, FieldValues, Path } from 'react-hook-form'
+
+export interface FieldProps<Values extends FieldValues> {
+    readonly control: Control<Values>
+    readonly name: Path<Values>
+    readonly label: string
+    readonly hint?: string
+}

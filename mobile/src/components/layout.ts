@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native'
+
+/** The few arrangements that most screens need. */
+export const layout = StyleSheet.create({
+    /** A column inside the screen's margins. */
+    padded: { paddingHorizontal: 16, paddingVertical: 8, gap: 12 },
+    column: { gap: 8 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    wrap: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        flexWrap: 'wrap',
+        gap: 8,
+    },
+    grow: { flex: 1 },
+    card: { marginHorizontal: 16, marginVertical: 8 },
+    centered: { textAlign: 'center' },
+    /** Digits of one width, so that amounts line up. */
+    figure: { fontVariant: ['tabular-nums'] },
+})

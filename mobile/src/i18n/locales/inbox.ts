@@ -1,0 +1,3 @@
+export const en = { title: 'Notifications' }
+
+export const ko: typeof en = { title: '알림' }

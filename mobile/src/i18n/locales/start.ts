@@ -1,0 +1,33 @@
+export const en = {
+    roleTitle: 'Get started',
+    roleQuestion: 'How will you use the app?',
+    roleLater: 'You can do both later, from Profile.',
+    ownerChoice: 'I run a store',
+    ownerHint: 'Create a store, invite staff and send pay stubs.',
+    employeeChoice: 'I work at a store',
+    employeeHint: 'Join with a store code, clock in and check your pay.',
+    joinTitle: 'Join a store',
+    joinHint: 'The code is in the invitation from the store’s owner.',
+    code: 'Store code',
+    findStore: 'Find store',
+    isThisIt: 'Is this your store?',
+    join: 'Ask to join',
+    joined: 'Sent. The owner will set your wage and take you on.',
+}
+
+export const ko: typeof en = {
+    roleTitle: '시작하기',
+    roleQuestion: '어떻게 사용하시나요?',
+    roleLater: '나중에 프로필에서 둘 다 할 수 있어요.',
+    ownerChoice: '매장을 운영해요',
+    ownerHint: '매장을 만들고, 직원을 초대하고, 급여명세서를 보내요.',
+    employeeChoice: '매장에서 일해요',
+    employeeHint: '매장 코드로 합류하고, 출퇴근하고, 급여를 확인해요.',
+    joinTitle: '매장 합류',
+    joinHint: '사장님이 보낸 초대에 코드가 있어요.',
+    code: '매장 코드',
+    findStore: '매장 찾기',
+    isThisIt: '이 매장이 맞나요?',
+    join: '합류 요청',
+    joined: '요청했어요. 사장님이 급여를 정하고 승인하면 시작돼요.',
+}

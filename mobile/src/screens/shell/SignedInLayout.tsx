@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query'
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { call } from '@/api/client'
+import { Loaded } from '@/components/Loaded'
+import { Screen } from '@/components/Screen'
+import { MeContext } from '@/context/me'
+
+export function SignedInLayout(): ReactNode {
+    const { t } = useTranslation()
+    const me = useQuery({ queryKey: ['me', {}], queryFn: () => call('me', {}) })
+    if (!me.data) {
+        return (
+            <Screen kind="root" title={t('common.appName')}>
+                <Loaded query={me}>{() => null}</Loaded>
+            </Screen>
+        )
+    }
+    return (
+        <MeContext value={me.data}>
+            <Stack screenOptions={{ headerShown: false }} />
+        </MeContext>
+    )
+}

@@ -1,0 +1,75 @@
+import type { ReplyOf } from '@staff/core/contract/routes'
+import { JoinInput } from '@staff/core/contract/staff'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { call } from '@/api/client'
+import { useApiForm } from '@/api/useApiForm'
+import { useWrite } from '@/api/useWrite'
+import { Callout } from '@/components/Callout'
+import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { SubmitButton } from '@/components/form/SubmitButton'
+import { TextField } from '@/components/form/TextField'
+import { layout } from '@/components/layout'
+import { Screen } from '@/components/Screen'
+import { useHeldInvite } from '@/state/heldInvite'
+import { report } from '@/state/snackbar'
+import { useWorkspace } from '@/state/workspace'
+import { goHome } from '@/utils/goBack'
+
+export function JoinStoreScreen(): ReactNode {
+    const { t } = useTranslation()
+    const join = useWrite('joinStore')
+    const [found, setFound] = useState<
+        (ReplyOf<'findInvitation'> & { code: string }) | null
+    >(null)
+    const form = useApiForm(
+        JoinInput,
+        { code: useHeldInvite((invite) => invite.code) ?? '' },
+        async ({ code }) => {
+            setFound({ ...(await call('findInvitation', { code })), code })
+        },
+    )
+    // The field has the code now. Held any longer, it would lead back here from Home.
+    useEffect(() => {
+        useHeldInvite.setState({ code: null })
+    }, [])
+
+    async function askToJoin(code: string): Promise<void> {
+        await join({ code })
+        useWorkspace.setState({ role: 'employee' })
+        report(t('start.joined'))
+        goHome()
+    }
+
+    return (
+        <Screen title={t('start.joinTitle')}>
+            <View style={layout.padded}>
+                <TextField
+                    control={form.control}
+                    name="code"
+                    label={t('start.code')}
+                    hint={t('start.joinHint')}
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                    onSubmitEditing={form.submit}
+                />
+                {form.failure !== null && (
+                    <Callout tone="error" text={form.failure} />
+                )}
+                <SubmitButton form={form} label={t('start.findStore')} />
+            </View>
+            {found && (
+                <ConfirmDialog
+                    title={found.storeName}
+                    text={`${found.address}\n\n${t('start.isThisIt')}`}
+                    confirmLabel={t('start.join')}
+                    onConfirm={() => askToJoin(found.code)}
+                    onClose={() => {
+                        setFound(null)
+                    }}
+                />
+            )}
+        </Screen>
+    )
+}

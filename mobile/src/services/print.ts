@@ -1,0 +1,15 @@
+import { File } from 'expo-file-system'
+import { printAsync, printToFileAsync } from 'expo-print'
+import { shareFile } from './files'
+
+const A4_POINTS = { width: 595, height: 842 }
+
+export const printPage = (html: string): Promise<void> =>
+    printAsync({ html, ...A4_POINTS })
+
+export async function sharePdf(html: string, name: string): Promise<void> {
+    const pdf = new File((await printToFileAsync({ html, ...A4_POINTS })).uri)
+    const bytes = await pdf.bytes()
+    pdf.delete()
+    await shareFile({ name, type: 'application/pdf', bytes })
+}

@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store'
+import type { StateStorage } from 'zustand/middleware'
+
+// The background poll runs while the phone is locked.
+const options = {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+}
+
+export const secretStorage: StateStorage = {
+    getItem: (key) => SecureStore.getItemAsync(key, options),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, options),
+}

@@ -1,0 +1,120 @@
+// Runs the whole app, routes and all, against the test double.
+import { afterEach, jest } from '@jest/globals'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { Person } from '@staff/server/harness/client'
+import {
+    hire,
+    openStore,
+    type Worker,
+    type Workplace,
+} from '@staff/server/harness/setUp'
+import type { Settings } from '@staff/server/settings'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { renderRouter } from 'expo-router/testing-library'
+import { queryClient } from '@/api/queryClient'
+import { useConnection } from '@/state/connection'
+import { useHeldInvite } from '@/state/heldInvite'
+import { usePreferences } from '@/state/preferences'
+import { forgetUser, useSignIn } from '@/state/signIn'
+import { useSnackbar } from '@/state/snackbar'
+import { createDouble, type Double } from './double'
+
+let running: Double | undefined
+
+afterEach(async () => {
+    await act(async () => {
+        await forgetUser()
+        useHeldInvite.setState(useHeldInvite.getInitialState())
+        usePreferences.setState(usePreferences.getInitialState())
+        useConnection.setState(useConnection.getInitialState())
+        useSnackbar.setState(useSnackbar.getInitialState())
+    })
+    // The cache's throttled save must finish, or it would never save again.
+    await passTime(2000)
+    await AsyncStorage.clear()
+    await running?.close()
+    running = undefined
+})
+
+/** An empty server; by default on Monday 2027-03-08 at 08:00. */
+export async function startDouble(
+    start = '2027-03-08T08:00',
+    settings?: Partial<Settings>,
+): Promise<Double> {
+    jest.useFakeTimers()
+    running = await createDouble(start, settings)
+    return running
+}
+
+export interface TestStore extends Workplace {
+    readonly server: Double
+    readonly worker: Worker
+}
+
+/** A server with one store, whose one member is Mina, on 10,000 won an hour. */
+export async function startStore(start?: string): Promise<TestStore> {
+    const server = await startDouble(start)
+    const workplace = await openStore(await server.signIn('Sample Owner'))
+    return {
+        ...workplace,
+        server,
+        worker: await hire(workplace, await server.signIn('Mina')),
+    }
+}
+
+/** Moves the app's timers on. The server's clock moves only with `moveTo`. */
+export async function passTime(milliseconds: number): Promise<void> {
+    await act(() => jest.advanceTimersByTimeAsync(milliseconds))
+}
+
+export async function openApp(
+    person: Person | null,
+    path = '/',
+): Promise<void> {
+    useSignIn.setState({ token: person?.token ?? null })
+    renderRouter('./mobile/src/app', { initialUrl: path })
+    await passTime(0)
+}
+
+/** Closes the app, and opens it again with only what it stored. */
+export async function restartApp(path = '/'): Promise<void> {
+    await passTime(2000)
+    screen.unmount()
+    queryClient.clear()
+    renderRouter('./mobile/src/app', { initialUrl: path })
+    await passTime(0)
+}
+
+/** Presses the topmost enabled control with this label or text, once it is there. */
+export async function press(name: string | RegExp): Promise<void> {
+    const control = await waitFor(() => {
+        const found =
+            screen.queryAllByRole('button', { name, disabled: false }).at(-1) ??
+            screen.queryAllByLabelText(name).at(-1) ??
+            screen.getAllByText(name).at(-1)
+        if (!found) throw new Error(`No control is named ${String(name)}`)
+        for (let node: typeof found | null = found; node; node = node.parent) {
+            if (node.props.disabled === true)
+                throw new Error(`${String(name)} is disabled`)
+        }
+        return found
+    })
+    fireEvent.press(control)
+    await passTime(0)
+}
+
+export async function type(label: string, text: string): Promise<void> {
+    fireEvent.changeText(await screen.findByLabelText(label), text)
+    await passTime(0)
+}
+
+export async function expectText(text: string | RegExp): Promise<void> {
+    await screen.findAllByText(text)
+}
+
+export async function expectNoText(text: string | RegExp): Promise<void> {
+    await waitFor(() => {
+        if (screen.queryAllByText(text).length > 0)
+            throw new Error(`${String(text)} is on screen`)
+    })
+}

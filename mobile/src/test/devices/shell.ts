@@ -1,0 +1,59 @@
+// Stand-ins for the device modules that the shell and the shared services use.
+import { beforeEach, jest } from '@jest/globals'
+import type { FileContent } from '@staff/core/contract/route'
+
+const mockKeychain = new Map<string, string>()
+const mockOutput: { files: FileContent[]; pages: string[] } = {
+    files: [],
+    pages: [],
+}
+
+export const keychain = mockKeychain
+/** What the app handed to the share sheet, and the HTML that it printed or made a PDF of. */
+export const output = mockOutput
+
+beforeEach(() => {
+    mockKeychain.clear()
+    mockOutput.files.length = 0
+    mockOutput.pages.length = 0
+})
+
+jest.mock('expo-secure-store', () => ({
+    getItemAsync: (key: string) =>
+        Promise.resolve(mockKeychain.get(key) ?? null),
+    setItemAsync: (key: string, value: string) =>
+        Promise.resolve(mockKeychain.set(key, value)),
+    deleteItemAsync: (key: string) => Promise.resolve(mockKeychain.delete(key)),
+}))
+jest.mock('expo-crypto', () => ({
+    ...jest.requireActual<object>('expo-crypto'),
+    randomUUID: () => crypto.randomUUID(),
+}))
+jest.mock('expo-localization', () => ({
+    getLocales: () => [{ languageTag: 'en-US' }],
+}))
+jest.mock('@expo/ui/jetpack-compose', () => ({
+    getMaterialColors: () => ({
+        surfaceContainerLow: '#eeeeff',
+        surfaceContainer: '#e8e8ff',
+        surfaceContainerHigh: '#e0e0ff',
+    }),
+}))
+jest.mock('@/services/files', () => ({
+    shareFile: (file: FileContent) =>
+        Promise.resolve(mockOutput.files.push(file)),
+}))
+jest.mock('expo-print', () => ({
+    printAsync: ({ html }: { html: string }) =>
+        Promise.resolve(mockOutput.pages.push(html)),
+    printToFileAsync: ({ html }: { html: string }) => {
+        mockOutput.pages.push(html)
+        const { File, Paths } =
+            jest.requireMock<typeof import('expo-file-system')>(
+                'expo-file-system',
+            )
+        const file = new File(Paths.cache, 'printed.pdf')
+        file.write('%PDF')
+        return Promise.resolve({ uri: file.uri })
+    },
+}))
