@@ -19,15 +19,19 @@ export const Destination = z.enum([
 ])
 export type Destination = z.infer<typeof Destination>
 
-export const Notice = z.object({
-    id: Id,
-    kind: z.string(),
-    title: z.string(),
-    body: z.string(),
+export const NoticeTarget = z.object({
     storeId: Id,
     opens: Destination,
     /** The id or date that the destination should show. */
     subject: z.string().nullable(),
+})
+export type NoticeTarget = z.infer<typeof NoticeTarget>
+
+export const Notice = NoticeTarget.extend({
+    id: Id,
+    kind: z.string(),
+    title: z.string(),
+    body: z.string(),
     createdAt: z.number(),
     read: z.boolean(),
 })
