@@ -1,22 +1,7 @@
 import * as fs from 'node:fs'
 import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
-import { buildSync } from 'esbuild'
 import { root, run, whenChanged } from './run.mjs'
-
-function buildServer() {
-    const manifest = JSON.parse(fs.readFileSync(join(root, 'package.json')))
-    buildSync({
-        absWorkingDir: root,
-        entryPoints: ['server/src/cli/main.ts'],
-        outfile: 'dist/cli.mjs',
-        bundle: true,
-        platform: 'node',
-        format: 'esm',
-        target: 'node20',
-        external: Object.keys(manifest.dependencies),
-    })
-}
 
 function buildWebApp() {
     const folder = join(root, 'dist/web')
@@ -34,7 +19,7 @@ function buildWebApp() {
 
 // Tests and scenarios run from the source, so their install skips the build.
 if (!process.env.STAFF_SKIP_BUILD) {
-    buildServer()
+    run('node scripts/buildServer.mjs dist/cli.mjs')
     await whenChanged(
         'dist/.web-inputs',
         [

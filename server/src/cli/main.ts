@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import { program } from 'commander'
 import { version } from '../../../package.json'
+import { addBackupCommand } from './backup'
+import { addMoveToPostgresCommand } from './moveToPostgres'
 import { addServeCommand } from './serve'
 
 program
@@ -8,6 +10,8 @@ program
     .description('Attendance, schedules and payroll for small Korean stores')
     .version(version)
 addServeCommand(program)
+addBackupCommand(program)
+addMoveToPostgresCommand(program)
 
 try {
     await program.parseAsync()

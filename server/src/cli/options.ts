@@ -1,11 +1,9 @@
 import { InvalidArgumentError, Option } from 'commander'
 import type { DatabaseLocation } from '../db/open'
 
-export const dataOption = (): Option =>
-    new Option(
-        '--data <folder>',
-        'where the SQLite database lives, unless DATABASE_URL is set',
-    ).default('data')
+export const dataOption = (
+    help = 'where the SQLite database lives, unless DATABASE_URL is set',
+): Option => new Option('--data <folder>', help).default('data')
 
 export const portOption = (): Option =>
     new Option('--port <number>', 'the port to listen on; 0 takes a free one')

@@ -21,7 +21,6 @@ export function openSqliteFile(
 }
 
 export function sqliteDatabase(connection: Sqlite.Database): Database {
-    connection.pragma('journal_mode = WAL')
     // In WAL mode the default does not sync each commit.
     connection.pragma('synchronous = FULL')
     connection.pragma('fullfsync = ON')
