@@ -1,3 +1,68 @@
-import type { RouteTable } from './route'
+import { z } from 'zod'
+import { DayField, Id, orBlank, text } from './fields'
+import { Done, FileReply, type RouteTable } from './route'
 
-export const documentRoutes = {} as const satisfies RouteTable
+export const MAX_DOCUMENT_MB = 10
+export const MAX_DOCUMENT_BYTES = MAX_DOCUMENT_MB * 1024 * 1024
+export const MAX_DOCUMENTS_PER_MEMBER = 20
+
+export const DocumentType = z.enum(['contract', 'health_cert', 'other'])
+export type DocumentType = z.infer<typeof DocumentType>
+
+export const DocumentInput = z.object({
+    type: DocumentType,
+    /** The last day on which it is valid. */
+    expiresOn: orBlank(DayField),
+})
+
+export const StaffDocument = z.object({
+    id: Id,
+    membershipId: Id,
+    type: DocumentType,
+    fileName: z.string(),
+    contentType: z.string(),
+    size: z.number(),
+    expiresOn: z.string().nullable(),
+    expired: z.boolean(),
+    uploadedAt: z.number(),
+    /** Whether the caller may delete it: an employee cannot delete what the owner filed. */
+    deletable: z.boolean(),
+})
+export type StaffDocument = z.infer<typeof StaffDocument>
+
+export const documentRoutes = {
+    documents: {
+        method: 'GET',
+        path: '/members/:membershipId/documents',
+        access: 'ownerOrSelf',
+        summary: "A member's documents, newest first",
+        reply: z.array(StaffDocument),
+    },
+    uploadDocument: {
+        method: 'POST',
+        path: '/documents',
+        access: 'ownerOrSelf',
+        summary: 'Store a photo or a PDF, sent as the raw body',
+        uploadLimit: MAX_DOCUMENT_BYTES,
+        perMinute: 30,
+        input: DocumentInput.extend({
+            membershipId: Id,
+            fileName: text(255).default('document'),
+        }),
+        reply: StaffDocument,
+    },
+    documentFile: {
+        method: 'GET',
+        path: '/documents/:documentId/file',
+        access: 'ownerOrSelf',
+        summary: "Download a document's file",
+        reply: FileReply,
+    },
+    deleteDocument: {
+        method: 'DELETE',
+        path: '/documents/:documentId',
+        access: 'ownerOrSelf',
+        summary: 'Delete a document and its file',
+        reply: Done,
+    },
+} as const satisfies RouteTable

@@ -22,6 +22,9 @@ export const Member = z.object({
 })
 export type Member = z.infer<typeof Member>
 
+export const ListedMember = Member.extend({ healthCertExpired: z.boolean() })
+export type ListedMember = z.infer<typeof ListedMember>
+
 export const MemberDetail = Member.extend({ terms: z.array(PayTerms) })
 export type MemberDetail = z.infer<typeof MemberDetail>
 
@@ -35,6 +38,8 @@ export const ActivationInput = PayInput.safeExtend({
     ...MemberInput.shape,
     fixedWeekdays: MemberInput.shape.fixedWeekdays.default([]),
 })
+
+export const LeavingInput = z.object({ leftAt: DayField })
 
 export const JoinInput = z.object({ code: InviteCode })
 
@@ -64,7 +69,7 @@ export const staffRoutes = {
         path: '/stores/:storeId/members',
         access: 'owner',
         summary: "A store's pending, active and former members",
-        reply: z.array(Member),
+        reply: z.array(ListedMember),
     },
     member: {
         method: 'GET',
@@ -101,7 +106,14 @@ export const staffRoutes = {
         path: '/members/:membershipId/end',
         access: 'owner',
         summary: 'Set the last day employed, and drop the shifts after it',
-        input: z.object({ leftAt: DayField }),
+        input: LeavingInput,
+        reply: MemberDetail,
+    },
+    resumeMembership: {
+        method: 'DELETE',
+        path: '/members/:membershipId/end',
+        access: 'owner',
+        summary: 'Take back a last day; dropped shifts do not return',
         reply: MemberDetail,
     },
 } as const satisfies RouteTable

@@ -6,6 +6,8 @@ export const en = {
         notActivated: 'Take this member on first.',
         employmentOverlaps:
             'This overlaps the same person’s other employment at this store.',
+        alreadyRejoined:
+            'This person has since joined again, or asked to, so this employment stays ended.',
         leftBeforeJoined: 'The last day cannot be before the hire date.',
         workOutsideEmployment:
             'There is work or a shift on {{date, fullDay}}, which would fall outside the employment. Choose another date, or remove it first.',
@@ -32,6 +34,10 @@ export const en = {
             title: 'Your last day is {{leftAt, fullDay}}',
             body: 'Your records and pay stubs stay readable.',
         },
+        membershipResumed: {
+            title: 'Your last day was taken back',
+            body: 'You remain on the staff.',
+        },
     },
 }
 
@@ -43,6 +49,8 @@ export const ko: typeof en = {
         notPending: '이미 승인된 직원이에요.',
         notActivated: '먼저 직원을 승인해 주세요.',
         employmentOverlaps: '같은 직원의 다른 재직 기간과 겹쳐요.',
+        alreadyRejoined:
+            '이미 다시 합류했거나 합류를 요청한 직원이라 퇴사를 취소할 수 없어요.',
         leftBeforeJoined: '마지막 근무일은 입사일보다 앞설 수 없어요.',
         workOutsideEmployment:
             '{{date, fullDay}}의 근무 기록이나 일정이 재직 기간을 벗어나요. 다른 날짜를 고르거나 그 근무를 먼저 정리해 주세요.',
@@ -67,6 +75,10 @@ export const ko: typeof en = {
         membershipEnded: {
             title: '마지막 근무일은 {{leftAt, fullDay}}이에요',
             body: '근무 기록과 급여명세서는 계속 볼 수 있어요.',
+        },
+        membershipResumed: {
+            title: '퇴사 처리가 취소되었어요',
+            body: '계속 직원으로 근무해요.',
         },
     },
 }

@@ -1,4 +1,6 @@
+import type { DocumentType } from '@staff/core/contract/documents'
 import type { Day, Instant } from '@staff/core/time/seoul'
+import type { Flag } from '../values'
 
 export interface SalesEntryRow {
     storeId: string
@@ -20,12 +22,13 @@ export interface AnnouncementRow {
 export interface DocumentRow {
     id: string
     membershipId: string
-    type: 'contract' | 'health_cert' | 'other'
+    type: DocumentType
     fileName: string
     contentType: string
     size: number
     expiresOn: Day | null
     uploadedAt: Instant
+    filedByOwner: Flag
 }
 
 export interface OfficeTables {

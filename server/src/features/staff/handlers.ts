@@ -1,14 +1,15 @@
 import type { staffRoutes } from '@staff/core/contract/staff'
-import type { Day } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
 import type { MembershipRow } from '../../db/tables/staff'
 import type { Handlers } from '../../http/handler'
 import { Refusal } from '../../http/refusal'
+import { withExpiredHealthCert } from '../documents/expiry'
 import { notify } from '../inbox/notify'
 import { addPayTerms } from '../terms/history'
 import { checkEmployment, dropShiftsAfter, otherSpells } from './employment'
 import { joinStore, storeByInviteCode } from './joining'
 import {
+    activatedMember,
     memberById,
     memberDetail,
     membersOf,
@@ -31,15 +32,6 @@ async function pendingMember(db: Db, id: string): Promise<MembershipRow> {
     return member
 }
 
-async function activatedMember(
-    db: Db,
-    id: string,
-): Promise<MembershipRow & { joinedAt: Day }> {
-    const { joinedAt, ...member } = await memberById(db, id)
-    if (joinedAt === null) throw new Refusal(409, 'notActivated')
-    return { ...member, joinedAt }
-}
-
 /** Someone who rejoins keeps their number. */
 async function staffNumberFor(db: Db, member: MembershipRow): Promise<number> {
     const [earlier] = await otherSpells(db, member)
@@ -60,10 +52,13 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
         return { storeName: store.name, address: store.address }
     },
 
-    listMembers: async ({ storeId }, { db, today }) =>
-        (await membersOf(db, storeId)).map((row) =>
-            presentMembership(row, today),
-        ),
+    listMembers: async ({ storeId }, { db, today }) => {
+        const expired = await withExpiredHealthCert(db, storeId, today)
+        return (await membersOf(db, storeId)).map((row) => ({
+            ...presentMembership(row, today),
+            healthCertExpired: expired.has(row.id),
+        }))
+    },
 
     member: ({ membershipId }, context) => memberDetail(context, membershipId),
 
@@ -135,6 +130,28 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
             params: { leftAt },
             opens: 'employeeHome',
         })
+        return memberDetail(context, membershipId)
+    },
+
+    resumeMembership: async ({ membershipId }, context) => {
+        const { db } = context
+        const member = await activatedMember(db, membershipId)
+        if (member.leftAt !== null) {
+            const others = await otherSpells(db, member)
+            if (
+                others.some(
+                    ({ joinedAt }) =>
+                        joinedAt === null || joinedAt > member.joinedAt,
+                )
+            )
+                throw new Refusal(409, 'alreadyRejoined')
+            await change(db, membershipId, { leftAt: null })
+            await notify(context, {
+                ...member,
+                kind: 'membershipResumed',
+                opens: 'employeeHome',
+            })
+        }
         return memberDetail(context, membershipId)
     },
 }

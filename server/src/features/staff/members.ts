@@ -5,7 +5,7 @@ import type { Db } from '../../db/database'
 import { precompiled } from '../../db/precompiled'
 import type { MembershipRow } from '../../db/tables/staff'
 import type { Context } from '../../http/handler'
-import { notFound } from '../../http/refusal'
+import { notFound, Refusal } from '../../http/refusal'
 import { payTermsOf } from '../terms/history'
 
 type MemberRow = MembershipRow & { phone: string | null }
@@ -25,6 +25,15 @@ export async function memberById(db: Db, id: string): Promise<MemberRow> {
     const [member] = await findMember(db, { id })
     if (!member) throw notFound()
     return member
+}
+
+export async function activatedMember(
+    db: Db,
+    id: string,
+): Promise<MembershipRow & { joinedAt: Day }> {
+    const { joinedAt, ...member } = await memberById(db, id)
+    if (joinedAt === null) throw new Refusal(409, 'notActivated')
+    return { ...member, joinedAt }
 }
 
 const findMembers = precompiled((db, args: { storeId: string }) =>

@@ -83,6 +83,44 @@ test('a leaver loses later shifts, and rejoins after their last day with the sam
     expect(again.staffNumber).toBe(1)
 })
 
+test('a last day can be taken back, until the person asks to rejoin', async () => {
+    const { owner, worker, store } = await testStore()
+    const { membershipId } = worker
+    const end = () =>
+        owner.call('endMembership', { membershipId, leftAt: '2027-03-01' })
+    await end()
+    expect(
+        await owner.call('resumeMembership', { membershipId }),
+    ).toMatchObject({ state: 'active', leftAt: null })
+    await end()
+    await worker.call('joinStore', { code: store.inviteCode })
+    expect(
+        (await owner.attempt('resumeMembership', { membershipId })).error?.code,
+    ).toBe('alreadyRejoined')
+})
+
+test('a declined applicant is told, and may ask again', async () => {
+    const { server, owner, store, worker } = await testStore()
+    const jun = await server.signIn('Jun')
+    const code = store.inviteCode
+    await owner.call('declineMember', {
+        membershipId: (await jun.call('joinStore', { code })).id,
+    })
+    expect((await jun.call('inbox', {})).notices).toMatchObject([
+        { kind: 'declined' },
+    ])
+    expect(await jun.call('joinStore', { code })).toMatchObject({
+        state: 'pending',
+    })
+    expect(
+        (
+            await owner.attempt('declineMember', {
+                membershipId: worker.membershipId,
+            })
+        ).error?.code,
+    ).toBe('notPending')
+})
+
 test('a hire date cannot move past a shift', async () => {
     const place = await testStore()
     await publishShift(place, place.worker, {

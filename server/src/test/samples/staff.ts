@@ -54,6 +54,10 @@ export const staffSamples: Samples<
     endMembership: ({ worker: { membershipId } }) => ({
         input: { membershipId, leftAt: from },
     }),
+    resumeMembership: async ({ owner, worker: { membershipId } }) => {
+        await owner.call('endMembership', { membershipId, leftAt: from })
+        return { input: { membershipId } }
+    },
     setPayTerms: ({ worker: { membershipId } }) => ({
         input: { membershipId, from, hourlyWage: 11_000 },
     }),

@@ -26,7 +26,8 @@ create table documents (
     "contentType" text not null,
     size integer not null,
     "expiresOn" text,
-    "uploadedAt" bigint not null
+    "uploadedAt" bigint not null,
+    "filedByOwner" integer not null
 );
 create index "documentsByMember" on documents ("membershipId");
 
