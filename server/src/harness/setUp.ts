@@ -68,7 +68,7 @@ export interface PlannedShift {
     readonly breakMin?: number
 }
 
-/** Makes a shift type for the one shift, assigns it and publishes its week. */
+/** Assigns a shift from a passing shift type, and publishes its week. The date may be past. */
 export async function publishShift(
     { owner, storeId }: Workplace,
     { membershipId }: Pick<Worker, 'membershipId'>,
@@ -85,6 +85,7 @@ export async function publishShift(
         shiftTypeId: type.id,
         date,
     })
+    await owner.call('deleteShiftType', { shiftTypeId: type.id })
     await owner.call('publishWeek', { storeId, week: date })
     return { ...shift, published: true }
 }

@@ -1,11 +1,12 @@
+import type { ShiftRequest } from '@staff/core/contract/requests'
 import type { Shift, ShiftType } from '@staff/core/contract/schedule'
-import type { Day, Instant } from '@staff/core/time/seoul'
+import type { Instant } from '@staff/core/time/seoul'
 
 export interface ShiftTypeRow extends ShiftType {
     storeId: string
 }
 
-export interface ShiftRow extends Omit<Shift, 'published'> {
+export interface ShiftRow extends Omit<Shift, 'published' | 'changeReason'> {
     /** May name a type that has since been deleted. */
     shiftTypeId: string | null
     /**
@@ -13,26 +14,11 @@ export interface ShiftRow extends Omit<Shift, 'published'> {
      * A shift for which this is after its start raises no alert.
      */
     publishedAt: Instant | null
+    changeReason: string | null
 }
 
 /** Keeps a copy of its shift: approved requests count towards a week's agreed minutes. */
-export interface RequestRow {
-    id: string
-    storeId: string
-    membershipId: string
-    shiftId: string
-    type: 'day_off' | 'substitute'
-    substituteMembershipId: string | null
-    reason: string
-    state: 'pending' | 'approved' | 'rejected' | 'cancelled'
-    shiftName: string
-    date: Day
-    start: Instant
-    end: Instant
-    breakMin: number
-    createdAt: Instant
-    decidedAt: Instant | null
-}
+export type RequestRow = Omit<ShiftRequest, 'memberName' | 'substituteName'>
 
 export interface ScheduleTables {
     shiftTypes: ShiftTypeRow

@@ -1,4 +1,137 @@
-import type { requestRoutes } from '@staff/core/contract/requests'
+import type { requestRoutes, ShiftRequest } from '@staff/core/contract/requests'
+import { stateOn } from '@staff/core/staff/employment'
+import type { Db } from '../../db/database'
+import type { RequestRow } from '../../db/tables/schedule'
+import { newId } from '../../db/values'
 import type { Handlers } from '../../http/handler'
+import { Refusal } from '../../http/refusal'
+import { notify } from '../inbox/notify'
+import {
+    deleteShift,
+    handOver,
+    lockShift,
+    shiftParams,
+    tellOfShift,
+} from '../schedule/changes'
+import { ownedStores, storeById } from '../stores/stores'
+import { activeSubstitute, refuseClockedIn, SUBSTITUTE_FIELD } from './checks'
+import { requestById, requestPage } from './requests'
+import { copyOfShift } from './upkeep'
 
-export const requestHandlers: Handlers<typeof requestRoutes> = {}
+/** Changes a request that is still pending, so that two decisions at once make one. */
+async function close(
+    db: Db,
+    id: string,
+    changes: Partial<RequestRow>,
+): Promise<ShiftRequest> {
+    const { numUpdatedRows } = await db
+        .updateTable('requests')
+        .set(changes)
+        .where('id', '=', id)
+        .where('state', '=', 'pending')
+        .executeTakeFirst()
+    if (numUpdatedRows === 0n) throw new Refusal(409, 'requestClosed')
+    return requestById(db, id)
+}
+
+export const requestHandlers: Handlers<typeof requestRoutes> = {
+    createRequest: async (input, context) => {
+        const { db, now, today } = context
+        const { shift, holder } = await lockShift(db, input.shiftId)
+        if (stateOn(holder, today) !== 'active')
+            throw new Refusal(403, 'forbidden')
+        await refuseClockedIn(context, shift)
+        const isDayOff = input.type === 'day_off'
+        const named = isDayOff ? null : input.substituteMembershipId
+        if (named !== null) await activeSubstitute(context, shift, named)
+
+        const { storeId } = shift
+        const created = await db
+            .insertInto('requests')
+            .values({
+                ...input,
+                ...copyOfShift(shift),
+                id: newId(),
+                storeId,
+                membershipId: holder.id,
+                substituteMembershipId: named,
+                state: 'pending',
+                createdAt: now,
+            })
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('id')
+            .executeTakeFirst()
+        if (!created)
+            throw new Refusal(409, 'alreadyRequested', {}, { field: 'shiftId' })
+        await notify(context, {
+            userId: (await storeById(db, storeId)).ownerId,
+            storeId,
+            kind: isDayOff ? 'dayOffRequested' : 'substituteRequested',
+            params: { name: holder.name, ...shiftParams(shift) },
+            opens: 'requests',
+            subject: created.id,
+        })
+        return requestById(db, created.id)
+    },
+
+    listRequests: async ({ before }, context) => {
+        const storeIds = (await ownedStores(context)).map(({ id }) => id)
+        return requestPage(context.db, 'storeId', storeIds, before)
+    },
+
+    memberRequests: ({ membershipId, before }, { db }) =>
+        requestPage(db, 'membershipId', [membershipId], before),
+
+    cancelRequest: ({ requestId }, { db }) =>
+        close(db, requestId, { state: 'cancelled' }),
+
+    approveRequest: async ({ requestId, substituteMembershipId }, context) => {
+        const { db, now } = context
+        const request = await requestById(db, requestId)
+        if (request.state !== 'pending') throw new Refusal(409, 'requestClosed')
+        const held = await lockShift(db, request.shiftId)
+        const { shift } = held
+        await refuseClockedIn(context, shift)
+        const taker =
+            request.type === 'day_off'
+                ? null
+                : await activeSubstitute(
+                      context,
+                      shift,
+                      substituteMembershipId ?? request.substituteMembershipId,
+                  )
+        const approved = await close(db, requestId, {
+            ...copyOfShift(shift),
+            substituteMembershipId: taker?.id ?? null,
+            state: 'approved',
+            decidedAt: now,
+        })
+        if (taker) {
+            await handOver(context, shift, taker, SUBSTITUTE_FIELD)
+            const { name } = taker
+            await tellOfShift(context, held, 'substituteApproved', { name })
+        } else {
+            await deleteShift(db, shift.id)
+            await tellOfShift(context, held, 'dayOffApproved')
+        }
+        return approved
+    },
+
+    rejectRequest: async ({ requestId }, context) => {
+        const { db, now } = context
+        const rejected = await close(db, requestId, {
+            state: 'rejected',
+            decidedAt: now,
+        })
+        const { shift, holder } = await lockShift(db, rejected.shiftId)
+        await notify(context, {
+            userId: holder.userId,
+            storeId: shift.storeId,
+            kind: 'requestRejected',
+            params: shiftParams(shift),
+            opens: 'myRequests',
+            subject: requestId,
+        })
+        return rejected
+    },
+}

@@ -1,19 +1,28 @@
 import type { scheduleRoutes } from '@staff/core/contract/schedule'
 import { spanOn } from '@staff/core/time/interval'
-import { DAY, startOfDay, startOfWeek } from '@staff/core/time/seoul'
+import type { ShiftRow } from '../../db/tables/schedule'
 import { newId } from '../../db/values'
 import type { Handlers } from '../../http/handler'
-import { notify } from '../inbox/notify'
+import { Refusal } from '../../http/refusal'
+import { refreshPendingRequest } from '../requests/upkeep'
 import { memberById } from '../staff/members'
-import { storeById } from '../stores/stores'
+import {
+    checkPlacement,
+    deleteShift,
+    handOver,
+    lockShift,
+    saveShift,
+    tellOfShift,
+} from './changes'
+import { scheduleReadHandlers } from './reads'
+import { isPublished, presentShift } from './shifts'
+import { shiftTypeHandlers } from './shiftTypes'
+import { weekHandlers } from './weeks'
 
 export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {
-    createShiftType: (type, { db }) =>
-        db
-            .insertInto('shiftTypes')
-            .values({ ...type, id: newId() })
-            .returningAll()
-            .executeTakeFirstOrThrow(),
+    ...shiftTypeHandlers,
+    ...scheduleReadHandlers,
+    ...weekHandlers,
 
     assignShift: async ({ membershipId, shiftTypeId, date }, { db }) => {
         const type = await db
@@ -21,46 +30,57 @@ export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {
             .selectAll()
             .where('id', '=', shiftTypeId)
             .executeTakeFirstOrThrow()
-        const shift = {
+        const shift: ShiftRow = {
             ...type,
             ...spanOn(date, type.start, type.end),
             id: newId(),
             membershipId,
             shiftTypeId,
             date,
+            publishedAt: null,
+            changeReason: null,
         }
+        const holder = await memberById(db, membershipId)
+        await checkPlacement(db, { shift, holder })
         await db.insertInto('shifts').values(shift).execute()
-        return { ...shift, published: false }
+        return presentShift(shift)
     },
 
-    publishWeek: async ({ storeId, week: day }, context) => {
-        const { db, now } = context
-        const week = startOfWeek(
-            day,
-            (await storeById(db, storeId)).weekStartDay,
-        )
-        const published = await db
-            .updateTable('shifts')
-            .set({ publishedAt: now })
-            .where('storeId', '=', storeId)
-            .where('start', '>=', startOfDay(week))
-            .where('start', '<', startOfDay(week) + 7 * DAY)
-            .where('publishedAt', 'is', null)
-            .returning('membershipId')
-            .execute()
-        for (const id of new Set(
-            published.map((shift) => shift.membershipId),
-        )) {
-            const { userId } = await memberById(db, id)
-            await notify(context, {
-                userId,
-                storeId,
-                kind: 'schedulePublished',
-                params: { week },
-                opens: 'mySchedule',
-                subject: week,
-            })
-        }
+    retimeShift: async ({ shiftId, start, end, breakMin, reason }, context) => {
+        const { db } = context
+        const { shift: before, holder } = await lockShift(db, shiftId)
+        const span = spanOn(before.date, start, end)
+        const isUnchanged =
+            span.start === before.start &&
+            span.end === before.end &&
+            breakMin === before.breakMin
+        if (isUnchanged) return presentShift(before)
+        if (reason === null && isPublished(before))
+            throw new Refusal(400, 'retimeNeedsReason', {}, { field: 'reason' })
+
+        const after = { ...before, ...span, breakMin, changeReason: reason }
+        await checkPlacement(db, { shift: after, holder })
+        const shift = await saveShift(context, before, after)
+        await refreshPendingRequest(db, shift)
+        await tellOfShift(context, { shift, holder }, 'shiftRetimed', {
+            breakMin,
+            reason: reason ?? '',
+        })
+        return presentShift(shift)
+    },
+
+    reassignShift: async ({ shiftId, membershipId }, context) => {
+        const held = await lockShift(context.db, shiftId)
+        const taker = await memberById(context.db, membershipId)
+        const moved = await handOver(context, held.shift, taker, 'membershipId')
+        await tellOfShift(context, held, 'shiftTaken')
+        return presentShift(moved)
+    },
+
+    removeShift: async ({ shiftId }, context) => {
+        const held = await lockShift(context.db, shiftId)
+        await deleteShift(context.db, shiftId)
+        await tellOfShift(context, held, 'shiftTaken')
         return {}
     },
 }

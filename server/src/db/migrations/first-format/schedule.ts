@@ -21,7 +21,8 @@ create table shifts (
     start bigint not null,
     "end" bigint not null,
     "breakMin" integer not null,
-    "publishedAt" bigint
+    "publishedAt" bigint,
+    "changeReason" text
 );
 create index "shiftsByMember" on shifts ("membershipId", start);
 create index "shiftsByStore" on shifts ("storeId", start);
@@ -46,5 +47,7 @@ create table requests (
 );
 create index "requestsByStore" on requests ("storeId", state, date);
 create index "requestsByMember" on requests ("membershipId", date);
+create index "requestPagesByStore" on requests ("storeId", id);
+create index "requestPagesByMember" on requests ("membershipId", id);
 create unique index "onePendingRequest" on requests ("shiftId") where state = 'pending'
 `

@@ -1,0 +1,57 @@
+// Reading requests, with the names of the people in them.
+import {
+    EARLIER_REQUESTS_PAGE,
+    MAX_PENDING_LISTED,
+    type RequestPage,
+    type ShiftRequest,
+} from '@staff/core/contract/requests'
+import { MAX } from 'uuid'
+import type { Db } from '../../db/database'
+
+const selectRequests = (db: Db) =>
+    db
+        .selectFrom('requests')
+        .innerJoin('memberships as asker', 'asker.id', 'requests.membershipId')
+        .leftJoin(
+            'memberships as substitute',
+            'substitute.id',
+            'requests.substituteMembershipId',
+        )
+        .selectAll('requests')
+        .select([
+            'asker.name as memberName',
+            'substitute.name as substituteName',
+        ])
+
+export const requestById = (db: Db, id: string): Promise<ShiftRequest> =>
+    selectRequests(db).where('requests.id', '=', id).executeTakeFirstOrThrow()
+
+/** The requests of some stores, or of some members. */
+export async function requestPage(
+    db: Db,
+    column: 'storeId' | 'membershipId',
+    ids: readonly string[],
+    before: string | undefined,
+): Promise<RequestPage> {
+    if (ids.length === 0) return { pending: [], earlier: [], more: false }
+    const theirs = selectRequests(db).where(`requests.${column}`, 'in', ids)
+    const pending = before
+        ? []
+        : await theirs
+              .where('state', '=', 'pending')
+              .orderBy('start')
+              .orderBy('requests.id')
+              .limit(MAX_PENDING_LISTED)
+              .execute()
+    const earlier = await theirs
+        .where('state', '!=', 'pending')
+        .where('requests.id', '<', before ?? MAX)
+        .orderBy('requests.id', 'desc')
+        .limit(EARLIER_REQUESTS_PAGE + 1)
+        .execute()
+    return {
+        pending,
+        earlier: earlier.slice(0, EARLIER_REQUESTS_PAGE),
+        more: earlier.length > EARLIER_REQUESTS_PAGE,
+    }
+}
