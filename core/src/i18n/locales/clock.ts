@@ -1,3 +1,197 @@
-export const en = { errors: {}, notices: {}, words: {} }
+export const en = {
+    errors: {
+        notEmployedToday:
+            'You can clock only from your first workday through your last.',
+        chooseStore: 'You work at more than one store. Choose which.',
+        alreadyClockedIn:
+            'You have been clocked in since {{since, moment}}. Clock out first.',
+        clockedInElsewhere:
+            'You are clocked in at another store. Clock out there first.',
+        notClockedIn: 'You are not clocked in.',
+        qrIsOff: 'QR clock-in is off for this store.',
+        timeInFuture: 'That time is still to come.',
+        outBeforeIn:
+            'The clock-out would be before the clock-in, {{start, moment}}.',
+        sessionsOverlap: 'This would overlap other work by the same person.',
+        secondOpenSession:
+            'This person has clocked in again since, and cannot be clocked in twice.',
+        outsideEmployment: 'This person was not employed on {{date, fullDay}}.',
+        outNeedsIn:
+            'This clock-out has no clock-in. Add its clock-in, or reject it.',
+        recordRejected: 'A rejected record cannot be edited.',
+        attemptRejected:
+            'This attempt was not recorded as work. Add the work instead.',
+        nothingMissing: 'This work already has a clock-in and a clock-out.',
+        reasonNeeded: 'Give a reason for rejecting an accepted record.',
+    },
+    notices: {
+        late: {
+            title: '{{name}} was {{lateMin, minutes}} late',
+            body: '{{shift}}, {{start, moment}}',
+        },
+        absent: {
+            title: '{{name}} has not clocked in',
+            body: '{{shift}}, {{start, moment}}',
+        },
+        recordFlagged: {
+            title: 'A record of {{name}} needs a look',
+            body: 'It is not paid until you accept it.',
+        },
+        recordAdded: {
+            title: 'The owner added a record at {{time, moment}}',
+            body: 'Reason: {{reason}}',
+        },
+        recordEdited: {
+            title: 'Your record was moved from {{from, moment}} to {{time, moment}}',
+            body: 'Reason: {{reason}}',
+        },
+        recordAccepted: {
+            title: 'Your record of {{time, moment}} was accepted',
+            body: 'You can see it in My records.',
+        },
+        recordRejected: {
+            title: 'Your record of {{time, moment}} was rejected',
+            body: 'Open it to see more, and ask the owner if this is a mistake.',
+        },
+    },
+    words: {
+        status: {
+            accepted: 'Accepted',
+            flagged: 'Needs review',
+            rejected: 'Not recorded',
+            acceptedByOwner: 'Accepted by owner',
+            rejectedByOwner: 'Rejected by owner',
+        },
+        cause: {
+            mock_location: 'The location was faked',
+            no_fix: 'No location was available',
+            low_accuracy: 'The location was too rough',
+            no_clock_in: 'Clocked out with no clock-in',
+            forgot_clock_out: 'Forgot to clock out, and gave the time later',
+            overlong: 'Clocked out long after the work should have ended',
+            outside: 'Not at store',
+            qr_off: 'QR clock-in is off for this store',
+            qr_expired: 'The QR code had expired',
+            qr_unknown: "The QR code was replaced, or is not this store's",
+            poster_unconfirmed: 'Poster scanned with no confirmed location',
+            browser: 'Location from a browser, where a fake cannot be detected',
+        },
+        unscheduled: 'Unscheduled',
+        csv: {
+            fileName: 'attendance',
+            date: 'Work day',
+            store: 'Store',
+            name: 'Name',
+            shift: 'Shift',
+            in: 'Clock-in',
+            inStatus: 'Clock-in status',
+            out: 'Clock-out',
+            outStatus: 'Clock-out status',
+            breakMin: 'Break (min)',
+            workedMin: 'Paid (min)',
+            lateMin: 'Late (min)',
+            notes: 'Notes',
+            absent: 'Absent',
+            firstRecorded: 'First recorded {{time, moment}}',
+        },
+    },
+}
 
-export const ko: typeof en = { errors: {}, notices: {}, words: {} }
+export const ko: typeof en = {
+    errors: {
+        notEmployedToday:
+            '첫 근무일부터 마지막 근무일까지만 출퇴근을 기록할 수 있어요.',
+        chooseStore: '근무하는 매장이 여러 곳이에요. 매장을 골라 주세요.',
+        alreadyClockedIn:
+            '{{since, moment}}부터 근무 중이에요. 먼저 퇴근해 주세요.',
+        clockedInElsewhere:
+            '다른 매장에서 근무 중이에요. 그 매장에서 먼저 퇴근해 주세요.',
+        notClockedIn: '지금은 근무 중이 아니에요.',
+        qrIsOff: '이 매장은 QR 출퇴근이 꺼져 있어요.',
+        timeInFuture: '아직 오지 않은 시각이에요.',
+        outBeforeIn: '퇴근이 출근({{start, moment}})보다 앞서요.',
+        sessionsOverlap: '같은 직원의 다른 근무와 시간이 겹쳐요.',
+        secondOpenSession:
+            '이 직원은 그 뒤에 다시 출근했어요. 두 번 출근한 상태가 될 수 없어요.',
+        outsideEmployment:
+            '{{date, fullDay}}은 이 직원의 재직 기간이 아니에요.',
+        outNeedsIn:
+            '출근 기록이 없는 퇴근이에요. 출근 시각을 넣거나 거절해 주세요.',
+        recordRejected: '거절된 기록은 수정할 수 없어요.',
+        attemptRejected:
+            '근무로 기록되지 않은 시도예요. 근무를 직접 추가해 주세요.',
+        nothingMissing: '이 근무에는 출근과 퇴근이 모두 있어요.',
+        reasonNeeded: '인정된 기록을 거절하는 사유를 입력해 주세요.',
+    },
+    notices: {
+        late: {
+            title: '{{name}} 님이 {{lateMin, minutes}} 지각했어요',
+            body: '{{shift}}, {{start, moment}}',
+        },
+        absent: {
+            title: '{{name}} 님이 출근하지 않았어요',
+            body: '{{shift}}, {{start, moment}}',
+        },
+        recordFlagged: {
+            title: '{{name}} 님의 기록을 확인해 주세요',
+            body: '승인하기 전에는 급여에 들어가지 않아요.',
+        },
+        recordAdded: {
+            title: '사장님이 {{time, moment}} 기록을 추가했어요',
+            body: '사유: {{reason}}',
+        },
+        recordEdited: {
+            title: '기록이 수정되었어요: {{from, moment}} → {{time, moment}}',
+            body: '사유: {{reason}}',
+        },
+        recordAccepted: {
+            title: '{{time, moment}} 기록이 승인되었어요',
+            body: '내 출퇴근 기록에서 볼 수 있어요.',
+        },
+        recordRejected: {
+            title: '{{time, moment}} 기록이 거절되었어요',
+            body: '자세한 내용을 확인하고, 착오라면 사장님께 문의해 주세요.',
+        },
+    },
+    words: {
+        status: {
+            accepted: '정상',
+            flagged: '확인 필요',
+            rejected: '기록 안 됨',
+            acceptedByOwner: '사장님 승인',
+            rejectedByOwner: '사장님 거절',
+        },
+        cause: {
+            mock_location: '조작된 위치예요',
+            no_fix: '위치를 확인하지 못했어요',
+            low_accuracy: '위치가 부정확해요',
+            no_clock_in: '출근 없이 퇴근했어요',
+            forgot_clock_out: '퇴근을 잊어 나중에 시각을 입력했어요',
+            overlong: '근무가 끝나고 한참 뒤에 퇴근했어요',
+            outside: '매장 밖이에요',
+            qr_off: '이 매장은 QR 출퇴근이 꺼져 있어요',
+            qr_expired: '만료된 QR 코드예요',
+            qr_unknown: '교체되었거나 이 매장의 것이 아닌 QR 코드예요',
+            poster_unconfirmed: '위치 확인 없이 포스터를 스캔했어요',
+            browser: '조작을 가려낼 수 없는 브라우저 위치예요',
+        },
+        unscheduled: '일정 외 근무',
+        csv: {
+            fileName: '출퇴근기록',
+            date: '근무일',
+            store: '매장',
+            name: '이름',
+            shift: '근무',
+            in: '출근',
+            inStatus: '출근 상태',
+            out: '퇴근',
+            outStatus: '퇴근 상태',
+            breakMin: '휴게(분)',
+            workedMin: '유급 근무(분)',
+            lateMin: '지각(분)',
+            notes: '비고',
+            absent: '결근',
+            firstRecorded: '최초 기록 {{time, moment}}',
+        },
+    },
+}

@@ -1,30 +1,22 @@
+import type {
+    ClockRecord,
+    RecordChange,
+    SessionState,
+} from '@staff/core/contract/attendance'
 import type { Instant } from '@staff/core/time/seoul'
 import type { Flag } from '../values'
 
-export interface ClockRecordRow {
-    id: string
+export interface ClockRecordRow extends ClockRecord {
     storeId: string
     membershipId: string
+    /** Null for a rejected attempt, and for an out with no in. */
+    sessionId: string | null
+    /** The link when the record was made or last changed. Screens work it out afresh. */
     shiftId: string | null
-    kind: 'in' | 'out'
-    /** When the record was first made. Never changes. */
-    serverTime: Instant
-    /** The time that counts, after any edit. */
-    time: Instant
+    /** Erased after 90 days, and never kept for a rejected attempt. */
     lat: number | null
     lng: number | null
-    accuracyM: number | null
-    distanceM: number | null
-    method: 'gps' | 'qr' | 'manual'
-    platform: string | null
-    status:
-        | 'accepted'
-        | 'flagged'
-        | 'rejected'
-        | 'acceptedByOwner'
-        | 'rejectedByOwner'
-    flagReason: string | null
-    mark: string | null
+    editedBy: string | null
     /** Flagged and undecided, or marked and not yet seen. */
     awaitsReview: Flag
 }
@@ -39,14 +31,18 @@ export interface WorkSessionRow {
     outRecordId: string | null
     start: Instant
     end: Instant | null
-    /**
-     * `paid`: both records are accepted. `doubtful`: closed, and a record awaits a decision.
-     * `unpaid`: its out was rejected. `void`: its in was rejected, so it occupies no time.
-     */
-    state: 'open' | 'paid' | 'doubtful' | 'unpaid' | 'void'
+    state: SessionState
+}
+
+export interface RecordChangeRow extends Omit<RecordChange, 'byName'> {
+    recordId: string
+    byUserId: string
 }
 
 export interface AttendanceTables {
     clockRecords: ClockRecordRow
     workSessions: WorkSessionRow
+    recordChanges: RecordChangeRow
+    /** How far each timer has got, so that it catches up after a restart. */
+    timerProgress: { name: string; doneUntil: Instant }
 }

@@ -1,4 +1,107 @@
-import type { clockRoutes } from '@staff/core/contract/clock'
-import type { Handlers } from '../../http/handler'
+import { RUN_REACH } from '@staff/core/attendance/run'
+import {
+    flagged,
+    judgeGps,
+    judgePoster,
+    rejected,
+    type Verdict,
+} from '@staff/core/attendance/verdict'
+import type { clockRoutes, Press } from '@staff/core/contract/clock'
+import type { Context, Handlers } from '../../http/handler'
+import { Refusal } from '../../http/refusal'
+import { alertOnShiftsStarting } from '../attendance/alerts'
+import { openSessionOf } from '../attendance/rows'
+import { checkTimes } from '../attendance/sessions'
+import { changeStore } from '../stores/handlers'
+import { newQrSecret } from '../stores/secrets'
+import { storeById } from '../stores/stores'
+import { situationOf, type Post } from './post'
+import { recordAttempt } from './press'
+import { drawCodes, identifyCode } from './qrCodes'
 
-export const clockHandlers: Handlers<typeof clockRoutes> = {}
+const NO_READING = { lat: null, lng: null, accuracyM: null, mock: null }
+
+/** In local mode the browser is how the app is tried, so it is taken at its word. */
+const isUnverifiable = ({ platform }: Press, { settings }: Context): boolean =>
+    platform === 'web' && !settings.local
+
+function judgeScan(
+    post: Post,
+    scan: Press & { code: string },
+    context: Context,
+): Verdict {
+    const store = { ...post, id: post.storeId }
+    const found = identifyCode(store, scan.code, context.now)
+    if (found === 'live') return { status: 'accepted' }
+    return found === 'poster'
+        ? judgePoster(post, scan, isUnverifiable(scan, context))
+        : rejected(found)
+}
+
+export const clockHandlers: Handlers<typeof clockRoutes> = {
+    clock: async (press, context) => {
+        const situation = await situationOf(context, press)
+        return recordAttempt(context, {
+            ...situation,
+            press,
+            method: 'gps',
+            time: context.now,
+            verdict: judgeGps(
+                situation.post,
+                press,
+                isUnverifiable(press, context),
+            ),
+        })
+    },
+
+    clockByQr: async (press, context) => {
+        const situation = await situationOf(context, press)
+        return recordAttempt(context, {
+            ...situation,
+            press,
+            method: 'qr',
+            time: context.now,
+            verdict: judgeScan(situation.post, press, context),
+        })
+    },
+
+    reportClockOut: async ({ leftAt, platform }, context) => {
+        const open = await openSessionOf(context.db, context.caller.id)
+        if (!open) throw new Refusal(409, 'notClockedIn')
+        checkTimes({ start: open.start, end: leftAt }, context.now)
+        const reply = await recordAttempt(context, {
+            ...(await situationOf(context, { kind: 'out' })),
+            press: { ...NO_READING, platform },
+            method: 'manual',
+            time: leftAt,
+            verdict: flagged('forgot_clock_out'),
+        })
+        // While it was open, the session covered the later shifts of its run.
+        await alertOnShiftsStarting(context, open.membershipId, {
+            start: leftAt,
+            end: leftAt + RUN_REACH.after,
+        })
+        return reply
+    },
+
+    qrCodes: async ({ storeId }, { db, now }) => {
+        const store = await storeById(db, storeId)
+        if (!store.qrEnabled) throw new Refusal(409, 'qrIsOff')
+        return drawCodes(store, now)
+    },
+
+    setQrEnabled: ({ storeId, enabled }, context) =>
+        changeStore(
+            context,
+            storeId,
+            // A new secret, so that turning it on again revives no old poster.
+            enabled
+                ? { qrEnabled: 1 }
+                : { qrEnabled: 0, qrSecret: newQrSecret() },
+        ).then(() => ({})),
+
+    regenerateQr: ({ storeId }, context) =>
+        changeStore(context, storeId, { qrSecret: newQrSecret() }).then(
+            () => ({}),
+        ),
+}

@@ -3,6 +3,7 @@ create table "clockRecords" (
     id text not null primary key,
     "storeId" text not null references stores,
     "membershipId" text not null references memberships,
+    "sessionId" text,
     "shiftId" text,
     kind text not null,
     "serverTime" bigint not null,
@@ -15,11 +16,15 @@ create table "clockRecords" (
     platform text,
     status text not null,
     "flagReason" text,
+    "rejectReason" text,
     mark text,
+    "editedBy" text,
+    "editReason" text,
     "awaitsReview" integer not null
 );
 create index "recordsByMember" on "clockRecords" ("membershipId", time);
 create index "recordsToReview" on "clockRecords" ("storeId", time) where "awaitsReview" = 1;
+create index "recordsWithCoordinates" on "clockRecords" ("serverTime") where lat is not null;
 
 create table "workSessions" (
     id text not null primary key,
@@ -33,5 +38,24 @@ create table "workSessions" (
     state text not null
 );
 create index "sessionsByMember" on "workSessions" ("membershipId", start);
-create unique index "oneOpenSession" on "workSessions" ("userId") where state = 'open'
+create unique index "oneOpenSession" on "workSessions" ("userId") where state = 'open';
+
+create table "recordChanges" (
+    "recordId" text not null references "clockRecords",
+    id text not null,
+    action text not null,
+    "byUserId" text not null references users,
+    at bigint not null,
+    "fromTime" bigint,
+    "toTime" bigint not null,
+    "fromStatus" text,
+    "toStatus" text not null,
+    reason text,
+    primary key ("recordId", id)
+);
+
+create table "timerProgress" (
+    name text not null primary key,
+    "doneUntil" bigint not null
+)
 `

@@ -1,0 +1,78 @@
+import type { RosterEntry } from '../contract/home'
+import type { Shift } from '../contract/schedule'
+import { dayOf, MINUTE, type Instant } from '../time/seoul'
+import { isOverdue, linkedShift, runOf } from './run'
+import type { WorkSession } from './sessions'
+import { attendanceAt, sessionsCovering, type Timeline } from './shiftStatus'
+
+export type RosterLine = Omit<RosterEntry, 'membershipId' | 'storeId' | 'name'>
+
+/** The shift of its run that an open session has reached; none for unscheduled work. */
+const shiftReached = (
+    open: WorkSession,
+    shifts: readonly Shift[],
+    now: Instant,
+): Shift | undefined =>
+    runOf(open, shifts)
+        .filter((shift) => shift.start <= now)
+        .pop() ?? linkedShift(open.start, shifts)
+
+function shiftLine(
+    shift: Shift,
+    timeline: Timeline<Shift>,
+    now: Instant,
+    isBeingWorked: boolean,
+): Omit<RosterLine, 'overlong'> {
+    const { status, arrival, lateMin } = attendanceAt(shift, timeline, now)
+    const line = { shift, arrival, lateMin, leftAt: null }
+    if (isBeingWorked)
+        return { ...line, state: status === 'late' ? 'late' : 'working' }
+    if (status === 'absent') return { ...line, state: 'absent' }
+    if (status === 'pending') {
+        const waited = Math.max(0, Math.floor((now - shift.start) / MINUTE))
+        return { ...line, state: 'notStarted', arrival: null, lateMin: waited }
+    }
+    const leftAt = sessionsCovering(shift, timeline).at(-1)?.end ?? null
+    return { ...line, state: 'done', leftAt }
+}
+
+/** One member's part of today's roster, with last night's shift while it still runs. */
+export function rosterLines(
+    timeline: Timeline<Shift>,
+    now: Instant,
+): RosterLine[] {
+    const { shifts, sessions } = timeline
+    const today = dayOf(now)
+    const open = sessions.find((session) => session.state === 'open')
+    const current = open && shiftReached(open, shifts, now)
+    const overlong = open !== undefined && isOverdue(open.start, shifts, now)
+
+    const scheduled = shifts
+        .filter(
+            (shift) =>
+                shift.date === today ||
+                shift === current ||
+                (shift.start <= now && now < shift.end),
+        )
+        .map((shift) => ({
+            ...shiftLine(shift, timeline, now, shift === current),
+            overlong: overlong && shift === current,
+        }))
+    const unscheduled = sessions
+        .filter((session) =>
+            session === open
+                ? !current
+                : session.state !== 'void' &&
+                  dayOf(session.start) === today &&
+                  runOf(session, shifts).length === 0,
+        )
+        .map((session): RosterLine => ({
+            shift: null,
+            state: session === open ? 'working' : 'done',
+            arrival: session.start,
+            leftAt: session.end,
+            lateMin: 0,
+            overlong: overlong && session === open,
+        }))
+    return [...scheduled, ...unscheduled]
+}

@@ -1,0 +1,78 @@
+// Tells the owner of late and absent shifts, once for each.
+import { attendanceAt } from '@staff/core/attendance/shiftStatus'
+import type { Interval } from '@staff/core/time/interval'
+import { DAY } from '@staff/core/time/seoul'
+import { precompiled } from '../../db/precompiled'
+import type { Moment } from '../../http/handler'
+import { notify } from '../inbox/notify'
+import {
+    oneMember,
+    sessionsDuring,
+    timelinesDuring,
+    type MemberTimeline,
+    type PublishedShift,
+} from './timelines'
+
+const findPeople = precompiled((db, args: { membershipId: string }) =>
+    db
+        .selectFrom('memberships')
+        .innerJoin('stores', 'stores.id', 'storeId')
+        .select(['memberships.name', 'ownerId'])
+        .where('memberships.id', '=', args.membershipId),
+)
+
+async function alertIfDue(
+    moment: Moment,
+    shift: PublishedShift,
+    timeline: MemberTimeline,
+): Promise<void> {
+    // Nobody could have been on time for a shift that they were given after its start.
+    if (shift.publishedAt === null || shift.publishedAt > shift.start) return
+    const { status, lateMin } = attendanceAt(shift, timeline, moment.now)
+    if (status !== 'late' && status !== 'absent') return
+    const [people] = await findPeople(moment.db, shift)
+    if (!people) return
+    await notify(moment, {
+        key: `shift:${shift.id}`,
+        kind: status,
+        userId: people.ownerId,
+        storeId: shift.storeId,
+        params: {
+            name: people.name,
+            shift: shift.name,
+            start: shift.start,
+            lateMin,
+        },
+        opens: 'attendance',
+        subject: shift.date,
+    })
+}
+
+/** For a press, which has the member's shifts at hand. */
+export async function alertOnShift(
+    moment: Moment,
+    shift: PublishedShift,
+    shifts: PublishedShift[],
+): Promise<void> {
+    const member = oneMember(shift.membershipId)
+    const sessions = await sessionsDuring(moment.db, member, shift)
+    await alertIfDue(moment, shift, { shifts, sessions })
+}
+
+/** Judges a member's shifts that start within a span, both ends included. */
+export async function alertOnShiftsStarting(
+    moment: Moment,
+    membershipId: string,
+    { start, end }: Interval,
+): Promise<void> {
+    const timelines = await timelinesDuring(
+        moment.db,
+        oneMember(membershipId),
+        // No shift is longer than a day.
+        { start, end: end + DAY },
+    )
+    for (const timeline of timelines.values())
+        for (const shift of timeline.shifts)
+            if (start <= shift.start && shift.start <= end)
+                await alertIfDue(moment, shift, timeline)
+}

@@ -1,0 +1,104 @@
+import type {
+    attendanceRoutes,
+    ClockRecord,
+    LogDay,
+    LogEntry,
+} from '@staff/core/contract/attendance'
+import { translatorFor, type Translate } from '@staff/core/i18n/translator'
+import { dayOf, timeOf } from '@staff/core/time/seoul'
+import { stringify } from 'csv-stringify/sync'
+import type { Handler } from '../../http/handler'
+import { ownedStores } from '../stores/stores'
+import { ownerLog } from './log'
+
+const COLUMNS = [
+    'date',
+    'store',
+    'name',
+    'shift',
+    'in',
+    'inStatus',
+    'out',
+    'outStatus',
+    'breakMin',
+    'workedMin',
+    'lateMin',
+    'notes',
+] as const
+
+type Row = { storeId: string } & Partial<
+    Record<(typeof COLUMNS)[number], string | number | null>
+>
+
+const wallTime = (record: ClockRecord | null): string | null =>
+    record && `${dayOf(record.time)} ${timeOf(record.time)}`
+
+function notesOn(record: ClockRecord | null, t: Translate): (string | null)[] {
+    if (!record) return []
+    const cause = record.flagReason ?? record.rejectReason ?? record.mark
+    const wasMoved =
+        record.method !== 'manual' && record.time !== record.serverTime
+    return [
+        cause && t(`clock.cause.${cause}`),
+        wasMoved
+            ? t('clock.csv.firstRecorded', { time: record.serverTime })
+            : null,
+        record.editReason,
+    ]
+}
+
+function entryRow(entry: LogEntry, t: Translate): Row {
+    const statusOf = (record: ClockRecord | null): string | null =>
+        record && t(`clock.status.${record.status}`)
+    const notes = new Set([...notesOn(entry.in, t), ...notesOn(entry.out, t)])
+    return {
+        ...entry,
+        shift: entry.shift?.name ?? (entry.state && t('clock.unscheduled')),
+        in: wallTime(entry.in),
+        inStatus: statusOf(entry.in),
+        out: wallTime(entry.out),
+        outStatus: statusOf(entry.out),
+        notes: [...notes].filter(Boolean).join('; '),
+    }
+}
+
+const dayRows = ({ entries, shifts }: LogDay, t: Translate): Row[] => [
+    ...entries.map((entry) => entryRow(entry, t)),
+    ...shifts
+        .filter(({ status }) => status === 'absent')
+        .map(({ storeId, name, shift }) => ({
+            storeId,
+            name,
+            shift: shift.name,
+            notes: t('clock.csv.absent'),
+        })),
+]
+
+export const attendanceCsv: Handler<
+    typeof attendanceRoutes.attendanceCsv
+> = async (filter, context) => {
+    const t = translatorFor(context.language)
+    const stores = await ownedStores(context)
+    const storeNames = new Map(stores.map(({ id, name }) => [id, name]))
+    const rows = (await ownerLog(filter, context)).flatMap((day) =>
+        dayRows(day, t).map((row) => ({
+            ...row,
+            date: day.date,
+            store: storeNames.get(row.storeId),
+        })),
+    )
+    const csv = stringify(rows, {
+        columns: COLUMNS.map((key) => ({ key, header: t(`clock.csv.${key}`) })),
+        header: true,
+        // Without the mark, Korean Excel reads the file as CP949.
+        bom: true,
+        escape_formulas: true,
+        record_delimiter: 'windows',
+        quoted_match: /[\r\n]/,
+    })
+    return {
+        name: `${t('clock.csv.fileName')}_${filter.from}_${filter.to}.csv`,
+        type: 'text/csv; charset=utf-8',
+        bytes: Buffer.from(csv),
+    }
+}

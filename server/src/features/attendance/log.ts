@@ -1,0 +1,137 @@
+import { logLines } from '@staff/core/attendance/log'
+import type { LogDay, LogEntry } from '@staff/core/contract/attendance'
+import { byStart, sumOf } from '@staff/core/pay/workedTime'
+import { addDays, dayOf, eachDay, type Day } from '@staff/core/time/seoul'
+import { precompiled } from '../../db/precompiled'
+import type { ClockRecordRow } from '../../db/tables/attendance'
+import type { MembershipRow } from '../../db/tables/staff'
+import type { Context } from '../../http/handler'
+import { spanOfDays } from '../schedule/shifts'
+import { memberById, membersOf } from '../staff/members'
+import { ownedStores } from '../stores/stores'
+import {
+    crewIds,
+    forCrew,
+    oneMember,
+    timelinesDuring,
+    type Crew,
+} from './timelines'
+
+interface Period {
+    readonly from: Day
+    readonly to: Day
+}
+
+type Log = Map<Day, Omit<LogDay, 'date' | 'workedMin'>>
+
+const findRecords = forCrew((by) =>
+    precompiled((db, args) =>
+        db
+            .selectFrom('clockRecords')
+            .selectAll()
+            .where('membershipId', 'in', crewIds(db, by, args.id))
+            .where('time', '>=', args.start)
+            .where('time', '<=', args.end),
+    ),
+)
+
+const loneEntry = (
+    record: ClockRecordRow,
+): Omit<LogEntry, 'membershipId' | 'storeId' | 'name'> => ({
+    state: null,
+    in: record.kind === 'in' ? record : null,
+    out: record.kind === 'out' ? record : null,
+    shift: null,
+    overdue: false,
+    lateMin: 0,
+    workedMin: 0,
+    breakMin: 0,
+})
+
+async function fill(
+    log: Log,
+    { db, now }: Context,
+    crew: Crew,
+    members: readonly MembershipRow[],
+    { from, to }: Period,
+): Promise<void> {
+    // Nights cross the period's ends, and a break depends on every session of its shift.
+    const span = spanOfDays(addDays(from, -1), addDays(to, 2))
+    const timelines = await timelinesDuring(db, crew, span)
+    const lines = members.map(({ id, storeId, name }) => ({
+        whose: { membershipId: id, storeId, name },
+        ...logLines(timelines.get(id) ?? { shifts: [], sessions: [] }, now),
+    }))
+
+    const reach = { ...spanOfDays(from, to) }
+    for (const { session, date } of lines.flatMap((each) => each.sessions)) {
+        if (!log.has(date)) continue
+        reach.start = Math.min(reach.start, session.start)
+        reach.end = Math.max(reach.end, session.end ?? session.start)
+    }
+    const records = await findRecords(db, crew, reach)
+    const byId = new Map<string | null, ClockRecordRow>(
+        records.map((record) => [record.id, record]),
+    )
+    const lone = records.filter(({ sessionId }) => sessionId === null)
+
+    for (const { whose, sessions, shifts } of lines) {
+        for (const line of shifts)
+            log.get(line.shift.date)?.shifts.push({ ...whose, ...line })
+        for (const { session, date, ...line } of sessions) {
+            log.get(date)?.entries.push({
+                ...whose,
+                ...line,
+                state: session.state,
+                in: byId.get(session.inRecordId) ?? null,
+                out: byId.get(session.outRecordId) ?? null,
+            })
+        }
+        for (const record of lone) {
+            if (record.membershipId !== whose.membershipId) continue
+            const entry = { ...whose, ...loneEntry(record) }
+            log.get(dayOf(record.time))?.entries.push(entry)
+        }
+    }
+}
+
+const emptyLog = ({ from, to }: Period): Log =>
+    new Map(
+        eachDay(from, to).map((date) => [date, { entries: [], shifts: [] }]),
+    )
+
+const timeOf = (entry: LogEntry): number => (entry.in ?? entry.out)?.time ?? 0
+
+/** Only the days on which something happened or was planned. */
+const daysOf = (log: Log): LogDay[] =>
+    [...log]
+        .filter(([, day]) => day.entries.length + day.shifts.length > 0)
+        .map(([date, { entries, shifts }]) => ({
+            date,
+            workedMin: sumOf(entries, (entry) => entry.workedMin),
+            entries: entries.toSorted((a, b) => timeOf(a) - timeOf(b)),
+            shifts: shifts.toSorted((a, b) => byStart(a.shift, b.shift)),
+        }))
+
+export async function memberLog(
+    { membershipId, ...period }: Period & { membershipId: string },
+    context: Context,
+): Promise<LogDay[]> {
+    const log = emptyLog(period)
+    const member = await memberById(context.db, membershipId)
+    await fill(log, context, oneMember(membershipId), [member], period)
+    return daysOf(log)
+}
+
+export async function ownerLog(
+    { membershipId, ...period }: Period & { membershipId?: string },
+    context: Context,
+): Promise<LogDay[]> {
+    if (membershipId) return memberLog({ ...period, membershipId }, context)
+    const log = emptyLog(period)
+    for (const { id } of await ownedStores(context)) {
+        const members = await membersOf(context.db, id)
+        await fill(log, context, { by: 'storeId', id }, members, period)
+    }
+    return daysOf(log)
+}

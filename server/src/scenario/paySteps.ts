@@ -1,0 +1,3 @@
+import type { StepTable } from './step'
+
+export const paySteps: StepTable = {}
