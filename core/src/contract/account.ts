@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { Id, clearable, Phone, text } from './fields'
-import type { RouteTable } from './route'
+import { Done, type RouteTable } from './route'
 import { MembershipState } from './staff'
 import { Store } from './stores'
 
@@ -58,5 +58,12 @@ export const accountRoutes = {
         summary: 'Change the name, phone or push token',
         input: ProfileInput,
         reply: User,
+    },
+    deleteAccount: {
+        method: 'DELETE',
+        path: '/me',
+        access: 'signedIn',
+        summary: 'Remove the sign-in and personal data; labour records stay',
+        reply: Done,
     },
 } as const satisfies RouteTable

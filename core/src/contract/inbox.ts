@@ -3,6 +3,8 @@ import { Id } from './fields'
 import { Done, type RouteTable } from './route'
 
 export const INBOX_PAGE = 50
+/** One more than the bell's badge can count. */
+export const MAX_UNREAD = 10
 
 /** The screen that a notice leads to. */
 export const Destination = z.enum([
@@ -45,6 +47,13 @@ export const inboxRoutes = {
         summary: "A page of the caller's notices, newest first",
         input: z.object({ before: Id.optional() }),
         reply: z.object({ notices: z.array(Notice), more: z.boolean() }),
+    },
+    unreadNotices: {
+        method: 'GET',
+        path: '/inbox/unread',
+        access: 'signedIn',
+        summary: 'The newest unread notices, for the app to poll',
+        reply: z.array(Notice),
     },
     markInboxRead: {
         method: 'POST',

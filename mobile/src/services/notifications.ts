@@ -17,16 +17,16 @@ Notifications.setNotificationHandler({
         }),
 })
 
-/** Asks once. Whoever says no still has the list behind the bell. */
+/** Asks while the system allows it. Whoever says no still has the list behind the bell. */
 export async function askToNotify(): Promise<void> {
     // Android 13 shows its prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync(channelId, {
         name: i18n.t('inbox.title'),
         importance: Notifications.AndroidImportance.HIGH,
     })
-    const { status } = await Notifications.getPermissionsAsync()
-    if (status === Notifications.PermissionStatus.UNDETERMINED)
-        await Notifications.requestPermissionsAsync()
+    // Android reports `denied` before it has ever asked, so the status cannot decide this.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync()
 }
 
 /** Shows it now, or at a time on the device's clock. */

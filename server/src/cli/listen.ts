@@ -11,6 +11,7 @@ export async function listen(services: Services, port: number): Promise<void> {
     // At this level no request is logged, so no token or coordinate is.
     const app = await createApp(services, {
         logger: { level: 'warn', stream: process.stderr },
+        trustProxy: services.settings.trustProxy,
     })
     const address = await app.listen({ port, host: services.settings.host })
     const stopTimers = startTimers(services, (error) => {

@@ -1,5 +1,6 @@
 import type { Command } from 'commander'
 import { openDatabase } from '../db/open'
+import { readSettings } from '../settings'
 import { listen, webFolder } from './listen'
 import { databaseLocation, dataOption, portOption } from './options'
 
@@ -23,14 +24,16 @@ export function addServeCommand(program: Command): void {
         .addOption(portOption())
         .addOption(dataOption())
         .action(async ({ local, host, port, data }: ServeOptions) => {
-            const database = await openDatabase(databaseLocation(data))
-            await listen(
-                {
-                    database,
-                    clock: Date.now,
-                    settings: { local, host, webFolder },
-                },
-                port,
+            const settings = readSettings(
+                { local, host, webFolder },
+                process.env,
             )
+            if (!local && !settings.kakao && !settings.naver) {
+                console.error(
+                    'Nobody can sign in yet. Set the Kakao or Naver keys (docs/deploy.md), or try the app with --local.',
+                )
+            }
+            const database = await openDatabase(databaseLocation(data))
+            await listen({ database, clock: Date.now, settings }, port)
         })
 }

@@ -16,11 +16,13 @@ export interface Caller {
 export const digest = (text: string | Uint8Array): string =>
     hash('sha256', text, 'base64url')
 
+export const newSecret = (): string => randomBytes(32).toString('base64url')
+
 export async function startSignIn(
     { db, now }: Moment,
     userId: string,
 ): Promise<string> {
-    const token = randomBytes(32).toString('base64url')
+    const token = newSecret()
     await db
         .insertInto('signIns')
         .values({ tokenHash: digest(token), userId, lastUsedAt: now })

@@ -18,6 +18,7 @@ const en = {
         ...office.en.errors,
     },
     notices: {
+        ...signIn.en.notices,
         ...staff.en.notices,
         ...schedule.en.notices,
         ...clock.en.notices,
@@ -44,6 +45,7 @@ const ko: SharedWords = {
         ...office.ko.errors,
     },
     notices: {
+        ...signIn.ko.notices,
         ...staff.ko.notices,
         ...schedule.ko.notices,
         ...clock.ko.notices,

@@ -10,14 +10,14 @@ interface Raised extends NotificationContentInput {
 interface Tray {
     /** Shown and scheduled notifications, by id. */
     notifications: Map<string, Raised>
-    permission: 'undetermined' | 'granted'
+    granted: boolean
     lastTap: object | null
     onTap: ((tap: object) => void) | null
 }
 
 const emptyTray = (): Tray => ({
     notifications: new Map(),
-    permission: 'undetermined',
+    granted: false,
     lastTap: null,
     onTap: null,
 })
@@ -39,15 +39,14 @@ jest.mock('expo-notifications', () => {
     }
     return {
         AndroidImportance: { HIGH: 6 },
-        PermissionStatus: { UNDETERMINED: 'undetermined' },
         SchedulableTriggerInputTypes: { DATE: 'date' },
         setNotificationHandler: () => undefined,
         setNotificationChannelAsync: () => Promise.resolve(null),
         getPermissionsAsync: () =>
-            Promise.resolve({ status: mockTray.permission }),
+            Promise.resolve({ granted: mockTray.granted, canAskAgain: true }),
         requestPermissionsAsync: () => {
-            mockTray.permission = 'granted'
-            return Promise.resolve({ status: mockTray.permission })
+            mockTray.granted = true
+            return Promise.resolve({ granted: true })
         },
         scheduleNotificationAsync: (request: {
             identifier: string

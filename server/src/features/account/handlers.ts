@@ -2,8 +2,11 @@ import type { accountRoutes } from '@staff/core/contract/account'
 import type { Handlers } from '../../http/handler'
 import { presentMembership } from '../staff/members'
 import { ownedStores, presentStore } from '../stores/stores'
+import { deleteAccount } from './deletion'
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
+    deleteAccount,
+
     me: async (_input, context) => {
         const { db, caller, today } = context
         const user = await db

@@ -1,12 +1,20 @@
 import { SIGN_IN_IDLE_LIMIT } from '../../http/signIns'
 import type { TimerJob } from '../../timers'
+import { FLOW_LIFETIME } from './browserFlow'
+import { unlinkDeletedAccounts } from './unlink'
 
-const forgetIdleSignIns: TimerJob = ({ database, clock }) =>
-    database.write((db) =>
-        db
+const forgetStaleSignIns: TimerJob = ({ database, clock }) =>
+    database.write(async (db) => {
+        await db
             .deleteFrom('signIns')
             .where('lastUsedAt', '<', clock() - SIGN_IN_IDLE_LIMIT)
-            .execute(),
-    )
+            .execute()
+        for (const table of ['browserFlows', 'exchangedTokens'] as const) {
+            await db
+                .deleteFrom(table)
+                .where('createdAt', '<', clock() - FLOW_LIFETIME)
+                .execute()
+        }
+    })
 
-export const signInJobs = [forgetIdleSignIns]
+export const signInJobs = [forgetStaleSignIns, unlinkDeletedAccounts]

@@ -8,6 +8,11 @@ export const signInSamples: Samples<
     typeof signInRoutes & typeof accountRoutes & typeof inboxRoutes
 > = {
     signInOptions: () => ({ input: {} }),
+    // These two need a provider, so local mode answers them with 401.
+    startBrowserSignIn: () => ({
+        input: { provider: 'kakao', returnTo: 'app' },
+    }),
+    redeemTicket: () => ({ input: { ticket: 'sample', secret: 'sample' } }),
     signInWithKakao: () => ({ input: { token: 'Newcomer' } }),
     signInWithNaver: () => ({ input: { token: 'Newcomer' } }),
     signOut: () => ({ input: {} }),
@@ -19,6 +24,8 @@ export const signInSamples: Samples<
             pushToken: 'sample',
         },
     }),
+    deleteAccount: ({ worker }) => ({ input: {}, caller: worker }),
+    unreadNotices: () => ({ input: {} }),
     inbox: () => ({ input: { before: newId() } }),
     markInboxRead: () => ({ input: { upTo: newId() } }),
 }

@@ -33,5 +33,5 @@ create table notices (
     read integer not null
 );
 create index "noticesByUser" on notices ("userId", id);
-create index "unreadNotices" on notices ("userId") where read = 0
+create index "unreadNotices" on notices ("userId", id) where read = 0
 `

@@ -1,0 +1,130 @@
+// Deleting an account removes the person, and keeps the labour records that a store must hold.
+import type { accountRoutes } from '@staff/core/contract/account'
+import { stateOn } from '@staff/core/staff/employment'
+import type { Db } from '../../db/database'
+import { lock } from '../../db/postgres'
+import type { MembershipRow, StoreRow } from '../../db/tables/staff'
+import type { Context, Handler } from '../../http/handler'
+import { Refusal } from '../../http/refusal'
+import { notify } from '../inbox/notify'
+import { queueUnlink } from '../signIn/unlink'
+import { membersOf } from '../staff/members'
+import { ownedStores, storeById } from '../stores/stores'
+
+const dropMembership = (db: Db, id: string): Promise<unknown> =>
+    db.deleteFrom('memberships').where('id', '=', id).execute()
+
+/** The store stays, so that its former staff can still read their records and stubs. */
+async function closeStore(context: Context, store: StoreRow): Promise<void> {
+    const { db, today, caller } = context
+    await lock(db, [store.id])
+    const members = await membersOf(db, store.id)
+    // With no owner, nobody could review their clock-ins or pay them.
+    const isStaffed = members.some(
+        ({ userId, joinedAt, leftAt }) =>
+            userId !== caller.id &&
+            joinedAt !== null &&
+            (leftAt === null || leftAt > today),
+    )
+    if (isStaffed)
+        throw new Refusal(409, 'staffStillEmployed', { storeName: store.name })
+    for (const member of members.filter(({ joinedAt }) => joinedAt === null)) {
+        await dropMembership(db, member.id)
+        await notify(context, {
+            ...member,
+            kind: 'declined',
+            opens: 'employeeHome',
+        })
+    }
+    await db
+        .deleteFrom('salesEntries')
+        .where('storeId', '=', store.id)
+        .execute()
+    await db
+        .updateTable('stores')
+        // No code that can be typed matches this one.
+        .set({ inviteCode: `closed:${store.id}`, qrEnabled: 0 })
+        .where('id', '=', store.id)
+        .execute()
+}
+
+async function forgetPrivateData(db: Db, membershipId: string): Promise<void> {
+    await db
+        .updateTable('clockRecords')
+        .set({ lat: null, lng: null })
+        .where('membershipId', '=', membershipId)
+        .where('lat', 'is not', null)
+        .execute()
+    // A contract is a labour record. The other documents are the worker's own.
+    const personal = db
+        .selectFrom('documents')
+        .select('id')
+        .where('membershipId', '=', membershipId)
+        .where('type', '!=', 'contract')
+    await db
+        .deleteFrom('documentFiles')
+        .where('documentId', 'in', personal)
+        .execute()
+    await db.deleteFrom('documents').where('id', 'in', personal).execute()
+}
+
+/** Deleting an account is no resignation, and the last day changes the pay. So the owner sets that. */
+async function leave(context: Context, member: MembershipRow): Promise<void> {
+    const { db, today } = context
+    const { ownerId } = await storeById(db, member.storeId)
+    const state = stateOn(member, today)
+    if (state === 'pending') {
+        await dropMembership(db, member.id)
+        await db
+            .deleteFrom('notices')
+            .where('userId', '=', ownerId)
+            .where('subject', '=', member.id)
+            .execute()
+        return
+    }
+    await forgetPrivateData(db, member.id)
+    if (state === 'left') return
+    await notify(context, {
+        userId: ownerId,
+        storeId: member.storeId,
+        kind: 'accountDeleted',
+        params: { name: member.name },
+        opens: 'member',
+        subject: member.id,
+    })
+}
+
+export const deleteAccount: Handler<
+    typeof accountRoutes.deleteAccount
+> = async (_input, context) => {
+    const { db, caller } = context
+    for (const store of await ownedStores(context))
+        await closeStore(context, store)
+    const memberships = await db
+        .selectFrom('memberships')
+        .selectAll()
+        .where('userId', '=', caller.id)
+        .execute()
+    for (const member of memberships) await leave(context, member)
+
+    for (const table of ['signIns', 'notices', 'idempotencyKeys'] as const)
+        await db.deleteFrom(table).where('userId', '=', caller.id).execute()
+    const { identity } = await db
+        .selectFrom('users')
+        .select('identity')
+        .where('id', '=', caller.id)
+        .executeTakeFirstOrThrow()
+    await queueUnlink(context, identity)
+    // Records still refer to the row. Signing in again makes a new one.
+    await db
+        .updateTable('users')
+        .set({
+            identity: `deleted:${caller.id}`,
+            displayName: '',
+            phone: null,
+            pushToken: null,
+        })
+        .where('id', '=', caller.id)
+        .execute()
+    return {}
+}
