@@ -1,3 +1,69 @@
-export const en = {}
+export const en = {
+    types: { day_off: 'Day off', substitute: 'Substitute' },
+    states: {
+        pending: 'Waiting',
+        approved: 'Approved',
+        rejected: 'Rejected',
+        cancelled: 'Cancelled',
+    },
+    pending: 'Waiting for a decision',
+    earlier: 'Earlier',
+    takenBy: 'Colleague: {{name}}',
+    nobodyNamed: 'No colleague named',
+    emptyForOwner:
+        'No requests yet. Staff ask for a day off or a substitute from their schedule.',
+    emptyForEmployee:
+        'No requests yet. Ask for a day off or a substitute for one of your shifts.',
+    ask: 'Ask for a change',
+    whichShift: 'Which shift?',
+    noShift: 'You have no coming shift to ask about.',
+    requested: 'Request waiting',
+    type: 'Request',
+    reason: 'Reason',
+    ownerChooses: 'Let the owner choose',
+    send: 'Send request',
+    sent: 'The owner has been asked.',
+    approve: 'Approve',
+    approveTitle: 'Approve this request?',
+    approveText: 'The shift is removed from the schedule.',
+    reject: 'Reject',
+    rejectTitle: 'Reject this request?',
+    rejectText: 'The shift stays, and the employee is notified.',
+    cancel: 'Cancel request',
+    cancelled: 'Request cancelled',
+}
 
-export const ko: typeof en = {}
+export const ko: typeof en = {
+    types: { day_off: '휴무', substitute: '대타' },
+    states: {
+        pending: '대기 중',
+        approved: '승인됨',
+        rejected: '거절됨',
+        cancelled: '취소됨',
+    },
+    pending: '대기 중인 요청',
+    earlier: '지난 요청',
+    takenBy: '대타: {{name}}',
+    nobodyNamed: '대타 미정',
+    emptyForOwner:
+        '아직 요청이 없어요. 직원이 근무표에서 휴무나 대타를 요청할 수 있어요.',
+    emptyForEmployee:
+        '아직 요청이 없어요. 내 근무를 골라 휴무나 대타를 요청할 수 있어요.',
+    ask: '휴무·대타 요청',
+    whichShift: '어느 근무인가요?',
+    noShift: '요청할 수 있는 근무가 없어요.',
+    requested: '요청 대기 중',
+    type: '요청 종류',
+    reason: '사유',
+    ownerChooses: '사장님이 정해 주세요',
+    send: '요청 보내기',
+    sent: '사장님께 요청을 보냈어요.',
+    approve: '승인',
+    approveTitle: '요청을 승인할까요?',
+    approveText: '이 근무가 근무표에서 빠져요.',
+    reject: '거절',
+    rejectTitle: '요청을 거절할까요?',
+    rejectText: '근무는 그대로 두고, 직원에게 알려요.',
+    cancel: '요청 취소',
+    cancelled: '요청을 취소했어요',
+}

@@ -61,8 +61,7 @@ export const requestHandlers: Handlers<typeof requestRoutes> = {
             .onConflict((conflict) => conflict.doNothing())
             .returning('id')
             .executeTakeFirst()
-        if (!created)
-            throw new Refusal(409, 'alreadyRequested', {}, { field: 'shiftId' })
+        if (!created) throw new Refusal(409, 'alreadyRequested')
         await notify(context, {
             userId: (await storeById(db, storeId)).ownerId,
             storeId,

@@ -70,12 +70,12 @@ export async function cancelUndoneLeave(
         .where('shifts.start', '>', sql<number>`leave.start - ${sql.lit(DAY)}`)
         .where('shifts.start', '<', sql<number>`leave.start + ${sql.lit(DAY)}`)
         .where('shifts.publishedAt', 'is not', null)
-        .where(({ eb, ref }) =>
-            eb('shifts.id', '=', ref('leave.shiftId')).or(
-                eb('shifts.start', '<=', ref('leave.start')).and(
+        .where((eb) =>
+            eb('shifts.id', '=', eb.ref('leave.shiftId')).or(
+                eb('shifts.start', '<=', eb.ref('leave.start')).and(
                     'shifts.end',
                     '>=',
-                    ref('leave.end'),
+                    eb.ref('leave.end'),
                 ),
             ),
         )

@@ -1,0 +1,1 @@
+export { ShiftTypesScreen as default } from '@/screens/schedule/ShiftTypesScreen'

@@ -1,0 +1,23 @@
+import type { ShiftType } from '@staff/core/contract/schedule'
+import { spanOn } from '@staff/core/time/interval'
+import type { ReactNode } from 'react'
+import { useToday } from '@/utils/useNow'
+import { ColorRow, type RowProps } from './ColorRow'
+import { useShiftTimes } from './useShiftTimes'
+
+interface ShiftTypeRowProps extends RowProps {
+    readonly type: ShiftType
+}
+
+export function ShiftTypeRow({ type, ...row }: ShiftTypeRowProps): ReactNode {
+    const timesOf = useShiftTimes()
+    const span = spanOn(useToday(), type.start, type.end)
+    return (
+        <ColorRow
+            {...row}
+            color={type.color}
+            title={type.name}
+            detail={timesOf({ ...span, breakMin: type.breakMin })}
+        />
+    )
+}

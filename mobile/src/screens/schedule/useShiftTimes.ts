@@ -1,0 +1,21 @@
+import type { Shift } from '@staff/core/contract/schedule'
+import { dayOf } from '@staff/core/time/seoul'
+import { useTranslation } from 'react-i18next'
+import { useFormats } from '@/i18n/language'
+
+type Times = Pick<Shift, 'start' | 'end' | 'breakMin'>
+
+/** Words a shift's times: "22:00–06:00 (next day) · 1h break". */
+export function useShiftTimes(): (shift: Times) => string {
+    const { t } = useTranslation()
+    const format = useFormats()
+    return ({ start, end, breakMin }) => {
+        const span = format.span({ start, end })
+        // A shift that ends at midnight is all on its own day.
+        const isOvernight = dayOf(end - 1) > dayOf(start)
+        const times = isOvernight ? t('schedule.nextDay', { span }) : span
+        return breakMin > 0
+            ? t('schedule.withBreak', { times, breakMin })
+            : times
+    }
+}
