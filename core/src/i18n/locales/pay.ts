@@ -1,3 +1,199 @@
-export const en = {}
+export const en = {
+    lines: {
+        basePay: 'Base pay',
+        weeklyHolidayPay: 'Weekly holiday pay',
+        overtimePay: 'Overtime premium',
+        nightPay: 'Night premium',
+        holidayPay: 'Holiday premium',
+        salaryExtraHours: 'Hours beyond the salary',
+        paidHoliday: 'Paid public holiday',
+        weeklyHolidayShortfall: 'Further weekly holiday pay',
+        partTimeOvertime: 'Part-timer’s extra hours',
+        partMonth: 'Days not employed',
+        minimumWage: 'Top-up to the minimum wage',
+        own: 'Adjustment',
+    },
+    rules: {
+        basePay:
+            'Hours worked, less breaks, times the wage. A salary is paid whole, or by calendar days if it changed.',
+        weeklyHolidayPay:
+            'A fifth of the scheduled hours, 8 at most, for each week of 15 hours or more with no shift missed.',
+        overtimePay:
+            'Half the rate again for time beyond 8 hours a day or 40 a week.',
+        nightPay: 'Half the rate again from 22:00 to 06:00.',
+        holidayPay:
+            'Half the rate again for work that starts on a public holiday.',
+        salaryExtraHours:
+            'A salary covers ordinary hours. Overtime and holiday hours are owed on top, unless the contract already pays for them. Labor Standards Act, articles 43 and 56.',
+        paidHoliday:
+            'A day’s pay, a fifth of the usual week, is owed whether or not it was worked: on 1 May in any store, and on a public holiday that is a usual workday in a store of five or more. Labor Standards Act, article 55(2); Labour Day Act.',
+        weeklyHolidayShortfall:
+            'The law goes by the average agreed week, approved leave included. This is that amount, less the weekly holiday pay already on the stub. Labor Standards Act, articles 18(3) and 55(1).',
+        partTimeOvertime:
+            'A part-timer earns half the rate again beyond the day’s schedule, even under 8 hours. Fixed-term and Part-time Employees Act, article 6.',
+        partMonth:
+            'The salary for the calendar days before joining or after leaving. No article sets a method, so follow the contract.',
+        minimumWage:
+            'This stub’s pay at the minimum wage, less the same pay at the agreed wage. Minimum Wage Act, article 6.',
+        own: 'Entered by the owner.',
+    },
+    nothing: {
+        inSalary: 'Included in the salary',
+        underFive: 'Not owed with under five staff',
+        noWeek: 'No week earned it',
+        noHours: 'No such hours',
+    },
+    unpaid: {
+        under15Hours: 'Under 15 hours scheduled',
+        noSchedule: 'No shift was scheduled',
+        missedShift: 'No work on {{missedOn, shortDay}}',
+        earlierMonth: 'Counts in the month before',
+        laterMonth: 'Counts in the next month',
+        salaried: 'Included in the salary',
+    },
+    deductions: {
+        withholding3_3: 'Withholding tax',
+        insurance: 'Social insurance',
+        pension: 'National pension',
+        health: 'Health insurance',
+        longTermCare: 'Long-term care insurance',
+        employment: 'Employment insurance',
+        incomeTax: 'Income tax',
+        localIncomeTax: 'Local income tax',
+        other: 'Other deduction',
+    },
+    weeks: '{{weeks}} weeks',
+    days: '{{days}} days',
+    times: '{{times}}',
+    usualWeek: 'Usual week {{minutes, minutes}}',
+    agreedWeek: 'Agreed {{minutes, minutes}}',
+    scheduledWeek: 'Scheduled {{minutes, minutes}}',
+    lessBreak: 'break {{minutes, minutes}}',
+    statement: {
+        title: 'Pay stub for {{month, month}}',
+        correctedTitle: 'Corrected pay stub for {{month, month}}',
+        fileName: 'pay-stub',
+        superseded: 'A correction replaced this stub on {{date, fullDay}}.',
+        store: 'Store',
+        bizRegNo: 'Business no.',
+        name: 'Name',
+        staffNumber: 'Staff number',
+        payDate: 'Pay date',
+        worked: 'Worked',
+        workedDays_one: '{{minutes, minutes}} on one day',
+        workedDays_other: '{{minutes, minutes}} on {{count}} days',
+        pay: 'Pay',
+        working: 'How it is calculated',
+        amount: 'Amount',
+        gross: 'Gross pay',
+        deductions: 'Deductions',
+        noDeductions: 'Nothing is deducted',
+        totalDeductions: 'Total deductions',
+        net: 'Net pay',
+        earlierNet: 'Net pay on the stub of {{date, fullDay}}',
+        toPay: 'Difference to pay',
+        overpaid: 'Difference overpaid',
+        work: 'Work',
+        rounding:
+            'Each line is summed exactly, then its fraction of a won is dropped.',
+    },
+}
 
-export const ko: typeof en = {}
+export const ko: typeof en = {
+    lines: {
+        basePay: '기본급',
+        weeklyHolidayPay: '주휴수당',
+        overtimePay: '연장근로 가산수당',
+        nightPay: '야간근로 가산수당',
+        holidayPay: '휴일근로 가산수당',
+        salaryExtraHours: '월급 외 근로 임금',
+        paidHoliday: '유급휴일수당',
+        weeklyHolidayShortfall: '주휴수당 추가분',
+        partTimeOvertime: '단시간 초과근로수당',
+        partMonth: '입·퇴사 일할 차감',
+        minimumWage: '최저임금 보전',
+        own: '조정',
+    },
+    rules: {
+        basePay:
+            '휴게 시간을 뺀 근무 시간에 시급을 곱해요. 월급은 전액을 주고, 중간에 바뀌었다면 날짜 수로 나눠요.',
+        weeklyHolidayPay:
+            '일정이 15시간 이상이고 빠진 근무가 없는 주마다, 일정 시간의 5분의 1(최대 8시간)을 줘요.',
+        overtimePay:
+            '하루 8시간이나 주 40시간을 넘긴 시간에 시급의 50%를 더해요.',
+        nightPay: '22:00부터 06:00까지 일한 시간에 시급의 50%를 더해요.',
+        holidayPay: '공휴일에 시작한 근무에 시급의 50%를 더해요.',
+        salaryExtraHours:
+            '월급은 소정근로의 대가예요. 계약에 포함되어 있지 않다면 연장·휴일근로 시간의 임금은 따로 줘야 해요. 근로기준법 제43조, 제56조.',
+        paidHoliday:
+            '일하지 않아도 하루치(평소 한 주의 5분의 1)를 줘야 해요. 5월 1일은 모든 매장에, 평소 근무일인 공휴일은 5인 이상 매장에 적용돼요. 근로기준법 제55조 제2항, 노동절 제정에 관한 법률.',
+        weeklyHolidayShortfall:
+            '법은 승인된 휴무를 포함한 평균 소정근로시간을 기준으로 해요. 그 금액에서 이미 넣은 주휴수당을 뺀 차액이에요. 근로기준법 제18조 제3항, 제55조 제1항.',
+        partTimeOvertime:
+            '단시간 근로자는 8시간 이내라도 그날 일정을 넘긴 시간에 시급의 50%를 더 받아요. 기간제법 제6조.',
+        partMonth:
+            '입사 전이나 퇴사 후 날짜 수만큼의 월급이에요. 법에 정해진 방법은 없으니 근로계약을 따라 주세요.',
+        minimumWage:
+            '최저임금으로 계산한 금액에서 약정한 임금으로 계산한 금액을 뺀 차액이에요. 최저임금법 제6조.',
+        own: '사장님이 직접 입력한 항목이에요.',
+    },
+    nothing: {
+        inSalary: '월급에 포함',
+        underFive: '5인 미만 매장은 해당 없음',
+        noWeek: '해당하는 주 없음',
+        noHours: '해당 시간 없음',
+    },
+    unpaid: {
+        under15Hours: '일정 15시간 미만',
+        noSchedule: '근무 일정 없음',
+        missedShift: '{{missedOn, shortDay}} 근무 없음',
+        earlierMonth: '지난달에 계산',
+        laterMonth: '다음 달에 계산',
+        salaried: '월급에 포함',
+    },
+    deductions: {
+        withholding3_3: '원천징수',
+        insurance: '4대 보험',
+        pension: '국민연금',
+        health: '건강보험',
+        longTermCare: '장기요양보험',
+        employment: '고용보험',
+        incomeTax: '소득세',
+        localIncomeTax: '지방소득세',
+        other: '기타 공제',
+    },
+    weeks: '{{weeks}}주',
+    days: '{{days}}일',
+    times: '{{times}}회',
+    usualWeek: '평소 주 {{minutes, minutes}}',
+    agreedWeek: '소정 {{minutes, minutes}}',
+    scheduledWeek: '일정 {{minutes, minutes}}',
+    lessBreak: '휴게 {{minutes, minutes}}',
+    statement: {
+        title: '{{month, month}} 급여명세서',
+        correctedTitle: '{{month, month}} 급여명세서(정정)',
+        fileName: '급여명세서',
+        superseded: '{{date, fullDay}}에 정정 명세서로 대체되었어요.',
+        store: '사업장',
+        bizRegNo: '사업자등록번호',
+        name: '성명',
+        staffNumber: '사번',
+        payDate: '지급일',
+        worked: '근무',
+        workedDays_one: '1일, {{minutes, minutes}}',
+        workedDays_other: '{{count}}일, {{minutes, minutes}}',
+        pay: '지급 내역',
+        working: '계산 방법',
+        amount: '금액',
+        gross: '지급 합계',
+        deductions: '공제 내역',
+        noDeductions: '공제 없음',
+        totalDeductions: '공제 합계',
+        net: '실수령액',
+        earlierNet: '{{date, fullDay}} 명세서의 실수령액',
+        toPay: '추가로 지급할 차액',
+        overpaid: '초과 지급된 차액',
+        work: '근무 내역',
+        rounding: '항목마다 정확히 합산한 뒤 1원 미만은 버려요.',
+    },
+}

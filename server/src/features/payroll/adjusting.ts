@@ -1,0 +1,113 @@
+// The owner's changes to a draft.
+import { MAX_OWN_LINES, type Choices } from '@staff/core/contract/payDraft'
+import type { payrollRoutes, StubReview } from '@staff/core/contract/payroll'
+import { ItemisedKind } from '@staff/core/contract/payStatement'
+import { newId } from '../../db/values'
+import type { Handlers, Moment } from '../../http/handler'
+import { notFound, Refusal, refuseAtLimit } from '../../http/refusal'
+import { pageOf } from './book'
+import { reviewDraft } from './review'
+import { liveDraftOf, type LiveDraft } from './standing'
+import { storeDrafts, stubById } from './stubRows'
+
+export async function liveDraftById(
+    moment: Moment,
+    stubId: string,
+): Promise<LiveDraft> {
+    const row = await stubById(moment.db, stubId)
+    if (row.sentAt !== null) throw new Refusal(409, 'stubAlreadySent')
+    return liveDraftOf(await pageOf(moment, row))
+}
+
+async function adjust(
+    moment: Moment,
+    stubId: string,
+    change: (before: LiveDraft) => Partial<Choices>,
+): Promise<StubReview> {
+    const before = await liveDraftById(moment, stubId)
+    const after = liveDraftOf(before.page, {
+        ...before.choices,
+        ...change(before),
+    })
+    // A draft that lost hours can be overdrawn already, and must stay open to mending.
+    if (after.draft.overdrawn > before.draft.overdrawn)
+        throw new Refusal(409, 'netBelowZero', {
+            amount: after.draft.overdrawn,
+        })
+    await storeDrafts(moment.db, [after.head])
+    return reviewDraft(moment.db, after)
+}
+
+type Adjustment =
+    | 'adjustDraft'
+    | 'addStubLine'
+    | 'removeStubLine'
+    | 'setStubDeductions'
+    | 'confirmAbsences'
+
+export const adjustingHandlers: Handlers<
+    Pick<typeof payrollRoutes, Adjustment>
+> = {
+    adjustDraft: ({ stubId, answers = [], ...changes }, context) =>
+        adjust(context, stubId, ({ choices, draft, page }) => {
+            const isCurrent = answers.every((given) =>
+                draft.findings.some(
+                    ({ kind, amount }) =>
+                        kind === given.kind && amount === given.amount,
+                ),
+            )
+            if (!isCurrent) throw new Refusal(409, 'findingChanged')
+            const { first } = page.month.calendar
+            if (changes.payDate && changes.payDate < first)
+                throw new Refusal(
+                    409,
+                    'payDateTooEarly',
+                    { first },
+                    { field: 'payDate' },
+                )
+            const byKind = new Map(
+                [...choices.answers, ...answers].map((given) => [
+                    given.kind,
+                    given,
+                ]),
+            )
+            return { ...changes, answers: [...byKind.values()] }
+        }),
+
+    addStubLine: ({ stubId, name, amount }, context) =>
+        adjust(context, stubId, ({ choices: { ownLines } }) => {
+            refuseAtLimit(ownLines.length, MAX_OWN_LINES)
+            return { ownLines: [...ownLines, { key: newId(), name, amount }] }
+        }),
+
+    removeStubLine: ({ stubId, key }, context) =>
+        adjust(context, stubId, ({ choices: { ownLines } }) => {
+            if (!ownLines.some((line) => line.key === key)) throw notFound()
+            return { ownLines: ownLines.filter((line) => line.key !== key) }
+        }),
+
+    setStubDeductions: ({ stubId, otherName, ...amounts }, context) =>
+        adjust(context, stubId, () => {
+            const items = ItemisedKind.options.flatMap((kind) => {
+                const amount = amounts[kind]
+                const name =
+                    kind === 'other' ? (otherName ?? undefined) : undefined
+                return amount === null ? [] : [{ kind, name, amount }]
+            })
+            return { deductions: items.length > 0 ? items : null }
+        }),
+
+    confirmAbsences: ({ stubId, shiftIds }, context) =>
+        adjust(context, stubId, ({ choices, looseEnds }) => {
+            const missed = looseEnds.missed.map(({ id }) => id)
+            if (!shiftIds.every((id) => missed.includes(id)))
+                throw new Refusal(409, 'shiftNotMissed')
+            return {
+                absentShiftIds: missed.filter(
+                    (id) =>
+                        shiftIds.includes(id) ||
+                        choices.absentShiftIds.includes(id),
+                ),
+            }
+        }),
+}

@@ -1,0 +1,91 @@
+import type { ListedStub, payrollRoutes } from '@staff/core/contract/payroll'
+import { BaseLineKind } from '@staff/core/contract/payStatement'
+import { translatorFor } from '@staff/core/i18n/translator'
+import { sumOf } from '@staff/core/pay/workedTime'
+import { stringify } from 'csv-stringify/sync'
+import type { Handler } from '../../http/handler'
+import { isOwed, openBook } from './book'
+import { newestOf } from './standing'
+
+const BEFORE_LINES = [
+    'month',
+    'store',
+    'staffNumber',
+    'name',
+    'state',
+    'payDate',
+    'workedMin',
+] as const
+const AFTER_LINES = [
+    'otherPay',
+    'gross',
+    'deductions',
+    'net',
+    'earlierNet',
+    'difference',
+] as const
+
+function stateOf({
+    state,
+    outOfDateBy,
+}: ListedStub): 'draft' | 'sent' | 'outOfDate' {
+    return outOfDateBy === null ? state : 'outOfDate'
+}
+
+export const payrollCsv: Handler<typeof payrollRoutes.payrollCsv> = async (
+    selection,
+    context,
+) => {
+    const t = translatorFor(context.language)
+    const rows = (await openBook(context, selection))
+        .filter(isOwed)
+        .map((page) => {
+            const stub = newestOf(page).listed
+            return {
+                ...stub,
+                store: page.store.name,
+                staffNumber: page.member.staffNumber,
+                state: t(`payroll.csv.states.${stateOf(stub)}`),
+                otherPay:
+                    stub.gross -
+                    sumOf(BaseLineKind.options, (kind) => stub[kind]),
+                difference:
+                    stub.earlierNet === null
+                        ? null
+                        : stub.net - stub.earlierNet,
+            }
+        })
+    const csv = stringify(rows, {
+        columns: [
+            ...BEFORE_LINES.map((key) => ({
+                key,
+                header: t(`payroll.csv.${key}`),
+            })),
+            ...BaseLineKind.options.map((key) => ({
+                key,
+                header: t(`pay.lines.${key}`),
+            })),
+            ...AFTER_LINES.map((key) => ({
+                key,
+                header: t(`payroll.csv.${key}`),
+            })),
+        ],
+        header: true,
+        bom: true,
+        escape_formulas: true,
+        // A minus sign would otherwise be escaped too, and the amount turn into text.
+        cast: {
+            number: (value) => ({
+                value: String(value),
+                escape_formulas: false,
+            }),
+        },
+        record_delimiter: 'windows',
+        quoted_match: /[\r\n]/,
+    })
+    return {
+        name: `${t('payroll.csv.fileName')}_${selection.month}.csv`,
+        type: 'text/csv; charset=utf-8',
+        bytes: Buffer.from(csv),
+    }
+}

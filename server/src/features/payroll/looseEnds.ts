@@ -1,0 +1,71 @@
+// What in the attendance record must be settled before a month can be paid.
+import { isOverdue, runOf } from '@staff/core/attendance/run'
+import { overlaps } from '@staff/core/time/interval'
+import { dayOf, type Day, type Instant } from '@staff/core/time/seoul'
+import type { Page } from './book'
+import type { UnsettledSession } from './ledger'
+
+export interface MissedShift {
+    readonly id: string
+    /** A session that is not paid yet may turn out to cover it. */
+    readonly pending: UnsettledSession | undefined
+}
+
+export interface LooseEnds {
+    readonly recordIds: readonly string[]
+    readonly overdue: readonly UnsettledSession[]
+    /** The month's ended shifts with no paid session. */
+    readonly missed: readonly MissedShift[]
+}
+
+export function looseEndsOf({
+    month,
+    work,
+    unsettled,
+    waiting,
+    wholeWeeks,
+    now,
+}: Page): LooseEnds {
+    const isInWeeks = (day: Day): boolean =>
+        wholeWeeks.first <= day && day <= wholeWeeks.last
+    const belongs = (start: Instant, end: Instant | null): boolean =>
+        isInWeeks(runOf({ start, end }, work.shifts)[0]?.date ?? dayOf(start))
+    const attended = new Set(
+        month.weeks.flatMap((week) =>
+            week.shifts
+                .filter((entry) => entry.attended)
+                .map((entry) => entry.shift),
+        ),
+    )
+    return {
+        recordIds: waiting
+            .filter(
+                ({ time, start, end }) =>
+                    isInWeeks(dayOf(time)) ||
+                    (start !== null && belongs(start, end)),
+            )
+            .map(({ id }) => id),
+        overdue: unsettled.filter(
+            ({ start, end }) =>
+                end === null &&
+                belongs(start, end) &&
+                isOverdue(start, work.shifts, now),
+        ),
+        missed: work.shifts
+            .filter(
+                (shift) =>
+                    month.has(shift.date) &&
+                    shift.end <= now &&
+                    !attended.has(shift),
+            )
+            .map((shift) => ({
+                id: shift.id,
+                pending: unsettled.find(
+                    ({ start, end }) =>
+                        overlaps({ start, end: end ?? now }, shift) &&
+                        (end !== null ||
+                            runOf({ start, end }, work.shifts).includes(shift)),
+                ),
+            })),
+    }
+}

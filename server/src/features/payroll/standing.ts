@@ -1,0 +1,176 @@
+// Where a stub stands now: a draft's figures and what it waits for, or a sent stub's drift.
+import { Blocker, type Choices } from '@staff/core/contract/payDraft'
+import type { ListedStub } from '@staff/core/contract/payroll'
+import type { Statement } from '@staff/core/contract/payStatement'
+import { amountIn } from '@staff/core/pay/calculate'
+import {
+    draftOf,
+    NO_CHOICES,
+    payDateFor,
+    redraftOf,
+    resultOf,
+    type Draft,
+} from '@staff/core/pay/draft'
+import { hasHolidayData } from '@staff/core/pay/holidays'
+import type { PayMonth } from '@staff/core/pay/payMonth'
+import { newId } from '../../db/values'
+import { digest } from '../../http/signIns'
+import type { Page } from './book'
+import { looseEndsOf, type LooseEnds } from './looseEnds'
+import { choicesOf, presentStub, type StubHead } from './stubRows'
+
+const VERSION_LENGTH = 16
+
+export const versionOf = (id: string, result: string): string =>
+    digest(id + result).slice(0, VERSION_LENGTH)
+
+export interface Drift {
+    readonly result: string
+    readonly difference: number
+}
+
+/** Null while the month still comes to what was sent, or to what was settled elsewhere. */
+export function driftOf(stub: StubHead, month: PayMonth): Drift | null {
+    if (stub.supersededAt !== null) return null
+    const draft = redraftOf(month, choicesOf(stub))
+    const result = resultOf(draft)
+    return result === stub.result || result === stub.settledResult
+        ? null
+        : { result, difference: draft.net - stub.net }
+}
+
+export interface LiveDraft {
+    readonly page: Page
+    /** The row as it would be stored now. */
+    readonly head: StubHead
+    readonly choices: Choices
+    readonly draft: Draft
+    readonly looseEnds: LooseEnds
+    readonly waitsFor: Blocker[]
+}
+
+function headOf(
+    { draft: stored, sent, store, member, month }: Page,
+    choices: Choices,
+    draft: Draft,
+): StubHead {
+    const { lines, workedMin, gross, deductions, net } = draft
+    return {
+        id: stored?.id ?? newId(),
+        storeId: store.id,
+        membershipId: member.id,
+        month: month.calendar.month,
+        sentAt: null,
+        supersededAt: null,
+        settledResult: null,
+        earlierNet: sent.at(-1)?.net ?? null,
+        payDate:
+            choices.payDate ?? payDateFor(month.calendar.month, store.payday),
+        workedMin,
+        basePay: amountIn(lines, 'basePay'),
+        weeklyHolidayPay: amountIn(lines, 'weeklyHolidayPay'),
+        overtimePay: amountIn(lines, 'overtimePay'),
+        nightPay: amountIn(lines, 'nightPay'),
+        holidayPay: amountIn(lines, 'holidayPay'),
+        gross,
+        deductions,
+        net,
+        choices: JSON.stringify(choices),
+        result: resultOf(draft),
+    }
+}
+
+export function liveDraftOf(
+    page: Page,
+    choices = page.draft ? choicesOf(page.draft) : NO_CHOICES,
+): LiveDraft {
+    const { month, before } = page
+    const draft = draftOf(month, choices)
+    const looseEnds = looseEndsOf(page)
+    const holds: Partial<Record<Blocker, boolean>> = {
+        earlierStubOutOfDate:
+            before !== undefined && driftOf(before.stub, before.month) !== null,
+        unreviewedRecord: looseEnds.recordIds.length > 0,
+        overdueSession: looseEnds.overdue.length > 0,
+        missedShift: looseEnds.missed.some(
+            ({ id }) => !choices.absentShiftIds.includes(id),
+        ),
+        unansweredFinding: draft.findings.some(
+            ({ answer }) => answer === 'open',
+        ),
+        holidaysUnknown:
+            !choices.holidaysConfirmed && !hasHolidayData(month.calendar.month),
+        negativeNet: draft.overdrawn > 0,
+    }
+    const waitsFor = Blocker.options.filter((blocker) => holds[blocker])
+    return {
+        page,
+        head: headOf(page, choices, draft),
+        choices,
+        draft,
+        looseEnds,
+        waitsFor,
+    }
+}
+
+export function statementOf({ page, head, draft }: LiveDraft): Statement {
+    const { store, member, month } = page
+    const corrected = page.sent.at(-1)
+    const { dates } = month.calendar
+    return {
+        ...draft,
+        format: 1,
+        month: head.month,
+        payDate: head.payDate,
+        store: { name: store.name, bizRegNo: store.bizRegNo },
+        worker: { name: member.name, staffNumber: member.staffNumber ?? 0 },
+        salaried: !dates.every(month.isHourlyOn),
+        fivePlusStaff: dates.some(month.isFivePlusOn),
+        sessions: month.days.flatMap((day) => day.sessions),
+        earlier: corrected?.sentAt
+            ? { net: corrected.net, sentAt: corrected.sentAt }
+            : null,
+    }
+}
+
+export const listDraft = ({
+    page,
+    head,
+    draft,
+    waitsFor,
+}: LiveDraft): ListedStub & Pick<Draft, 'findings'> => ({
+    ...presentStub(head),
+    name: page.member.name,
+    version: versionOf(head.id, head.result),
+    waitsFor,
+    findings: draft.findings,
+    lowWage: draft.lowWage,
+    outOfDateBy: null,
+})
+
+export function listSent(
+    page: Page,
+    stub: StubHead,
+): ListedStub & Pick<Draft, 'findings'> {
+    const drift = driftOf(stub, page.month)
+    return {
+        ...presentStub(stub),
+        name: page.member.name,
+        version: versionOf(stub.id, drift?.result ?? stub.result),
+        waitsFor: [],
+        findings: [],
+        lowWage: null,
+        outOfDateBy: drift?.difference ?? null,
+    }
+}
+
+/** A member's newest stub: the sent one, unless there is a draft to work on. */
+export function newestOf(page: Page): {
+    readonly listed: ListedStub
+    readonly live?: LiveDraft
+} {
+    const sent = page.sent.at(-1)
+    if (sent && !page.draft) return { listed: listSent(page, sent) }
+    const live = liveDraftOf(page)
+    return { listed: listDraft(live), live }
+}
