@@ -1,4 +1,5 @@
 // What a press is worth, judged by its reading and its code alone.
+import type { ClockRecord } from '../contract/attendance'
 import type { FlagReason, Mark, Press, RejectReason } from '../contract/clock'
 
 export const WORST_GOOD_ACCURACY_M = 100
@@ -81,3 +82,9 @@ export function judgePoster(
 /** A flag or a rejection for the location comes before any other reason. */
 export const orFlagged = (verdict: Verdict, reason: FlagReason): Verdict =>
     verdict.status === 'accepted' ? flagged(reason) : verdict
+
+/** Why a record was flagged, rejected or marked. */
+export const causeOf = (
+    record: ClockRecord,
+): FlagReason | RejectReason | Mark | null =>
+    record.flagReason ?? record.rejectReason ?? record.mark

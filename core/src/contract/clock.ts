@@ -60,8 +60,6 @@ export const PressReply = z.object({
     kind: ClockKind,
     time: z.number(),
     distanceM: z.number().nullable(),
-    /** When the shifts that an in begins are over. */
-    scheduledEnd: z.number().nullable(),
 })
 export type PressReply = z.infer<typeof PressReply>
 

@@ -1,3 +1,4 @@
+import { causeOf } from '@staff/core/attendance/verdict'
 import type {
     attendanceRoutes,
     ClockRecord,
@@ -35,7 +36,7 @@ const wallTime = (record: ClockRecord | null): string | null =>
 
 function notesOn(record: ClockRecord | null, t: Translate): (string | null)[] {
     if (!record) return []
-    const cause = record.flagReason ?? record.rejectReason ?? record.mark
+    const cause = causeOf(record)
     const wasMoved =
         record.method !== 'manual' && record.time !== record.serverTime
     return [

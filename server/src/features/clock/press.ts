@@ -1,9 +1,5 @@
 // Turns a judged press into a record, and opens or closes its session.
-import {
-    isOverdue,
-    linkedShift,
-    scheduledEnd,
-} from '@staff/core/attendance/run'
+import { isOverdue, linkedShift } from '@staff/core/attendance/run'
 import { sessionState } from '@staff/core/attendance/sessions'
 import { LATE_AFTER } from '@staff/core/attendance/shiftStatus'
 import {
@@ -82,7 +78,6 @@ async function saveRecord(
         ...record,
         recordId: record.id,
         marked: mark !== null,
-        scheduledEnd: null,
     }
 }
 
@@ -108,7 +103,7 @@ async function clockIn(
     })
     if (shift && time - shift.start > LATE_AFTER)
         await alertOnShift(context, shift, shifts)
-    return { ...reply, scheduledEnd: scheduledEnd(time, shifts) }
+    return reply
 }
 
 async function clockOut(

@@ -3,7 +3,7 @@ import type { clockRoutes } from '@staff/core/contract/clock'
 import type { homeRoutes } from '@staff/core/contract/home'
 import { HOUR } from '@staff/core/time/seoul'
 import { press, readingFrom } from '../../harness/clockSetUp'
-import type { Samples, SampleStore } from './sample'
+import type { Sample, Samples, SampleStore } from './sample'
 
 const period = { from: '2027-03-01', to: '2027-03-31' }
 const reason = 'Sample reason'
@@ -19,19 +19,19 @@ async function turnQrOn({ owner, storeId }: SampleStore): Promise<void> {
     await owner.call('setQrEnabled', { storeId, enabled: true })
 }
 
-const ofRecord = async (store: SampleStore) => ({
+const ofRecord: Sample<'clockRecord'> = async (store) => ({
     input: await flaggedIn(store),
 })
 
-const ofRecords = async (store: SampleStore) => ({
+const ofRecords: Sample<'clearMarks'> = async (store) => ({
     input: { recordIds: [(await flaggedIn(store)).recordId] },
 })
 
-const withTime = async (store: SampleStore) => ({
+const withTime: Sample<'editRecord'> = async (store) => ({
     input: { ...(await flaggedIn(store)), time: store.server.clock(), reason },
 })
 
-async function ofLog(store: SampleStore) {
+const ofLog: Sample<'attendanceLog'> = async (store) => {
     await flaggedIn(store)
     const { storeId, worker } = store
     return { input: { ...period, storeId, membershipId: worker.membershipId } }

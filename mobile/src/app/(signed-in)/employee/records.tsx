@@ -1,0 +1,1 @@
+export { MyRecordsScreen as default } from '@/screens/attendance/MyRecordsScreen'

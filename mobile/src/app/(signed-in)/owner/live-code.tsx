@@ -1,0 +1,1 @@
+export { LiveCodeScreen as default } from '@/screens/qr/LiveCodeScreen'

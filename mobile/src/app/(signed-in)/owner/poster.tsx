@@ -1,0 +1,1 @@
+export { PosterScreen as default } from '@/screens/qr/PosterScreen'

@@ -1,0 +1,69 @@
+import type { RecordInContext } from '@staff/core/contract/attendance'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Card, IconButton, Text } from 'react-native-paper'
+import { useRead } from '@/api/useRead'
+import { layout } from '@/components/layout'
+import { Loaded } from '@/components/Loaded'
+import { useFormats } from '@/i18n/language'
+import { RecordActions } from './RecordActions'
+import { RecordFacts } from './RecordFacts'
+import { openRecord } from './recordLook'
+
+interface ReviewCardProps {
+    readonly record: RecordInContext
+    /** For a list that mixes stores. */
+    readonly storeName?: string
+}
+
+/** One flagged or marked record, with Accept and Reject. */
+export function ReviewCard({ record, storeName }: ReviewCardProps): ReactNode {
+    const { t } = useTranslation()
+    const format = useFormats()
+    const { name, kind, time } = record
+    const what = `${t(`attendance.kind.${kind}`)} ${format.moment(time)}`
+    return (
+        <Card mode="outlined" style={layout.card}>
+            <View style={styles.content}>
+                <View style={layout.row}>
+                    <View style={layout.grow}>
+                        <Text variant="titleMedium">{name}</Text>
+                        <Text variant="bodyMedium">
+                            {[what, storeName].filter(Boolean).join(' · ')}
+                        </Text>
+                    </View>
+                    <IconButton
+                        icon="chevron-right"
+                        accessibilityLabel={t('attendance.openRecord', {
+                            name,
+                        })}
+                        style={styles.open}
+                        onPress={() => {
+                            openRecord(record)
+                        }}
+                    />
+                </View>
+                <RecordFacts record={record} />
+                <RecordActions brief record={record} />
+            </View>
+        </Card>
+    )
+}
+
+interface ReviewCardByIdProps {
+    readonly recordId: string
+}
+
+/** For a screen that knows only the record's id. */
+export function ReviewCardById({ recordId }: ReviewCardByIdProps): ReactNode {
+    const record = useRead('clockRecord', { recordId })
+    return (
+        <Loaded query={record}>{(data) => <ReviewCard record={data} />}</Loaded>
+    )
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: 16, paddingVertical: 12, gap: 10 },
+    open: { margin: 0, marginRight: -8 },
+})
