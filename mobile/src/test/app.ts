@@ -20,6 +20,7 @@ import { useSnackbar } from '@/state/snackbar'
 import { createDouble, type Double } from './double'
 
 let running: Double | undefined
+let lastTestEnded = 0
 
 afterEach(async () => {
     await act(async () => {
@@ -31,6 +32,7 @@ afterEach(async () => {
     })
     // The cache's throttled save must finish, or it would never save again.
     await passTime(2000)
+    lastTestEnded = Date.now()
     await AsyncStorage.clear()
     await running?.close()
     running = undefined
@@ -42,6 +44,8 @@ export async function startDouble(
     settings?: Partial<Settings>,
 ): Promise<Double> {
     jest.useFakeTimers()
+    // The cache's throttle would wait for a clock that was set back.
+    jest.setSystemTime(Math.max(Date.now(), lastTestEnded))
     running = await createDouble(start, settings)
     return running
 }
@@ -78,8 +82,9 @@ export async function openApp(
 
 /** Closes the app, and opens it again with only what it stored. */
 export async function restartApp(path = '/'): Promise<void> {
-    await passTime(2000)
     screen.unmount()
+    // Rendering drops pending timers, so the cache's last save goes first.
+    await passTime(2000)
     queryClient.clear()
     renderRouter('./mobile/src/app', { initialUrl: path })
     await passTime(0)

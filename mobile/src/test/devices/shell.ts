@@ -39,6 +39,8 @@ jest.mock('@expo/ui/jetpack-compose', () => ({
         surfaceContainerHigh: '#e0e0ff',
     }),
 }))
+// Android's picker needs its native module as soon as it is imported. Tests type their dates.
+jest.mock('react-native-modal-datetime-picker', () => () => null)
 jest.mock('@/services/files', () => ({
     shareFile: (file: FileContent) =>
         Promise.resolve(mockOutput.files.push(file)),
