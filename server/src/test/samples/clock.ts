@@ -1,9 +1,12 @@
 import type { attendanceRoutes } from '@staff/core/contract/attendance'
 import type { clockRoutes } from '@staff/core/contract/clock'
 import type { homeRoutes } from '@staff/core/contract/home'
+import type { InputOf, RouteName } from '@staff/core/contract/routes'
 import { HOUR } from '@staff/core/time/seoul'
 import { press, readingFrom } from '../../harness/clockSetUp'
-import type { Sample, Samples, SampleStore } from './sample'
+import type { Samples, SampleStore } from './sample'
+
+type Call<Name extends RouteName> = Promise<{ input: InputOf<Name> }>
 
 const period = { from: '2027-03-01', to: '2027-03-31' }
 const reason = 'Sample reason'
@@ -19,19 +22,19 @@ async function turnQrOn({ owner, storeId }: SampleStore): Promise<void> {
     await owner.call('setQrEnabled', { storeId, enabled: true })
 }
 
-const ofRecord: Sample<'clockRecord'> = async (store) => ({
+const ofRecord = async (store: SampleStore): Call<'clockRecord'> => ({
     input: await flaggedIn(store),
 })
 
-const ofRecords: Sample<'clearMarks'> = async (store) => ({
+const ofRecords = async (store: SampleStore): Call<'clearMarks'> => ({
     input: { recordIds: [(await flaggedIn(store)).recordId] },
 })
 
-const withTime: Sample<'editRecord'> = async (store) => ({
+const withTime = async (store: SampleStore): Call<'editRecord'> => ({
     input: { ...(await flaggedIn(store)), time: store.server.clock(), reason },
 })
 
-const ofLog: Sample<'attendanceLog'> = async (store) => {
+const ofLog = async (store: SampleStore): Call<'attendanceLog'> => {
     await flaggedIn(store)
     const { storeId, worker } = store
     return { input: { ...period, storeId, membershipId: worker.membershipId } }
