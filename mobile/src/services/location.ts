@@ -60,7 +60,8 @@ export async function readLocation(): Promise<LocationResult> {
         reading: {
             lat: latitude,
             lng: longitude,
-            accuracyM: accuracy,
+            // iOS gives a negative accuracy for a position that it does not trust.
+            accuracyM: accuracy !== null && accuracy >= 0 ? accuracy : null,
             mock: position.mocked ?? false,
         },
     }

@@ -1,0 +1,55 @@
+import type { ClockKind } from '@staff/core/contract/clock'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { WriteButton } from '@/components/WriteButton'
+import { useOffline } from '@/state/connection'
+import { KIND_ICONS } from '../attendance/recordLook'
+import type { ClockStep } from './useClockFlow'
+
+interface ClockButtonProps {
+    readonly kind: ClockKind
+    readonly step: ClockStep
+    readonly onPress: () => void
+}
+
+export function ClockButton({
+    kind,
+    step,
+    onPress,
+}: ClockButtonProps): ReactNode {
+    const { t } = useTranslation()
+    const { colors, fonts } = useTheme()
+    const offline = useOffline()
+    const progress =
+        step.name === 'locating' || step.name === 'sending' ? step.name : null
+    const label = offline
+        ? t(`clock.connect.${kind}`)
+        : t(`clock.press.${kind}`)
+    const isOut = kind === 'out'
+    return (
+        <WriteButton
+            mode="contained"
+            icon={offline ? 'cloud-off-outline' : KIND_ICONS[kind]}
+            loading={progress !== null}
+            buttonColor={isOut ? colors.error : colors.primary}
+            textColor={isOut ? colors.onError : colors.onPrimary}
+            // The off button says why it is off, so it has to stay readable.
+            theme={{ colors: { onSurfaceDisabled: colors.onSurfaceVariant } }}
+            style={styles.button}
+            contentStyle={styles.content}
+            labelStyle={
+                progress || offline ? fonts.titleMedium : fonts.headlineSmall
+            }
+            onPress={onPress}
+        >
+            {progress ? t(`clock.${progress}`) : label}
+        </WriteButton>
+    )
+}
+
+const styles = StyleSheet.create({
+    button: { borderRadius: 24 },
+    content: { minHeight: 76 },
+})

@@ -1,0 +1,260 @@
+import { describe, expect, test } from '@jest/globals'
+import { qrText } from '@staff/core/attendance/qrText'
+import { HOUR, MINUTE, SECOND } from '@staff/core/time/seoul'
+import { press as pressAs } from '@staff/server/harness/clockSetUp'
+import {
+    hire,
+    northOfStore,
+    openStore,
+    publishShift,
+} from '@staff/server/harness/setUp'
+import { act } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import { useWorkspace } from '@/state/workspace'
+import {
+    expectNoText,
+    expectText,
+    openApp,
+    passTime,
+    press,
+    restartApp,
+    startStore,
+    type,
+    type TestStore,
+} from '@/test/app'
+import { gps, launcher, lens } from '@/test/devices/clock'
+import { tray } from '@/test/devices/phone'
+
+const MORNING = { date: '2027-03-08', start: '09:00', end: '14:00' }
+
+/** Mina is 40 m from the store, two minutes before her shift, and has agreed to the location check. */
+async function atTheDoor(): Promise<TestStore> {
+    const store = await startStore('2027-03-08T08:58')
+    await publishShift(store, store.worker, MORNING)
+    await store.owner.call('setQrEnabled', {
+        storeId: store.storeId,
+        enabled: true,
+    })
+    gps.position = northOfStore(40)
+    useWorkspace.setState({ locationConsentAt: 0 })
+    return store
+}
+
+const recordsOf = ({ server }: TestStore) =>
+    server.database.read
+        .selectFrom('clockRecords')
+        .selectAll()
+        .orderBy('id')
+        .execute()
+
+async function showCamera(text: string): Promise<void> {
+    await expectText(/Point the camera/)
+    await passTime(0)
+    act(() => {
+        lens.show?.(text)
+        lens.show?.(text)
+    })
+    await passTime(0)
+}
+
+describe('the button', () => {
+    test('acceptance check 1: 40 m from the store, Home shows Working; consent is asked once, and a reminder is set', async () => {
+        const store = await atTheDoor()
+        useWorkspace.setState({ locationConsentAt: null })
+        await openApp(store.worker)
+        await press('Clock In')
+        await press('Agree')
+        await expectText('Working')
+        const wait =
+            Number(tray.notifications.get('clock-out')?.date) - Date.now()
+        expect(Math.round(wait / MINUTE)).toBe(5 * 60 + 32)
+
+        await store.server.moveTo('2027-03-08T14:00')
+        await press('Clock Out')
+        await expectText('Clocked out at 14:00')
+        expect(tray.notifications.has('clock-out')).toBe(false)
+        const record = { status: 'accepted', platform: Platform.OS }
+        expect(await recordsOf(store)).toMatchObject([record, record])
+    })
+
+    test('acceptance check 2: 2 km away it says Not at store, and accepts nothing', async () => {
+        const store = await atTheDoor()
+        gps.position = northOfStore(2000)
+        await openApp(store.worker)
+        await press('Clock In')
+        await expectText('Not at store')
+        await expectText(/You are 2,000 m from the store/)
+        expect(await recordsOf(store)).toMatchObject([{ status: 'rejected' }])
+    })
+
+    test("acceptance check 3: a mock location, which only Android reports, reaches the owner's flagged list", async () => {
+        const store = await atTheDoor()
+        gps.position = { ...northOfStore(40), mocked: true }
+        await openApp(store.worker)
+        await press('Clock In')
+        await expectText('Clocked in at 08:58')
+        const { flagged } = await store.owner.call('ownerHome', {})
+        expect(flagged.records.map((record) => record.flagReason)).toEqual(
+            Platform.OS === 'android' ? ['mock_location'] : [],
+        )
+    })
+
+    test('with no fix in 10 seconds, or a stale one, the time is recorded and flagged', async () => {
+        const store = await atTheDoor()
+        gps.position = null
+        await openApp(store.worker)
+        await press('Clock In')
+        await expectText('Finding your location…')
+        await passTime(10 * SECOND)
+        await expectText('No location was available')
+        await press('Close')
+        gps.position = { ...northOfStore(40), ageMs: 31 * SECOND }
+        await press('Clock Out')
+        await expectText('Clocked out at 08:58')
+        expect(await recordsOf(store)).toMatchObject([
+            { flagReason: 'no_fix' },
+            { flagReason: 'no_fix' },
+        ])
+    })
+
+    test('a refused or approximate location offers the ways forward, and sends nothing by itself', async () => {
+        const store = await atTheDoor()
+        gps.precise = false
+        await openApp(store.worker)
+        await press('Clock In')
+        await expectText('Precise location is off')
+        await press('Cancel')
+        gps.granted = false
+        await press('Clock In')
+        await expectText('Open settings')
+        expect(await recordsOf(store)).toEqual([])
+        await press('Go on without location')
+        await expectText('No location was available')
+    })
+
+    test('a press made offline is never sent later', async () => {
+        const store = await atTheDoor()
+        const { network } = store.server
+        await openApp(store.worker)
+        await expectText('Clock In')
+        network.failure = 'offline'
+        await press('Clock In')
+        await expectText('Connect to clock in')
+        await passTime(2 * MINUTE)
+        network.failure = null
+        await expectText('Clock In')
+        await press('Try again')
+        await expectText(/That press is too old/)
+        await passTime(MINUTE)
+        expect(network.log).not.toContain('POST /clock')
+    })
+
+    test('a press whose answer was lost is sent again with its key, and makes one record', async () => {
+        const store = await atTheDoor()
+        const { network } = store.server
+        await pressAs(store.worker, 'in')
+        await openApp(store.worker)
+        await expectText('Working')
+        network.delay = MINUTE
+        await press('Clock Out')
+        network.delay = 0
+        await passTime(10 * SECOND)
+        await expectText('Clocked out at 08:58')
+        expect(
+            network.log.filter((line) => line === 'POST /clock'),
+        ).toHaveLength(2)
+        expect(await recordsOf(store)).toMatchObject([
+            { kind: 'in' },
+            { kind: 'out' },
+        ])
+    })
+
+    test('with two stores it picks the one of the next shift; the quick action opens it', async () => {
+        const store = await atTheDoor()
+        const branch = await openStore(store.owner, { name: 'Sample Branch' })
+        const there = await hire(branch, store.worker)
+        await publishShift(branch, there, {
+            ...MORNING,
+            start: '06:00',
+            end: '09:00',
+        })
+        await openApp(store.worker, '/employee/records')
+        await press('Back')
+        await expectText('Clock In')
+        expect(launcher.shortcuts).toMatchObject([{ title: 'Clock in or out' }])
+        act(() => launcher.choose?.({ id: 'clock' }))
+        await expectText('Cancel')
+        await press('Clock In')
+        await expectText('Working')
+        expect(await recordsOf(store)).toMatchObject([
+            { storeId: branch.storeId },
+        ])
+    })
+})
+
+test('the morning after a forgotten clock-out, Home asks when they left and frees them', async () => {
+    const store = await atTheDoor()
+    await pressAs(store.worker, 'in')
+    await store.server.moveTo(store.server.clock() + 24 * HOUR)
+    await openApp(store.worker)
+    await press('When did you leave?')
+    await type('Time', '0800')
+    await press('Send')
+    await expectText(/would be before the clock-in/)
+    await type('Time', '14:10')
+    await press('Send')
+    await press('Clock In')
+    await expectText('Working')
+    await expectNoText('When did you leave?')
+})
+
+describe('the scanner', () => {
+    test('acceptance check 4: the current code is accepted once, and an old printout is rejected', async () => {
+        const store = await atTheDoor()
+        const { owner, storeId } = store
+        const { live, poster } = await owner.call('qrCodes', { storeId })
+        gps.granted = false
+        await openApp(store.worker)
+        await press('Scan QR')
+        await showCamera(qrText({ storeId, code: live }))
+        await expectText('Working')
+
+        await owner.call('regenerateQr', { storeId })
+        await press('Scan QR')
+        await showCamera(qrText({ storeId, code: poster }))
+        await expectText("The QR code was replaced, or is not this store's")
+        expect(await recordsOf(store)).toMatchObject([
+            { kind: 'in', method: 'qr', status: 'accepted' },
+            { kind: 'out', status: 'rejected' },
+        ])
+    })
+
+    test("says so for a foreign code, another store's, and a refused camera", async () => {
+        const store = await atTheDoor()
+        await openApp(store.worker)
+        await press('Scan QR')
+        await showCamera('https://menu.example')
+        await expectText('This is not a clock-in code.')
+        await press('Scan again')
+        await showCamera(qrText({ storeId: crypto.randomUUID(), code: 'P.x' }))
+        await expectText(/a store where you do not work/)
+        await press('Back')
+        lens.granted = false
+        await press('Scan QR')
+        await expectText(/The camera is not allowed/)
+    })
+})
+
+test('someone who has left, or is waiting to rejoin, is told so and has no button', async () => {
+    const { owner, store, worker } = await startStore()
+    await owner.call('endMembership', {
+        membershipId: worker.membershipId,
+        leftAt: '2027-03-01',
+    })
+    await openApp(worker)
+    await expectText(/You are not working at a store now/)
+    await worker.call('joinStore', { code: store.inviteCode })
+    await restartApp()
+    await expectText(/You asked to join Sample Cafe/)
+    await expectNoText('Clock In')
+})

@@ -1,0 +1,2 @@
+/** Phones decode QR codes natively, so there is nothing to load. */
+export const prepareDecoder = (): Promise<void> => Promise.resolve()
