@@ -1,6 +1,10 @@
 import { existsSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
-import { chromium, type Browser } from 'playwright-core'
+import {
+    chromium,
+    type Browser,
+    type BrowserContextOptions,
+} from 'playwright-core'
 
 function findChromium(): string {
     const onPath = (process.env.PATH ?? '')
@@ -24,3 +28,15 @@ export const launchChromium = (
         executablePath: findChromium(),
         args: ['--disable-gpu', '--disable-quic', ...args],
     })
+
+/** A browser's storage as the app leaves it after signing in. */
+export function signedInState(
+    origin: string,
+    token: string,
+): BrowserContextOptions['storageState'] {
+    const value = JSON.stringify({ state: { token }, version: 0 })
+    return {
+        cookies: [],
+        origins: [{ origin, localStorage: [{ name: 'signIn', value }] }],
+    }
+}

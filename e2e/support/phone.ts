@@ -6,7 +6,7 @@ import type {
     Locator,
     Page,
 } from 'playwright-core'
-import { launchChromium } from './chromium'
+import { launchChromium, signedInState } from './chromium'
 
 type Name = string | RegExp
 
@@ -95,24 +95,13 @@ export async function openPhone(
 ): Promise<Phone> {
     const browser = await launchChromium(chromiumArgs)
     browsers.push(browser)
-    const localStorage = as
-        ? [
-              {
-                  name: 'signIn',
-                  value: JSON.stringify({
-                      state: { token: as.token },
-                      version: 0,
-                  }),
-              },
-          ]
-        : []
     const context = await browser.newContext({
         viewport: { width: 360, height: 740 },
         locale: 'en-US',
         // Far from Seoul, so that a time shown in the device's zone would be caught.
         timezoneId: 'America/New_York',
         permissions: ['geolocation', 'camera'],
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+        storageState: as && signedInState(origin, as.token),
         ...options,
     })
     context.setDefaultTimeout(20_000)

@@ -3,6 +3,9 @@ import { program } from 'commander'
 import { version } from '../../../package.json'
 import { addBackupCommand } from './backup'
 import { addMoveToPostgresCommand } from './moveToPostgres'
+import { addPublishUpdateCommand } from './publishUpdate'
+import { addDemoCommand } from './demo'
+import { addHolidayCommand } from './holiday'
 import { addServeCommand } from './serve'
 
 program
@@ -10,8 +13,11 @@ program
     .description('Attendance, schedules and payroll for small Korean stores')
     .version(version)
 addServeCommand(program)
+addDemoCommand(program)
+addHolidayCommand(program)
 addBackupCommand(program)
 addMoveToPostgresCommand(program)
+addPublishUpdateCommand(program)
 
 try {
     await program.parseAsync()

@@ -1,4 +1,5 @@
 // A typed caller of the API, for tests, scenarios, the demo's data and the benchmark.
+import { request, type IncomingMessage } from 'node:http'
 import {
     FileReply,
     toHttpRequest,
@@ -29,23 +30,23 @@ export const inProcess =
         }
     }
 
+/** Over node:http, since fetch would cost the benchmark's client more than a press costs the server. */
 export const overHttp =
     (origin: string): Transport =>
     async ({ method, url, body }, headers) => {
-        const reply = await fetch(origin + url, {
+        const type = body && { 'content-type': 'application/json' }
+        const sent = request(origin + url, {
             method,
-            headers: {
-                ...(body && { 'content-type': 'application/json' }),
-                ...headers,
-            },
-            body: Buffer.isBuffer(body)
-                ? new Uint8Array(body)
-                : JSON.stringify(body),
+            headers: { ...type, ...headers },
+        })
+        const reply = await new Promise<IncomingMessage>((resolve, reject) => {
+            sent.on('response', resolve).on('error', reject)
+            sent.end(Buffer.isBuffer(body) ? body : JSON.stringify(body))
         })
         return {
-            status: reply.status,
-            type: String(reply.headers.get('content-type')),
-            bytes: Buffer.from(await reply.arrayBuffer()),
+            status: reply.statusCode ?? 0,
+            type: String(reply.headers['content-type']),
+            bytes: Buffer.concat((await reply.toArray()) as Buffer[]),
         }
     }
 

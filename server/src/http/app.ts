@@ -1,11 +1,13 @@
 import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
+import { MINUTE } from '@staff/core/time/seoul'
 import fastify, {
     type FastifyInstance,
     type FastifyServerOptions,
 } from 'fastify'
 import { registerPages } from '../features/pages'
 import type { Services } from '../services'
+import { drainOnClose } from './drain'
 import { replyWithError } from './errors'
 import { guardLocalMode } from './localGuard'
 import { openApiDocument } from './openapi'
@@ -33,6 +35,8 @@ export async function createApp(
     const { settings, database } = services
     const app = fastify({
         bodyLimit: JSON_BODY_LIMIT,
+        // Long enough for a 10 MB upload on a poor connection.
+        requestTimeout: 3 * MINUTE,
         frameworkErrors: replyWithError,
         ...options,
     })
@@ -41,6 +45,7 @@ export async function createApp(
     app.setNotFoundHandler(() => {
         throw notFound()
     })
+    drainOnClose(app)
     if (settings.local) guardLocalMode(app, settings.host)
     await app.register(rateLimit, { global: false })
 

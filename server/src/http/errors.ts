@@ -19,6 +19,9 @@ export class InvalidInput extends Refusal {
 const DATABASE_TROUBLE =
     /^(SQLITE_(FULL|BUSY|IOERR)|E(CONN|PIPE|NOENT|TIMEDOUT)|08|53|57)/
 
+// pg gives these no code.
+const LOST_CONNECTION = /Connection terminated|not queryable|trying to connect/
+
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     if (error instanceof Refusal) return error
     const status = error.statusCode ?? 500
@@ -36,7 +39,8 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
         code: error.code,
         stack: error.stack,
     })
-    return DATABASE_TROUBLE.test(error.code)
+    return DATABASE_TROUBLE.test(error.code) ||
+        LOST_CONNECTION.test(error.message)
         ? new Refusal(503, 'unavailable')
         : new Refusal(500, 'unexpected')
 }

@@ -3,7 +3,8 @@ import { routeNames } from '@staff/core/contract/routes'
 import { createHarness } from '../harness/server'
 import { createClient, inProcess } from '../harness/client'
 import { SAMPLE_STORE } from '../harness/setUp'
-import { testServer, testStore, TEST_START } from '../test/testServer'
+import { TEST_START } from '../test/samples/sample'
+import { testServer, testStore } from '../test/testServer'
 
 const withKey = { headers: { 'idempotency-key': 'k1' } }
 

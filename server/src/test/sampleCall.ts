@@ -4,8 +4,7 @@ import type { Client, Outcome, Person } from '../harness/client'
 import type { Harness } from '../harness/server'
 import { hire, openStore } from '../harness/setUp'
 import { samples } from './samples/index'
-import type { SampleStore } from './samples/sample'
-import { TEST_START } from './testServer'
+import { TEST_START, type SampleStore } from './samples/sample'
 
 export interface PreparedCall extends SampleStore {
     readonly input: object

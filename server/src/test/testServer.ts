@@ -7,6 +7,7 @@ import { newId } from '../db/values'
 import { createHarness, type Harness } from '../harness/server'
 import { hire, openStore, type Worker, type Workplace } from '../harness/setUp'
 import type { Settings } from '../settings'
+import { TEST_START } from './samples/sample'
 
 /** Set by `npm run test:postgres`. */
 export const postgresUrl = process.env.TEST_DATABASE_URL
@@ -32,9 +33,6 @@ const running: Harness[] = []
 afterEach(async () => {
     for (const server of running.splice(0)) await server.close()
 })
-
-/** A Monday morning. */
-export const TEST_START = '2027-03-08T08:00'
 
 /** A server on an empty database, closed after the test. */
 export async function testServer(

@@ -3,7 +3,10 @@ import type { Person } from '../../harness/client'
 import type { Harness } from '../../harness/server'
 import type { Worker, Workplace } from '../../harness/setUp'
 
-/** A store on Monday 2027-03-08 at 08:00, with two active members and nothing else. */
+/** A Monday morning. */
+export const TEST_START = '2027-03-08T08:00'
+
+/** A store at `TEST_START`, with two active members and nothing else. */
 export interface SampleStore extends Workplace {
     readonly server: Harness
     readonly worker: Worker
