@@ -11,6 +11,7 @@ export type DocumentType = z.infer<typeof DocumentType>
 
 export const DocumentInput = z.object({
     type: DocumentType,
+    fileName: text(255),
     /** The last day on which it is valid. */
     expiresOn: orBlank(DayField),
 })
@@ -47,7 +48,7 @@ export const documentRoutes = {
         perMinute: 30,
         input: DocumentInput.extend({
             membershipId: Id,
-            fileName: text(255).default('document'),
+            fileName: DocumentInput.shape.fileName.default('document'),
         }),
         reply: StaffDocument,
     },

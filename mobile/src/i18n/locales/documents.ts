@@ -1,3 +1,49 @@
-export const en = {}
+export const en = {
+    types: {
+        contract: 'Contract',
+        health_cert: 'Health certificate',
+        other: 'Other',
+    },
+    whoSees: 'Only you and the owner of {{store}} can open these.',
+    pending: 'You can add documents once the owner has taken you on.',
+    empty: 'No documents yet. Add an employment contract or a health certificate.',
+    validUntil: 'Valid until {{expiresOn, fullDay}}',
+    expired: 'Expired {{expiresOn, fullDay}}',
+    share: 'Share or save',
+    add: 'Add document',
+    upload: 'Upload',
+    pick: { photo: 'Photo', pdf: 'PDF' },
+    chooseFile: 'Choose a photo or a PDF of up to {{limit}} MB.',
+    chosen: 'Chosen: {{name}}',
+    tooLarge: 'That file is over {{limit}} MB. Choose a smaller one.',
+    type: 'Type',
+    expiresOn: 'Valid until',
+    expiresHint: 'Optional. A warning shows once this day has passed.',
+    deleteNamed: 'Delete {{name}}',
+    deleteTitle: 'Delete this document?',
+    deleteText:
+        '{{name}} is deleted for both the employee and the owner. This cannot be undone.',
+}
 
-export const ko: typeof en = {}
+export const ko: typeof en = {
+    types: { contract: '근로계약서', health_cert: '보건증', other: '기타' },
+    whoSees: '나와 {{store}} 사장님만 열어 볼 수 있어요.',
+    pending: '사장님이 합류를 승인하면 서류를 올릴 수 있어요.',
+    empty: '아직 서류가 없어요. 근로계약서나 보건증을 올려 보세요.',
+    validUntil: '{{expiresOn, fullDay}}까지 유효',
+    expired: '{{expiresOn, fullDay}} 만료',
+    share: '공유·저장',
+    add: '서류 추가',
+    upload: '올리기',
+    pick: { photo: '사진', pdf: 'PDF' },
+    chooseFile: '{{limit}}MB 이하의 사진이나 PDF를 골라 주세요.',
+    chosen: '고른 파일: {{name}}',
+    tooLarge: '{{limit}}MB가 넘는 파일이에요. 더 작은 파일을 골라 주세요.',
+    type: '종류',
+    expiresOn: '만료일',
+    expiresHint: '비워 둬도 돼요. 이날이 지나면 경고가 표시돼요.',
+    deleteNamed: '{{name}} 삭제',
+    deleteTitle: '이 서류를 삭제할까요?',
+    deleteText:
+        '{{name}} 파일이 직원과 사장님 모두에게서 삭제돼요. 되돌릴 수 없어요.',
+}
