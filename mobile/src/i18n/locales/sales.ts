@@ -1,3 +1,45 @@
-export const en = {}
+export const en = {
+    gross: 'Gross sales',
+    refunds: 'Refunds and discounts',
+    refundsShort: 'Refunds',
+    card: 'Card',
+    cash: 'Cash',
+    net: 'Net sales',
+    takings: 'Card {{card, won}} · Cash {{cash, won}}',
+    chart: 'Net sales by date · best day {{highest, won}}',
+    byStore: 'Net sales by store',
+    byDate: 'Net sales by date',
+    ofGross: 'Gross {{gross, won}}',
+    notEntered: 'Not entered',
+    empty: 'No sales yet. Tap a date to enter them.',
+    future: 'This month has not begun.',
+    enterToday: 'Enter today’s sales',
+    chooseStore: 'Choose a store to enter or edit its sales.',
+    belowZero:
+        'Refunds are more than gross sales. Check them; you can still save.',
+    delete: 'Delete this entry',
+    deleteTitle: 'Delete the sales of {{date, shortDay}}?',
+}
 
-export const ko: typeof en = {}
+export const ko: typeof en = {
+    gross: '총매출',
+    refunds: '환불·할인',
+    refundsShort: '환불·할인',
+    card: '카드',
+    cash: '현금',
+    net: '순매출',
+    takings: '카드 {{card, won}} · 현금 {{cash, won}}',
+    chart: '날짜별 순매출 · 최고 {{highest, won}}',
+    byStore: '매장별 순매출',
+    byDate: '날짜별 순매출',
+    ofGross: '총매출 {{gross, won}}',
+    notEntered: '입력 전',
+    empty: '아직 매출이 없어요. 날짜를 눌러 입력해 주세요.',
+    future: '아직 시작되지 않은 달이에요.',
+    enterToday: '오늘 매출 입력',
+    chooseStore: '매출을 입력하거나 고칠 매장을 골라 주세요.',
+    belowZero:
+        '환불·할인이 총매출보다 많아요. 확인해 주세요. 이대로 저장할 수도 있어요.',
+    delete: '이날 매출 삭제',
+    deleteTitle: '{{date, shortDay}} 매출을 삭제할까요?',
+}

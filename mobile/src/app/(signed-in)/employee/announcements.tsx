@@ -1,0 +1,1 @@
+export { MyAnnouncementsScreen as default } from '@/screens/announcements/MyAnnouncementsScreen'

@@ -1,0 +1,1 @@
+export { NewAnnouncementScreen as default } from '@/screens/announcements/NewAnnouncementScreen'

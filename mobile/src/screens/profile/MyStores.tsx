@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Card, List } from 'react-native-paper'
+import { layout } from '@/components/layout'
+import { useEmployments, useMe } from '@/context/me'
+import { useWorkspace, type Role } from '@/state/workspace'
+import { goHome } from '@/utils/goBack'
+import { employmentLine } from '../staff/employmentLine'
+import { Workdays } from '../staff/Workdays'
+
+interface StoreCardProps {
+    readonly name: string
+    readonly as: Role
+    readonly standing?: string
+    /** Makes it the store that the role's screens show. */
+    readonly choice:
+        | { readonly storeId: string; readonly allStores: false }
+        | { readonly membershipId: string }
+    readonly children?: ReactNode
+}
+
+function StoreCard({
+    name,
+    as: role,
+    standing,
+    choice,
+    children,
+}: StoreCardProps): ReactNode {
+    const { t } = useTranslation()
+    return (
+        <Card style={layout.card}>
+            <List.Item
+                role="button"
+                title={name}
+                titleNumberOfLines={2}
+                description={[t(`nav.${role}`), standing]
+                    .filter(Boolean)
+                    .join(' · ')}
+                right={(props) => <List.Icon {...props} icon="chevron-right" />}
+                style={styles.item}
+                onPress={() => {
+                    useWorkspace.setState({ ...choice, role })
+                    goHome()
+                }}
+            />
+            {children && <View style={styles.foot}>{children}</View>}
+        </Card>
+    )
+}
+
+/** Every store that the user owns or works at. Opening one switches to their role there. */
+export function MyStores(): ReactNode {
+    const { t } = useTranslation()
+    const { stores, memberships } = useMe()
+    const employments = useEmployments()
+    const pending = memberships.filter(({ state }) => state === 'pending')
+    return (
+        <>
+            {stores.map(({ id, name }) => (
+                <StoreCard
+                    key={id}
+                    name={name}
+                    as="owner"
+                    choice={{ storeId: id, allStores: false }}
+                />
+            ))}
+            {[...pending, ...employments].map((membership) => (
+                <StoreCard
+                    key={membership.id}
+                    name={membership.storeName}
+                    as="employee"
+                    standing={employmentLine(membership, t)}
+                    choice={{ membershipId: membership.id }}
+                >
+                    {membership.state === 'active' && (
+                        <Workdays weekdays={membership.fixedWeekdays} />
+                    )}
+                </StoreCard>
+            ))}
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    item: { paddingRight: 12 },
+    foot: { paddingBottom: 10 },
+})

@@ -1,0 +1,100 @@
+import { SalesInput, type SalesEntry } from '@staff/core/contract/sales'
+import { netSales } from '@staff/core/stores/sales'
+import type { Day } from '@staff/core/time/seoul'
+import { useState, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native-paper'
+import { useApiForm } from '@/api/useApiForm'
+import { useWrite } from '@/api/useWrite'
+import { Callout } from '@/components/Callout'
+import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { FormDialog } from '@/components/form/FormDialog'
+import { WonField } from '@/components/form/WonField'
+import { layout } from '@/components/layout'
+import { WriteButton } from '@/components/WriteButton'
+import { useFormats } from '@/i18n/language'
+import { report } from '@/state/snackbar'
+
+const AMOUNTS = SalesInput.keyof().options
+const Takings = SalesInput.pick({ gross: true, refunds: true })
+
+interface SalesEntryDialogProps {
+    readonly store: { readonly storeId: string; readonly name: string }
+    readonly date: Day
+    /** What was entered before, if anything. */
+    readonly entry?: SalesEntry
+    readonly onClose: () => void
+}
+
+export function SalesEntryDialog({
+    store: { storeId, name },
+    date,
+    entry,
+    onClose,
+}: SalesEntryDialogProps): ReactNode {
+    const { t } = useTranslation()
+    const format = useFormats()
+    const save = useWrite('saveSales')
+    const remove = useWrite('deleteSales')
+    const [deleting, setDeleting] = useState(false)
+    const form = useApiForm(
+        SalesInput,
+        Object.fromEntries(
+            AMOUNTS.map((amount) => [
+                amount,
+                entry ? format.number(entry[amount]) : '',
+            ]),
+        ),
+        async (amounts) => {
+            await save({ storeId, date, ...amounts })
+            report(t('common.saved'))
+            onClose()
+        },
+    )
+    const takings = Takings.safeParse(useWatch({ control: form.control })).data
+    const net = takings && netSales(takings)
+
+    if (deleting) {
+        return (
+            <ConfirmDialog
+                title={t('sales.deleteTitle', { date })}
+                text={name}
+                confirmLabel={t('common.delete')}
+                onConfirm={() => remove({ storeId, date }).then(onClose)}
+                onClose={() => {
+                    setDeleting(false)
+                }}
+            />
+        )
+    }
+    return (
+        <FormDialog title={format.day(date)} form={form} onClose={onClose}>
+            <Text variant="bodyMedium">{name}</Text>
+            {AMOUNTS.map((amount) => (
+                <WonField
+                    key={amount}
+                    control={form.control}
+                    name={amount}
+                    label={t(`sales.${amount}`)}
+                />
+            ))}
+            <Text variant="titleMedium" style={layout.figure}>
+                {t('sales.net')} {net === undefined ? '–' : format.won(net)}
+            </Text>
+            {net !== undefined && net < 0 && (
+                <Callout tone="warning" text={t('sales.belowZero')} />
+            )}
+            {entry && (
+                <WriteButton
+                    icon="delete-outline"
+                    onPress={() => {
+                        setDeleting(true)
+                    }}
+                >
+                    {t('sales.delete')}
+                </WriteButton>
+            )}
+        </FormDialog>
+    )
+}
