@@ -53,7 +53,7 @@ export const ko: typeof en = {
         shiftOutsideEmployment:
             '{{date, fullDay}}은 {{name}} 님의 재직 기간이 아니에요.',
         shiftsOverlap:
-            '{{name}} 님의 {{date, day}} {{start, time}}–{{end, time}} {{shiftName}} 근무와 겹쳐요.',
+            '{{name}} 님의 다른 근무와 겹쳐요: {{shiftName}}, {{date, day}} {{start, time}}–{{end, time}}',
         tooManyShifts:
             '{{name}} 님에게 하루 {{limit}}개까지만 근무를 넣을 수 있어요.',
         retimeNeedsReason: '사유를 입력해 주세요. 직원에게 전달돼요.',
@@ -92,7 +92,7 @@ export const ko: typeof en = {
         },
         requestRejected: {
             title: '요청이 거절되었어요',
-            body: `${SHIFT} 근무는 그대로예요.`,
+            body: `${SHIFT} 일정은 그대로예요.`,
         },
     },
 }

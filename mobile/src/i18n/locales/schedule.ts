@@ -8,7 +8,7 @@ export const en = {
         end: 'End',
         breakMin: 'Break',
         minutes: 'min',
-        overnight: 'An end that is not after the start is on the next day.',
+        overnight: 'An earlier end means the next day.',
     },
     types: {
         empty: 'Name the shifts that your store runs, such as Open, Middle and Closing.',
@@ -99,7 +99,7 @@ export const ko: typeof en = {
         end: '종료',
         breakMin: '휴게 시간',
         minutes: '분',
-        overnight: '종료가 시작보다 이르거나 같으면 다음 날 끝나요.',
+        overnight: '종료가 시작보다 이르면 다음 날 끝나요.',
     },
     types: {
         empty: '오픈, 미들, 마감처럼 매장에서 쓰는 근무 이름을 만들어 주세요.',

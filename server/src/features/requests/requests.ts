@@ -34,21 +34,28 @@ export async function requestPage(
     before: string | undefined,
 ): Promise<RequestPage> {
     if (ids.length === 0) return { pending: [], earlier: [], more: false }
-    const theirs = selectRequests(db).where(`requests.${column}`, 'in', ids)
     const pending = before
         ? []
-        : await theirs
+        : await selectRequests(db)
+              .where(`requests.${column}`, 'in', ids)
               .where('state', '=', 'pending')
               .orderBy('start')
               .orderBy('requests.id')
               .limit(MAX_PENDING_LISTED)
               .execute()
-    const earlier = await theirs
-        .where('state', '!=', 'pending')
-        .where('requests.id', '<', before ?? MAX)
-        .orderBy('requests.id', 'desc')
-        .limit(EARLIER_REQUESTS_PAGE + 1)
-        .execute()
+    // One id at a time reads a page off the index; several at once would sort all of history.
+    const earlier: ShiftRequest[] = []
+    for (const id of ids) {
+        const newest = await selectRequests(db)
+            .where(`requests.${column}`, '=', id)
+            .where('state', '!=', 'pending')
+            .where('requests.id', '<', before ?? MAX)
+            .orderBy('requests.id', 'desc')
+            .limit(EARLIER_REQUESTS_PAGE + 1)
+            .execute()
+        earlier.push(...newest)
+    }
+    earlier.sort((a, b) => (a.id < b.id ? 1 : -1))
     return {
         pending,
         earlier: earlier.slice(0, EARLIER_REQUESTS_PAGE),
