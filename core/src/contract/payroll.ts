@@ -67,11 +67,7 @@ export const StubReview = WholeStub.extend({
     ...standing,
     findings: z.array(Finding),
     notes: z.array(DraftNote),
-    choices: Choices.pick({
-        ownLines: true,
-        deductions: true,
-        holidaysConfirmed: true,
-    }),
+    choices: Choices.pick({ ownLines: true, deductions: true }),
     /** Flagged and marked records that wait, oldest first. */
     records: z.array(RecordInContext),
     /** The ins of open sessions that hold the draft up. */

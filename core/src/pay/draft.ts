@@ -7,7 +7,7 @@ import type {
 } from '../contract/payDraft'
 import type { Deduction, FindingKind, Line } from '../contract/payStatement'
 import { isEmployedOn } from '../staff/employment'
-import { addMonths, lastDayOf, type Day, type Month } from '../time/seoul'
+import type { Day } from '../time/seoul'
 import { calculate, totalOf, type Calculation } from './calculate'
 import { flatDeductions } from './deductions'
 import { belowMinimumBy, minimumWageOn, raisedToMinimum } from './minimumWage'
@@ -37,22 +37,6 @@ export interface Draft {
     /** What is taken off beyond the pay. Net stays 0, and the draft cannot be sent. */
     readonly overdrawn: number
 }
-
-/** The payday of the next month; a short month pays on its last day. */
-export function payDateFor(month: Month, payday: number): Day {
-    const next = addMonths(month, 1)
-    const [date, last] = [
-        `${next}-${String(payday).padStart(2, '0')}`,
-        lastDayOf(next),
-    ]
-    return date < last ? date : last
-}
-
-/** "Add all" leaves out the one finding that lowers pay. */
-export const addAll = (findings: readonly Finding[]): FindingAnswer[] =>
-    findings
-        .filter(({ amount, answer }) => answer === 'open' && amount > 0)
-        .map(({ kind, amount }) => ({ kind, amount, answer: 'added' }))
 
 /** The same lines and added findings at the minimum wage, less what they come to now. */
 function minimumWageLine(

@@ -6,12 +6,12 @@ import { amountIn } from '@staff/core/pay/calculate'
 import {
     draftOf,
     NO_CHOICES,
-    payDateFor,
     redraftOf,
     resultOf,
     type Draft,
 } from '@staff/core/pay/draft'
 import { hasHolidayData } from '@staff/core/pay/holidays'
+import { payDateFor } from '@staff/core/pay/payday'
 import type { PayMonth } from '@staff/core/pay/payMonth'
 import { newId } from '../../db/values'
 import { digest } from '../../http/signIns'

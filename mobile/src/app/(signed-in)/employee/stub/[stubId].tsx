@@ -1,0 +1,1 @@
+export { MyStubScreen as default } from '@/screens/stub/MyStubScreen'

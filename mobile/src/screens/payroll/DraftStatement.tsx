@@ -1,0 +1,107 @@
+import type { StubReview } from '@staff/core/contract/payroll'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { TouchableRipple } from 'react-native-paper'
+import { useWrite } from '@/api/useWrite'
+import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { SectionTitle } from '@/components/SectionTitle'
+import { useFormats } from '@/i18n/language'
+import { useOffline } from '@/state/connection'
+import { AmountRow } from '../stub/AmountRow'
+import { StatementView } from '../stub/StatementView'
+import { DialogButton } from './DialogButton'
+import { DeductionsDialog, LineDialog, PayDateDialog } from './DraftDialogs'
+import { MissedShiftCard } from './MissedShiftCard'
+
+interface StubProps {
+    readonly stub: StubReview
+}
+
+function OwnLines({ stub }: StubProps): ReactNode {
+    const { t } = useTranslation()
+    const format = useFormats()
+    const offline = useOffline()
+    const removeLine = useWrite('removeStubLine')
+    const { ownLines } = stub.choices
+    const [removing, setRemoving] = useState<(typeof ownLines)[number]>()
+    return (
+        <>
+            {ownLines.map((line) => (
+                <TouchableRipple
+                    key={line.key}
+                    role="button"
+                    accessibilityLabel={t('payroll.line.remove', line)}
+                    disabled={offline}
+                    onPress={() => {
+                        setRemoving(line)
+                    }}
+                >
+                    <AmountRow
+                        name={line.name}
+                        amount={format.won(line.amount)}
+                        icon="delete-outline"
+                    />
+                </TouchableRipple>
+            ))}
+            {removing && (
+                <ConfirmDialog
+                    title={t('payroll.line.removeTitle')}
+                    text={`${removing.name} · ${format.won(removing.amount)}`}
+                    confirmLabel={t('common.delete')}
+                    onConfirm={() =>
+                        removeLine({ stubId: stub.id, key: removing.key })
+                    }
+                    onClose={() => {
+                        setRemoving(undefined)
+                    }}
+                />
+            )}
+        </>
+    )
+}
+
+/** The statement as the worker will get it, with the owner's means to change it. */
+export function DraftStatement({ stub }: StubProps): ReactNode {
+    const { t } = useTranslation()
+    const absences = stub.missedShifts.filter(({ absent }) => absent)
+    return (
+        <>
+            <StatementView
+                statement={stub.statement}
+                editing={{
+                    ownLines: <OwnLines stub={stub} />,
+                    pay: (
+                        <DialogButton label={t('payroll.line.add')}>
+                            {(onClose) => (
+                                <LineDialog stub={stub} onClose={onClose} />
+                            )}
+                        </DialogButton>
+                    ),
+                    deductions: (
+                        <DialogButton label={t('payroll.realDeductions.open')}>
+                            {(onClose) => (
+                                <DeductionsDialog
+                                    stub={stub}
+                                    onClose={onClose}
+                                />
+                            )}
+                        </DialogButton>
+                    ),
+                    particulars: (
+                        <DialogButton label={t('payroll.payDate.change')}>
+                            {(onClose) => (
+                                <PayDateDialog stub={stub} onClose={onClose} />
+                            )}
+                        </DialogButton>
+                    ),
+                }}
+            />
+            {absences.length > 0 && (
+                <SectionTitle title={t('payroll.settle.absences')} />
+            )}
+            {absences.map((shift) => (
+                <MissedShiftCard key={shift.id} stub={stub} shift={shift} />
+            ))}
+        </>
+    )
+}

@@ -1,0 +1,137 @@
+import type { PayrollMonth } from '@staff/core/contract/payroll'
+import { monthToPay } from '@staff/core/pay/payday'
+import { firstDayOf, monthOf } from '@staff/core/time/seoul'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList } from 'react-native'
+import { Appbar } from 'react-native-paper'
+import { call } from '@/api/client'
+import { useRead } from '@/api/useRead'
+import { useTask } from '@/api/useTask'
+import { EmptyState } from '@/components/EmptyState'
+import { layout } from '@/components/layout'
+import { Loaded } from '@/components/Loaded'
+import { PeriodHeader } from '@/components/PeriodHeader'
+import { Screen } from '@/components/Screen'
+import { StoreSwitcher } from '@/components/StoreSwitcher'
+import { SwipeToPage } from '@/components/SwipeToPage'
+import { useStore } from '@/context/me'
+import { shareFile } from '@/services/files'
+import { useOffline } from '@/state/connection'
+import { useToday } from '@/utils/useNow'
+import { usePeriod } from '@/utils/usePeriod'
+import { PayCard } from '../stub/PayCard'
+import { StubRow } from '../stub/StubRow'
+import { SendAllButton } from './SendAllButton'
+import { isReady, openStub, useStubLook } from './stubLook'
+
+interface StubListProps {
+    readonly payroll: PayrollMonth
+}
+
+function StubList({ payroll }: StubListProps): ReactNode {
+    const { t } = useTranslation()
+    const lookOf = useStubLook()
+    const { stubs } = payroll
+    if (stubs.length === 0) {
+        const onPress = (): void => {
+            router.push('/owner/staff')
+        }
+        return (
+            <EmptyState
+                icon="cash-multiple"
+                text={t('payroll.empty')}
+                action={{ label: t('payroll.goToStaff'), onPress }}
+            />
+        )
+    }
+    const sent = stubs.filter(
+        ({ state, outOfDateBy }) => state === 'sent' && outOfDateBy === null,
+    ).length
+    const ready = stubs.filter(isReady).length
+    const isDone = sent === stubs.length
+    return (
+        <FlatList
+            data={stubs}
+            ListHeaderComponent={
+                <PayCard
+                    totals={payroll}
+                    status={
+                        isDone
+                            ? t('payroll.allSent')
+                            : t('payroll.progress', {
+                                  sent,
+                                  ready,
+                                  waiting: stubs.length - sent - ready,
+                              })
+                    }
+                    statusTone={isDone ? 'secondary' : 'onSurfaceVariant'}
+                />
+            }
+            renderItem={({ item }) => (
+                <StubRow
+                    {...lookOf(item)}
+                    title={item.name}
+                    net={item.net}
+                    onPress={() => {
+                        openStub(item.id)
+                    }}
+                />
+            )}
+        />
+    )
+}
+
+export function PayrollScreen(): ReactNode {
+    const { t } = useTranslation()
+    const store = useStore()
+    const offline = useOffline()
+    const exporting = useTask()
+    const period = usePeriod('month', {
+        openAt: firstDayOf(monthToPay(store, useToday())),
+    })
+    const selection = { storeId: store.id, month: monthOf(period.first) }
+    // Drafting again changes nothing that the owner chose, so it serves as this screen's read.
+    const payroll = useRead('draftPayroll', selection)
+    const stubs = payroll.data?.stubs ?? []
+    const ready = stubs.filter(isReady)
+    return (
+        <Screen
+            kind="tab"
+            title={t('nav.payroll')}
+            scroll={false}
+            actions={
+                <Appbar.Action
+                    icon="tray-arrow-down"
+                    accessibilityLabel={t('payroll.export')}
+                    disabled={
+                        offline || exporting.pending || stubs.length === 0
+                    }
+                    onPress={() => {
+                        exporting.start(async () =>
+                            shareFile(await call('payrollCsv', selection)),
+                        )
+                    }}
+                />
+            }
+            header={
+                <>
+                    <StoreSwitcher />
+                    <PeriodHeader period={period} />
+                </>
+            }
+            footer={
+                ready.length > 0 && (
+                    <SendAllButton {...selection} ready={ready} />
+                )
+            }
+        >
+            <SwipeToPage period={period} style={layout.grow}>
+                <Loaded query={payroll}>
+                    {(data) => <StubList payroll={data} />}
+                </Loaded>
+            </SwipeToPage>
+        </Screen>
+    )
+}
