@@ -3,20 +3,33 @@ import type { ReactNode } from 'react'
 import { SnackbarHost } from '@/components/SnackbarHost'
 import { AppProviders } from '@/context/AppProviders'
 import { useSignIn } from '@/state/signIn'
-import '@/state/heldInvite'
+import { useSilenceAtSignOut } from '../inbox/useSilenceAtSignOut'
+import { useInviteFromInstall } from '../invite/useInviteFromInstall'
+import { UpdatePrompt } from '../update/UpdatePrompt'
+import '@/state/browserFlow'
+
+/** Mounts once the stored state is back. */
+function RootStack(): ReactNode {
+    const signedIn = useSignIn((state) => state.token !== null)
+    useInviteFromInstall()
+    useSilenceAtSignOut(signedIn)
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={signedIn}>
+                <Stack.Screen name="(signed-in)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!signedIn}>
+                <Stack.Screen name="welcome" />
+            </Stack.Protected>
+        </Stack>
+    )
+}
 
 export function RootLayout(): ReactNode {
-    const signedIn = useSignIn((state) => state.token !== null)
     return (
         <AppProviders>
-            <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Protected guard={signedIn}>
-                    <Stack.Screen name="(signed-in)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!signedIn}>
-                    <Stack.Screen name="welcome" />
-                </Stack.Protected>
-            </Stack>
+            <RootStack />
+            <UpdatePrompt />
             <SnackbarHost />
         </AppProviders>
     )

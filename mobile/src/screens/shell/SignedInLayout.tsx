@@ -6,6 +6,7 @@ import { call } from '@/api/client'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { MeContext } from '@/context/me'
+import { PushListener } from '../inbox/PushListener'
 
 export function SignedInLayout(): ReactNode {
     const { t } = useTranslation()
@@ -20,6 +21,7 @@ export function SignedInLayout(): ReactNode {
     return (
         <MeContext value={me.data}>
             <Stack screenOptions={{ headerShown: false }} />
+            <PushListener />
         </MeContext>
     )
 }

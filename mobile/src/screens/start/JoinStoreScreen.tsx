@@ -1,5 +1,6 @@
 import type { ReplyOf } from '@staff/core/contract/routes'
 import { JoinInput } from '@staff/core/contract/staff'
+import { useNavigation } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,26 +18,39 @@ import { report } from '@/state/snackbar'
 import { useWorkspace } from '@/state/workspace'
 import { goHome } from '@/utils/goBack'
 
+function releaseInvite(): void {
+    useHeldInvite.setState({ code: null })
+}
+
 export function JoinStoreScreen(): ReactNode {
     const { t } = useTranslation()
+    const navigation = useNavigation()
+    const heldCode = useHeldInvite((invite) => invite.code)
     const join = useWrite('joinStore')
     const [found, setFound] = useState<
         (ReplyOf<'findInvitation'> & { code: string }) | null
     >(null)
     const form = useApiForm(
         JoinInput,
-        { code: useHeldInvite((invite) => invite.code) ?? '' },
+        { code: heldCode ?? '' },
         async ({ code }) => {
             setFound({ ...(await call('findInvitation', { code })), code })
         },
     )
-    // The field has the code now. Held any longer, it would lead back here from Home.
+    const { setValue } = form
+    // Another link can be opened while this screen is up.
     useEffect(() => {
-        useHeldInvite.setState({ code: null })
-    }, [])
+        if (heldCode) setValue('code', heldCode)
+    }, [heldCode, setValue])
+    // Only on leaving: closing the app or an expired sign-in must not lose the code.
+    useEffect(
+        () => navigation.addListener('beforeRemove', releaseInvite),
+        [navigation],
+    )
 
     async function askToJoin(code: string): Promise<void> {
         await join({ code })
+        releaseInvite()
         useWorkspace.setState({ role: 'employee' })
         report(t('start.joined'))
         goHome()

@@ -1,0 +1,77 @@
+import { useIsFocused } from 'expo-router'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList } from 'react-native'
+import { Button } from 'react-native-paper'
+import { call } from '@/api/client'
+import { queryClient } from '@/api/queryClient'
+import { useRead } from '@/api/useRead'
+import { EmptyState } from '@/components/EmptyState'
+import { layout } from '@/components/layout'
+import { Loaded } from '@/components/Loaded'
+import { Screen } from '@/components/Screen'
+import { NoticeRow } from './NoticeRow'
+
+/** Only the bell is refreshed, so what was new stays marked while the list is open. */
+async function markRead(upTo: string): Promise<void> {
+    await call('markInboxRead', { upTo })
+    await queryClient.invalidateQueries({ queryKey: ['unreadNotices'] })
+}
+
+export function NotificationsScreen(): ReactNode {
+    const { t } = useTranslation()
+    const [before, setBefore] = useState<string>()
+    const inbox = useRead('inbox', { before })
+    const newestUnread = inbox.data?.notices.find(({ read }) => !read)?.id
+    const isFocused = useIsFocused()
+
+    useEffect(() => {
+        // If this fails the badge stays, and the next visit tries again.
+        if (newestUnread && isFocused)
+            markRead(newestUnread).catch(() => undefined)
+    }, [newestUnread, isFocused])
+
+    const turnTo = (label: string, id?: string): ReactNode => (
+        <Button
+            style={layout.card}
+            onPress={() => {
+                setBefore(id)
+            }}
+        >
+            {label}
+        </Button>
+    )
+
+    return (
+        <Screen
+            title={t('inbox.title')}
+            scroll={false}
+            header={before && turnTo(t('inbox.newest'))}
+        >
+            <Loaded query={inbox}>
+                {({ notices, more }) => (
+                    <FlatList
+                        key={before}
+                        data={notices}
+                        renderItem={({ item }) => <NoticeRow notice={item} />}
+                        ListEmptyComponent={
+                            <EmptyState
+                                icon="bell-outline"
+                                text={t('inbox.empty')}
+                            />
+                        }
+                        ListFooterComponent={
+                            <>
+                                {more &&
+                                    turnTo(
+                                        t('inbox.older'),
+                                        notices.at(-1)?.id,
+                                    )}
+                            </>
+                        }
+                    />
+                )}
+            </Loaded>
+        </Screen>
+    )
+}

@@ -1,0 +1,51 @@
+import type { Notice, NoticeTarget } from '@staff/core/contract/inbox'
+import { useEffect, useEffectEvent } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppState } from 'react-native'
+import { call } from '@/api/client'
+import { queryClient } from '@/api/queryClient'
+import { useMe } from '@/context/me'
+import { notificationOf } from '@/services/localNotification'
+import { onNotificationTap, showNotification } from '@/services/notifications'
+import { push } from '@/services/push'
+import { report } from '@/state/snackbar'
+import { openNotice } from './openNotice'
+
+/** While someone is signed in, a message refreshes the screens and is announced. */
+export function PushListener(): null {
+    const { t } = useTranslation()
+    const me = useMe()
+    const hasStore = me.stores.length + me.memberships.length > 0
+
+    const open = useEffectEvent((target: NoticeTarget) => {
+        openNotice(target, me)
+    })
+
+    const receive = useEffectEvent((notice: Notice) => {
+        void queryClient.invalidateQueries()
+        if (AppState.currentState === 'background') {
+            showNotification(notificationOf(notice)).catch(() => undefined)
+            return
+        }
+        report(notice.title, {
+            label: t('inbox.view'),
+            onPress: () => {
+                open(notice)
+            },
+        })
+    })
+
+    useEffect(() => push.onMessage(receive), [])
+    useEffect(() => onNotificationTap(open), [])
+
+    // The system's prompt waits until there is a store to hear from.
+    useEffect(() => {
+        if (!hasStore) return
+        push.register()
+            .then((pushToken) => call('updateMe', { pushToken }))
+            // Polling needs no token, and the next launch sends it again.
+            .catch(() => undefined)
+    }, [hasStore])
+
+    return null
+}
