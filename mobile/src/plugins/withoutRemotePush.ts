@@ -16,8 +16,7 @@ const withoutRemotePush: ConfigPlugin = (config) =>
             return entitlements
         }),
         (info) => {
-            const modes = info.modResults.UIBackgroundModes as
-                string[] | undefined
+            const modes = info.modResults.UIBackgroundModes
             info.modResults.UIBackgroundModes = modes?.filter(
                 (mode) => mode !== 'fetch',
             )

@@ -1,5 +1,5 @@
 export const en = {
-    tagline: 'Clock-ins, schedules and pay stubs, right to the won.',
+    tagline: 'Clock-ins, schedules and pay stubs,\nright to the won.',
     kakao: 'Login with Kakao',
     naver: 'Log in with Naver',
     working: 'Signing in',
@@ -13,7 +13,7 @@ export const en = {
 }
 
 export const ko: typeof en = {
-    tagline: '출퇴근, 근무표, 급여명세서를 1원까지 정확하게.',
+    tagline: '출퇴근, 근무표, 급여명세서를\n1원까지 정확하게.',
     kakao: '카카오 로그인',
     naver: '네이버 로그인',
     working: '로그인하는 중',

@@ -8,6 +8,7 @@ import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { useHeldInvite } from '@/state/heldInvite'
+import logo from '../../../assets/splash.png'
 import { SignInChoices } from './SignInChoices'
 
 export function WelcomeScreen(): ReactNode {
@@ -18,7 +19,7 @@ export function WelcomeScreen(): ReactNode {
     return (
         <Screen kind="root" title="">
             <View style={styles.hero}>
-                <Avatar.Icon icon="store-clock-outline" size={88} />
+                <Avatar.Image aria-hidden source={logo} size={96} />
                 <Text role="heading" variant="headlineMedium">
                     {t('common.appName')}
                 </Text>

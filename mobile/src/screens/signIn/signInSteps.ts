@@ -19,6 +19,7 @@ export async function signInWithToken(
 
 /** Signs in through KakaoTalk, or else opens the browser, whose answer reaches Welcome as parameters. */
 export async function beginSignIn(provider: Provider): Promise<void> {
+    router.setParams({ failed: undefined })
     const talk = provider === 'kakao' ? await askKakaoTalk() : 'unavailable'
     if (talk === 'cancelled') return
     if (talk !== 'unavailable') return signInWithToken(provider, talk.token)

@@ -93,8 +93,10 @@ jest.mock('expo-application', () => ({
 }))
 jest.mock('expo-clipboard', () => ({
     getStringAsync: () => Promise.resolve(mockPhone.clipboard),
-    setStringAsync: (text: string) =>
-        Promise.resolve(Boolean((mockPhone.clipboard = text))),
+    setStringAsync: (text: string) => {
+        mockPhone.clipboard = text
+        return Promise.resolve(true)
+    },
 }))
 jest.mock('expo-web-browser', () => ({
     openAuthSessionAsync: async (page: string) => {
@@ -122,7 +124,10 @@ jest.mock('expo-updates', () => ({
         mockPhone.update = 'downloaded'
         return Promise.resolve({ isNew: true })
     },
-    reloadAsync: () => Promise.resolve((mockPhone.update = 'running')),
+    reloadAsync: () => {
+        mockPhone.update = 'running'
+        return Promise.resolve()
+    },
 }))
 
 jest.mock('expo-notifications', () => {

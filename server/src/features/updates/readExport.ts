@@ -73,16 +73,18 @@ export function readExport(folder: string): ExportedApp[] {
         const files = fileMetadata[platform]
         if (!files) return []
         const assets = new Map(files.assets.map(({ path, ext }) => [path, ext]))
-        return {
-            platform,
-            config,
-            bundle: read(files.bundle),
-            assets: Array.from(assets, ([path, ext]) => ({
-                key: basename(path),
-                ext,
-                bytes: read(path),
-            })),
-        }
+        return [
+            {
+                platform,
+                config,
+                bundle: read(files.bundle),
+                assets: Array.from(assets, ([path, ext]) => ({
+                    key: basename(path),
+                    ext,
+                    bytes: read(path),
+                })),
+            },
+        ]
     })
     if (apps.length === 0)
         throw new Error(`${folder} holds no Android or iOS export.`)
