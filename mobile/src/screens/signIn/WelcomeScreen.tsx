@@ -1,7 +1,8 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Avatar, Text } from 'react-native-paper'
+import { Avatar, Button, Text } from 'react-native-paper'
 import { useRead } from '@/api/useRead'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
@@ -32,6 +33,13 @@ export function WelcomeScreen(): ReactNode {
                 <Loaded query={options}>
                     {(loaded) => <SignInChoices options={loaded} />}
                 </Loaded>
+                <Button
+                    onPress={() => {
+                        router.push('/privacy')
+                    }}
+                >
+                    {t('nav.privacy')}
+                </Button>
             </View>
         </Screen>
     )

@@ -2,7 +2,8 @@ import { expect, test } from '@jest/globals'
 import { openStore } from '../../harness/setUp'
 import { createApp } from '../../http/app'
 import { readSettings } from '../../settings'
-import { TEST_START, testServer, testStore } from '../../test/testServer'
+import { TEST_START } from '../../test/samples/sample'
+import { testServer, testStore } from '../../test/testServer'
 
 const FINGERPRINT = Array.from({ length: 32 }, () => 'AB').join(':')
 

@@ -7,7 +7,8 @@ import {
     providerSettings,
     type MockProviders,
 } from '../../test/mockProviders'
-import { TEST_START, testServer } from '../../test/testServer'
+import { TEST_START } from '../../test/samples/sample'
+import { testServer } from '../../test/testServer'
 
 const PUBLIC_URL = 'https://staff.example'
 
