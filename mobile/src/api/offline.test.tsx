@@ -1,7 +1,9 @@
 import { expect, test } from '@jest/globals'
 import { samplePdf } from '@staff/server/harness/sampleFiles'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { accountPlaces, drawerPlaces, tabs } from '@/screens/shell/places'
+import type { Role } from '@/state/workspace'
 import {
     expectNoText,
     expectText,
@@ -12,6 +14,7 @@ import {
     startStore,
     type,
 } from '@/test/app'
+import { queryClient } from './queryClient'
 
 const LABEL = /^Offline/
 
@@ -95,6 +98,45 @@ test.each<['owner' | 'worker', string, string | RegExp, string[]]>([
         await passTime(3000)
         await expectNoText(LABEL)
         expect(usable()).toEqual(writes)
+    },
+)
+
+test.each<Role>(['owner', 'employee'])(
+    'every place in the %s’s bar and drawer opens offline with what it last loaded',
+    async (role) => {
+        const { server, owner, worker } = await busyStore()
+        const paths = [
+            ...tabs[role].map(
+                ({ path }) => `/${role}/${path.replace('index', '')}`,
+            ),
+            ...[...drawerPlaces[role], ...accountPlaces].map(
+                ({ path }) => path,
+            ),
+        ]
+        await openApp(role === 'owner' ? owner : worker)
+        for (const path of paths) {
+            await restartApp(path)
+            await passTime(1000)
+            await waitFor(() => {
+                expect(queryClient.isFetching()).toBe(0)
+            })
+        }
+
+        server.network.failure = 'offline'
+        const unloaded = []
+        for (const path of paths) {
+            await restartApp(path)
+            await passTime(1000)
+            await expectText(LABEL)
+            if (
+                screen.queryAllByText(/There is no (connection|such page)/)
+                    .length +
+                    screen.queryAllByLabelText('Loading').length >
+                0
+            )
+                unloaded.push(path)
+        }
+        expect(unloaded).toEqual([])
     },
 )
 

@@ -66,7 +66,7 @@ export function DocumentRow({ document }: DocumentRowProps): ReactNode {
                     )
                 }
                 disabled={task.pending}
-                style={styles.row}
+                style={document.deletable && styles.besideButton}
                 onPress={() => {
                     task.start(open)
                 }}
@@ -85,6 +85,6 @@ export function DocumentRow({ document }: DocumentRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    row: { paddingRight: 0 },
+    besideButton: { paddingRight: 0 },
     description: { gap: 2 },
 })

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Card, List } from 'react-native-paper'
+import { Card, List, Text } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { useEmployments, useMe } from '@/context/me'
 import { useWorkspace, type Role } from '@/state/workspace'
@@ -57,6 +57,11 @@ export function MyStores(): ReactNode {
     const pending = memberships.filter(({ state }) => state === 'pending')
     return (
         <>
+            {stores.length > 0 && memberships.length > 0 && (
+                <View style={layout.padded}>
+                    <Text variant="bodyMedium">{t('profile.switchHint')}</Text>
+                </View>
+            )}
             {stores.map(({ id, name }) => (
                 <StoreCard
                     key={id}

@@ -49,7 +49,11 @@ export function StoreDetailsScreen(): ReactNode {
             />
             <Fact
                 label={t('store.payday')}
-                value={t('storeDetails.payday', { day: store.payday })}
+                value={
+                    store.payday === 31
+                        ? t('storeDetails.lastDay')
+                        : t('storeDetails.payday', { day: store.payday })
+                }
             />
             <View key={store.id}>
                 <QrSection />
