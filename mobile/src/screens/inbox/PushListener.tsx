@@ -1,4 +1,5 @@
 import type { Notice, NoticeTarget } from '@staff/core/contract/inbox'
+import { usePathname } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppState } from 'react-native'
@@ -36,7 +37,13 @@ export function PushListener(): null {
     })
 
     useEffect(() => push.onMessage(receive), [])
-    useEffect(() => onNotificationTap(open), [])
+
+    // The tap that launched the app waits, or the redirect to Home would replace its screen.
+    const isStarting = usePathname() === '/'
+    useEffect(
+        () => (isStarting ? undefined : onNotificationTap(open)),
+        [isStarting],
+    )
 
     // The system's prompt waits until there is a store to hear from.
     useEffect(() => {

@@ -90,6 +90,10 @@ export function openNotice(
         pathname: `/${role}${path}`,
         params: param && subject ? { [param]: subject } : {},
     }
-    if (isTab) router.dismissTo(href)
-    else router.push(href)
+    if (!isTab) {
+        router.push(href)
+        return
+    }
+    if (router.canDismiss()) router.dismissAll()
+    router.replace(href)
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Avatar, Button, Text } from 'react-native-paper'
+import { Image, StyleSheet, View } from 'react-native'
+import { Button, Text } from 'react-native-paper'
 import { useRead } from '@/api/useRead'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactNode {
     return (
         <Screen kind="root" title="">
             <View style={styles.hero}>
-                <Avatar.Image aria-hidden source={logo} size={96} />
+                <Image aria-hidden source={logo} style={styles.logo} />
                 <Text role="heading" variant="headlineMedium">
                     {t('common.appName')}
                 </Text>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
         gap: 12,
         padding: 24,
     },
+    logo: { width: 96, height: 96 },
     choices: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 })
