@@ -1,7 +1,12 @@
 // Runs payroll through the API, as an owner would.
 import type { ListedStub, WholeStub } from '@staff/core/contract/payroll'
-import type { Month } from '@staff/core/time/seoul'
-import type { Worker, Workplace } from './setUp'
+import type { Day, Month } from '@staff/core/time/seoul'
+import {
+    publishShift,
+    type PlannedShift,
+    type Worker,
+    type Workplace,
+} from './setUp'
 
 type Employer = Pick<Workplace, 'owner' | 'storeId'>
 
@@ -25,4 +30,26 @@ export async function sendFor(
 ): Promise<WholeStub> {
     const { id } = await draftFor(employer, worker, month)
     return employer.owner.call('sendStub', { stubId: id })
+}
+
+/** Publishes the same shift on each of some past dates, and records it as worked to plan. */
+export async function workShifts(
+    workplace: Workplace,
+    { membershipId }: Pick<Worker, 'membershipId'>,
+    dates: readonly Day[],
+    times: Omit<PlannedShift, 'date'>,
+): Promise<void> {
+    for (const date of dates) {
+        const { start, end } = await publishShift(
+            workplace,
+            { membershipId },
+            { date, ...times },
+        )
+        await workplace.owner.call('addSession', {
+            membershipId,
+            start,
+            end,
+            reason: 'Sample work',
+        })
+    }
 }
