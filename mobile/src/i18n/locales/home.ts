@@ -82,7 +82,7 @@ export const ko: typeof en = {
     inviteStaff: '직원 초대',
     inviteStaffHint: '링크를 보내거나 연락처에서 고르세요.',
     flagged: '확인할 기록',
-    poorReception: '{{records}}건은 위치가 부정확하거나 없을 뿐이에요.',
+    poorReception: '위치 수신 불량 {{records}}건',
     acceptAll: '모두 승인',
     acceptedAll_one: '{{count}}건을 승인했어요',
     acceptedAll_other: '{{count}}건을 승인했어요',

@@ -2,7 +2,9 @@ import type { Member } from '@staff/core/contract/staff'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button, IconButton, SegmentedButtons } from 'react-native-paper'
+import { Button } from 'react-native-paper'
+import { AppDialog } from '@/components/AppDialog'
+import { Chips } from '@/components/Chips'
 import { PickerButton } from '@/components/form/PickerButton'
 import { layout } from '@/components/layout'
 import type { Period, PeriodUnit } from '@/utils/usePeriod'
@@ -26,50 +28,62 @@ export function LogFilters({
     onMember,
 }: LogFiltersProps): ReactNode {
     const { t } = useTranslation()
-    const [choosing, setChoosing] = useState(false)
+    const [choosing, setChoosing] = useState<'unit' | 'member' | null>(null)
+    function close(): void {
+        setChoosing(null)
+    }
     return (
-        <View style={styles.filters}>
-            <View style={layout.row}>
-                <SegmentedButtons
-                    value={period.unit}
-                    onValueChange={onUnit}
-                    style={layout.grow}
-                    buttons={UNITS.map((value) => ({
-                        value,
-                        label: t(`attendance.unit.${value}`),
-                    }))}
-                />
-                <PickerButton
-                    mode="date"
-                    label={t('common.pickDate')}
-                    value={period.first}
-                    onPick={(day) => {
-                        period.show(day || null)
-                    }}
-                />
-            </View>
-            <View style={[layout.row, styles.who]}>
-                <Button
-                    icon="account-filter-outline"
-                    mode={member ? 'contained-tonal' : 'outlined'}
-                    style={layout.grow}
-                    onPress={() => {
-                        setChoosing(true)
-                    }}
+        <View style={[layout.row, styles.filters]}>
+            <Button
+                icon="account-outline"
+                mode={member ? 'contained-tonal' : 'outlined'}
+                style={layout.grow}
+                onPress={() => {
+                    setChoosing('member')
+                }}
+            >
+                {member?.name ?? t('attendance.everyone')}
+            </Button>
+            <Button
+                icon="menu-down"
+                mode="outlined"
+                contentStyle={styles.arrowLast}
+                onPress={() => {
+                    setChoosing('unit')
+                }}
+            >
+                {t(`attendance.unit.${period.unit}`)}
+            </Button>
+            <PickerButton
+                mode="date"
+                label={t('common.pickDate')}
+                value={period.first}
+                onPick={(day) => {
+                    period.show(day || null)
+                }}
+            />
+            {choosing === 'unit' && (
+                <AppDialog
+                    title={t('attendance.howLong')}
+                    onClose={close}
+                    actions={
+                        <Button onPress={close}>{t('common.cancel')}</Button>
+                    }
                 >
-                    {member?.name ?? t('attendance.everyone')}
-                </Button>
-                <IconButton
-                    icon="filter-remove-outline"
-                    accessibilityLabel={t('attendance.showEveryone')}
-                    disabled={!member}
-                    style={styles.clear}
-                    onPress={() => {
-                        onMember(undefined)
-                    }}
-                />
-            </View>
-            {choosing && (
+                    <Chips
+                        choices={UNITS.map((value) => ({
+                            value,
+                            label: t(`attendance.unit.${value}`),
+                        }))}
+                        selected={[period.unit]}
+                        onPress={(unit) => {
+                            close()
+                            onUnit(unit)
+                        }}
+                    />
+                </AppDialog>
+            )}
+            {choosing === 'member' && (
                 <MemberDialog
                     title={t('attendance.whoseRecords')}
                     members={members}
@@ -77,10 +91,20 @@ export function LogFilters({
                     onChoose={({ id }) => {
                         onMember(id)
                     }}
-                    onClose={() => {
-                        setChoosing(false)
-                    }}
-                />
+                    onClose={close}
+                >
+                    {member && (
+                        <Button
+                            mode="contained-tonal"
+                            onPress={() => {
+                                close()
+                                onMember(undefined)
+                            }}
+                        >
+                            {t('attendance.everyone')}
+                        </Button>
+                    )}
+                </MemberDialog>
             )}
         </View>
     )
@@ -88,6 +112,5 @@ export function LogFilters({
 
 const styles = StyleSheet.create({
     filters: { paddingLeft: 16, paddingRight: 4 },
-    who: { paddingBottom: 4 },
-    clear: { marginVertical: 2 },
+    arrowLast: { flexDirection: 'row-reverse' },
 })

@@ -12,6 +12,8 @@ interface MemberDialogProps {
     readonly chosen?: Member
     readonly onChoose: (member: Member) => void
     readonly onClose: () => void
+    /** Buttons beside Cancel. */
+    readonly children?: ReactNode
 }
 
 export function MemberDialog({
@@ -20,6 +22,7 @@ export function MemberDialog({
     chosen,
     onChoose,
     onClose,
+    children,
 }: MemberDialogProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
@@ -36,7 +39,12 @@ export function MemberDialog({
         <AppDialog
             title={title}
             onClose={onClose}
-            actions={<Button onPress={onClose}>{t('common.cancel')}</Button>}
+            actions={
+                <>
+                    <Button onPress={onClose}>{t('common.cancel')}</Button>
+                    {children}
+                </>
+            }
         >
             {choices.length === 0 && (
                 <Text variant="bodyMedium">{t('attendance.noStaff')}</Text>

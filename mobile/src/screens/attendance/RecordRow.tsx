@@ -1,3 +1,4 @@
+import { isRejected } from '@staff/core/attendance/sessions'
 import { causeOf } from '@staff/core/attendance/verdict'
 import type { ClockRecord } from '@staff/core/contract/attendance'
 import { dayOf, type Day } from '@staff/core/time/seoul'
@@ -21,6 +22,8 @@ export function RecordRow({ record, date }: RecordRowProps): ReactNode {
     const format = useFormats()
     const { colors } = useTheme()
     const { kind, time, status, editReason } = record
+    const counts = !isRejected(status)
+    const kindColor = kind === 'in' ? colors.primary : colors.error
     const cause = causeOf(record)
     const when = dayOf(time) === date ? format.time(time) : format.moment(time)
     const note = [
@@ -38,9 +41,9 @@ export function RecordRow({ record, date }: RecordRowProps): ReactNode {
         >
             <View style={[layout.row, styles.row]}>
                 <Icon
-                    source={KIND_ICONS[kind]}
+                    source={counts ? KIND_ICONS[kind] : 'cancel'}
                     size={22}
-                    color={kind === 'in' ? colors.primary : colors.error}
+                    color={counts ? kindColor : colors.outline}
                 />
                 <View style={layout.grow}>
                     <Text variant="bodyLarge" style={layout.figure}>
@@ -62,5 +65,5 @@ export function RecordRow({ record, date }: RecordRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: 48, gap: 12, paddingHorizontal: 16, paddingVertical: 4 },
+    row: { minHeight: 48, gap: 12, paddingHorizontal: 16, paddingVertical: 8 },
 })

@@ -3,9 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card, IconButton, Text } from 'react-native-paper'
-import { useRead } from '@/api/useRead'
 import { layout } from '@/components/layout'
-import { Loaded } from '@/components/Loaded'
 import { useFormats } from '@/i18n/language'
 import { RecordActions } from './RecordActions'
 import { RecordFacts } from './RecordFacts'
@@ -48,18 +46,6 @@ export function ReviewCard({ record, storeName }: ReviewCardProps): ReactNode {
                 <RecordActions brief record={record} />
             </View>
         </Card>
-    )
-}
-
-interface ReviewCardByIdProps {
-    readonly recordId: string
-}
-
-/** For a screen that knows only the record's id. */
-export function ReviewCardById({ recordId }: ReviewCardByIdProps): ReactNode {
-    const record = useRead('clockRecord', { recordId })
-    return (
-        <Loaded query={record}>{(data) => <ReviewCard record={data} />}</Loaded>
     )
 }
 

@@ -1,5 +1,6 @@
 import type { ClockKind } from '@staff/core/contract/clock'
-import type { ReactNode } from 'react'
+import { SECOND } from '@staff/core/time/seoul'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -7,6 +8,8 @@ import { WriteButton } from '@/components/WriteButton'
 import { useOffline } from '@/state/connection'
 import { KIND_ICONS } from '../attendance/recordLook'
 import type { ClockStep } from './useClockFlow'
+
+const REST_AFTER_CHANGE = 1.5 * SECOND
 
 interface ClockButtonProps {
     readonly kind: ClockKind
@@ -22,6 +25,17 @@ export function ClockButton({
     const { t } = useTranslation()
     const { colors, fonts } = useTheme()
     const offline = useOffline()
+    // On a fast network, the second half of a double tap would undo the first.
+    const [readyFor, setReadyFor] = useState(kind)
+    useEffect(() => {
+        const timer = setTimeout(() => {
+            setReadyFor(kind)
+        }, REST_AFTER_CHANGE)
+        return () => {
+            clearTimeout(timer)
+        }
+    }, [kind])
+
     const progress =
         step.name === 'locating' || step.name === 'sending' ? step.name : null
     const label = offline
@@ -32,6 +46,7 @@ export function ClockButton({
         <WriteButton
             mode="contained"
             icon={offline ? 'cloud-off-outline' : KIND_ICONS[kind]}
+            disabled={readyFor !== kind}
             loading={progress !== null}
             buttonColor={isOut ? colors.error : colors.primary}
             textColor={isOut ? colors.onError : colors.onPrimary}

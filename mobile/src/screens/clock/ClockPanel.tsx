@@ -4,7 +4,6 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { WriteButton } from '@/components/WriteButton'
@@ -16,8 +15,6 @@ import { dismissShortcut, useShortcutAsked } from './useClockShortcut'
 interface ClockPanelProps {
     readonly post: MyMembership
     readonly session: OpenSession | null
-    /** For someone with several stores. */
-    readonly namesStore: boolean
     readonly onForgot: () => void
 }
 
@@ -25,7 +22,6 @@ interface ClockPanelProps {
 export function ClockPanel({
     post,
     session,
-    namesStore,
     onForgot,
 }: ClockPanelProps): ReactNode {
     const { t } = useTranslation()
@@ -49,15 +45,6 @@ export function ClockPanel({
 
     return (
         <>
-            {namesStore && (
-                <Text
-                    variant="labelLarge"
-                    numberOfLines={1}
-                    style={layout.centered}
-                >
-                    {storeName}
-                </Text>
-            )}
             <ClockButton kind={kind} step={flow.step} onPress={press} />
             {(qrEnabled || session) && (
                 <View style={layout.wrap}>

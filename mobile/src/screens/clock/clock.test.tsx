@@ -8,7 +8,7 @@ import {
     openStore,
     publishShift,
 } from '@staff/server/harness/setUp'
-import { act } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { useWorkspace } from '@/state/workspace'
 import {
@@ -65,6 +65,7 @@ describe('the button', () => {
         await press('Clock In')
         await press('Agree')
         await expectText('Working')
+        expect(screen.getByRole('button', { name: /Clock Out/ })).toBeDisabled()
         const wait =
             Number(tray.notifications.get('clock-out')?.date) - Date.now()
         expect(Math.round(wait / MINUTE)).toBe(5 * 60 + 32)

@@ -1,5 +1,5 @@
 // The app icon's quick action. It opens the clock flow and waits for a tap, because
-// Android hands a launch's action over again when the app is reopened from Recents.
+// Android can hand a launch's action over again when the app is reopened from Recents.
 import { addListener, initial, setItems } from 'expo-quick-actions'
 import { router } from 'expo-router'
 import { useEffect } from 'react'

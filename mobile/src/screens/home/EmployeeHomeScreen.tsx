@@ -11,11 +11,14 @@ import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { WriteButton } from '@/components/WriteButton'
 import { useMe } from '@/context/me'
+import { useSharedWords } from '@/i18n/language'
+import { report } from '@/state/snackbar'
 import { useNow } from '@/utils/useNow'
 import { ClockPanel } from '../clock/ClockPanel'
 import { ForgotDialog } from '../clock/ForgotDialog'
 import { useClockOutReminder } from '../clock/useClockOutReminder'
 import { useClockShortcut } from '../clock/useClockShortcut'
+import { EstimateCard } from '../payroll/EstimateCard'
 import { LatestAnnouncement } from './LatestAnnouncement'
 import { MembershipNotes } from './MembershipNotes'
 import { MyWeek } from './MyWeek'
@@ -28,16 +31,26 @@ export function EmployeeHomeScreen(): ReactNode {
     const { memberships } = useMe()
     const now = useNow(REFRESH_EVERY)
     const home = useRead('employeeHome', {}, { pollEvery: REFRESH_EVERY })
-    const [chosenStoreId, setChosenStoreId] = useState<string>()
+    const words = useSharedWords()
+    const [chosen, setChosen] = useState<{ storeId: string; until?: string }>()
     const [askingWhenLeft, setAskingWhenLeft] = useState(false)
     useClockOutReminder(home.data)
     useClockShortcut()
 
     const session = home.data?.openSession ?? null
+    const nextShift = home.data?.nextShift
+    // A choice of store lasts until the next shift is another.
+    const chosenId =
+        chosen?.until === nextShift?.id ? chosen?.storeId : undefined
     const { posts, post } = postsOf(memberships, dayOf(now), {
         openAt: session?.storeId,
-        preferred: [chosenStoreId, home.data?.nextShift?.storeId],
+        preferred: [chosenId, nextShift?.storeId],
     })
+    function choose(storeId: string): void {
+        if (!session) setChosen({ storeId, until: nextShift?.id })
+        else if (storeId !== session.storeId)
+            report(words('errors.clockedInElsewhere'))
+    }
     function askWhenLeft(): void {
         setAskingWhenLeft(true)
     }
@@ -56,7 +69,7 @@ export function EmployeeHomeScreen(): ReactNode {
                             label: storeName,
                         }))}
                         selected={[post.storeId]}
-                        onPress={setChosenStoreId}
+                        onPress={choose}
                     />
                 )
             }
@@ -66,7 +79,6 @@ export function EmployeeHomeScreen(): ReactNode {
                     <ClockPanel
                         post={post}
                         session={session}
-                        namesStore={posts.length > 1}
                         onForgot={askWhenLeft}
                     />
                 )
@@ -92,6 +104,7 @@ export function EmployeeHomeScreen(): ReactNode {
                         {memberships.some(
                             ({ state }) => state === 'active',
                         ) && <MyWeek week={data.week} />}
+                        <EstimateCard />
                         {data.announcement && (
                             <LatestAnnouncement
                                 announcement={data.announcement}

@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useMe } from '@/context/me'
+import { useFormats } from '@/i18n/language'
 import { ShiftRow } from '../schedule/ShiftRow'
 import { StateTag } from './StateTag'
 
@@ -17,6 +18,7 @@ interface MyWeekProps {
 
 export function MyWeek({ week }: MyWeekProps): ReactNode {
     const { t } = useTranslation()
+    const format = useFormats()
     const { memberships } = useMe()
     const storeNames = new Map(
         memberships
@@ -38,11 +40,14 @@ export function MyWeek({ week }: MyWeekProps): ReactNode {
                     <View style={layout.grow}>
                         <ShiftRow
                             shift={shift}
-                            note={
-                                storeNames.size > 1
-                                    ? storeNames.get(shift.storeId)
-                                    : undefined
-                            }
+                            title={[
+                                format.day(shift.date),
+                                storeNames.size > 1 &&
+                                    storeNames.get(shift.storeId),
+                                shift.name,
+                            ]
+                                .filter(Boolean)
+                                .join(' · ')}
                         />
                     </View>
                     {status !== 'pending' && (

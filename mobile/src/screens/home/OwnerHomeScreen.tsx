@@ -11,6 +11,7 @@ import { useStoreFilter } from '@/context/me'
 import { useFormats } from '@/i18n/language'
 import { useToday } from '@/utils/useNow'
 import { useClockShortcut } from '../clock/useClockShortcut'
+import { MonthTotalsCard } from '../payroll/MonthTotalsCard'
 import { FlaggedRecords, MarkedRecords } from './ReviewQueues'
 import { Roster } from './Roster'
 import { SetUpPrompts, WaitingForOwner } from './ToDo'
@@ -33,7 +34,9 @@ function TodayCard({ home: { roster, flagged } }: TodayCardProps): ReactNode {
         value: String(length),
         tone: length > 0 ? tone : undefined,
     })
-    const arrived = roster.filter(({ arrival }) => arrival !== null)
+    const arrived = roster.filter(
+        ({ arrival, overlong }) => arrival !== null && !overlong,
+    )
     return (
         <SummaryCard
             figures={[
@@ -86,6 +89,7 @@ export function OwnerHomeScreen(): ReactNode {
                         <MarkedRecords queue={data.marked} />
                         <Roster roster={data.roster} />
                         <WaitingForOwner home={data} />
+                        <MonthTotalsCard />
                     </>
                 )}
             </Loaded>

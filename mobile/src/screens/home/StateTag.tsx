@@ -31,6 +31,7 @@ export function StateTag({ look, label }: StateTagProps): ReactNode {
 const styles = StyleSheet.create({
     tag: {
         alignSelf: 'center',
+        marginLeft: 8,
         borderRadius: 8,
         paddingHorizontal: 10,
         paddingVertical: 6,
