@@ -20,7 +20,7 @@ export function ReviewCard({ record, storeName }: ReviewCardProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const { name, kind, time } = record
-    const what = `${t(`attendance.kind.${kind}`)} ${format.moment(time)}`
+    const what = [t(`attendance.kind.${kind}`), format.moment(time)].join(' ')
     return (
         <Card mode="outlined" style={layout.card}>
             <View style={styles.content}>

@@ -8,6 +8,7 @@ import { Callout } from '@/components/Callout'
 import { Chips } from '@/components/Chips'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
+import { MembershipSwitcher } from '@/components/MembershipSwitcher'
 import { Screen } from '@/components/Screen'
 import { WriteButton } from '@/components/WriteButton'
 import { useMe } from '@/context/me'
@@ -105,6 +106,7 @@ export function EmployeeHomeScreen(): ReactNode {
                             ({ state }) => state === 'active',
                         ) && <MyWeek week={data.week} />}
                         <EstimateCard />
+                        <MembershipSwitcher />
                         {data.announcement && (
                             <LatestAnnouncement
                                 announcement={data.announcement}

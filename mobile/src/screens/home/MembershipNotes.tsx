@@ -50,7 +50,7 @@ export function MembershipNotes({
             />
         )
     }
-    return memberships.map((membership) => {
+    const notes = memberships.map((membership) => {
         const text = noteOn(membership)
         return (
             text !== null && (
@@ -60,4 +60,5 @@ export function MembershipNotes({
             )
         )
     })
+    return <>{notes}</>
 }

@@ -9,7 +9,7 @@ import { useWrite } from '@/api/useWrite'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { WriteButton } from '@/components/WriteButton'
-import { useFormats, useSharedWords } from '@/i18n/language'
+import { useSharedWords } from '@/i18n/language'
 import { report } from '@/state/snackbar'
 import { openRecord } from '../attendance/recordLook'
 import { ReviewCard } from '../attendance/ReviewCard'
@@ -78,7 +78,6 @@ export function FlaggedRecords({ queue: { records } }: QueueProps): ReactNode {
 export function MarkedRecords({ queue: { records } }: QueueProps): ReactNode {
     const { t } = useTranslation()
     const words = useSharedWords()
-    const format = useFormats()
     const storeLabel = useStoreLabel()
     const clearMarks = useWrite('clearMarks')
     const task = useTask()
@@ -107,7 +106,11 @@ export function MarkedRecords({ queue: { records } }: QueueProps): ReactNode {
                     <List.Item
                         key={id}
                         role="button"
-                        title={`${name} · ${t(`attendance.kind.${kind}`)} ${format.moment(time)}`}
+                        title={t('attendance.recordOf', {
+                            name,
+                            kind: t(`attendance.kind.${kind}`),
+                            time,
+                        })}
                         titleNumberOfLines={2}
                         description={[
                             storeLabel(storeId),

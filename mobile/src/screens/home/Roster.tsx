@@ -40,7 +40,7 @@ function RosterRow({ entry, today }: RosterRowProps): ReactNode {
         if (time === null) return null
         const when =
             dayOf(time) === today ? format.time(time) : format.moment(time)
-        return `${t(`attendance.kind.${kind}`)} ${when}`
+        return [t(`attendance.kind.${kind}`), when].join(' ')
     }
     const planned = [
         storeLabel(storeId),

@@ -11,12 +11,8 @@ import {
     publishShift,
 } from '../../harness/setUp'
 import { createApp } from '../../http/app'
-import {
-    newPostgresUrl,
-    postgresUrl,
-    TEST_START,
-    testStore,
-} from '../../test/testServer'
+import { TEST_START } from '../../test/samples/sample'
+import { newPostgresUrl, postgresUrl, testStore } from '../../test/testServer'
 import { drawCodes } from './qrCodes'
 
 const MORNING = { date: '2027-03-08', start: '09:00', end: '14:00' }
