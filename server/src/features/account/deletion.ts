@@ -56,16 +56,11 @@ async function forgetPrivateData(db: Db, membershipId: string): Promise<void> {
         .where('lat', 'is not', null)
         .execute()
     // A contract is a labour record. The other documents are the worker's own.
-    const personal = db
-        .selectFrom('documents')
-        .select('id')
+    await db
+        .deleteFrom('documents')
         .where('membershipId', '=', membershipId)
         .where('type', '!=', 'contract')
-    await db
-        .deleteFrom('documentFiles')
-        .where('documentId', 'in', personal)
         .execute()
-    await db.deleteFrom('documents').where('id', 'in', personal).execute()
 }
 
 /** Deleting an account is no resignation, and the last day changes the pay. So the owner sets that. */
