@@ -2,7 +2,7 @@ export const en = {
     kind: { in: 'Clock-in', out: 'Clock-out' },
     shiftStatus: { onTime: 'On time', late: 'Late', absent: 'Absent' },
     unit: { day: 'Day', week: 'Week', month: 'Month' },
-    howLong: 'How much at a time?',
+    howLong: 'Period to show',
     everyone: 'All staff',
     whoseRecords: 'Whose records?',
     whoWorked: 'Who worked?',

@@ -1,7 +1,7 @@
 import { rosterLines } from '@staff/core/attendance/roster'
 import type { OwnerHome, RosterEntry } from '@staff/core/contract/home'
 import { stateOn } from '@staff/core/staff/employment'
-import { DAY, startOfDay } from '@staff/core/time/seoul'
+import { DAY } from '@staff/core/time/seoul'
 import { sql } from 'kysely'
 import type { Db } from '../../db/database'
 import type { MembershipRow } from '../../db/tables/staff'
@@ -24,15 +24,15 @@ const NOTHING: OwnerHome = {
 }
 
 async function rosterOf(
-    { db, now, today }: Context,
+    { db, now }: Context,
     storeId: string,
     members: readonly MembershipRow[],
 ): Promise<RosterEntry[]> {
     const timelines = await timelinesDuring(
         db,
         { by: 'storeId', id: storeId },
-        // From yesterday, for the arrivals of night shifts.
-        { start: startOfDay(today) - DAY, end: now },
+        // No shift that is still running began more than a day ago.
+        { start: now - DAY, end: now },
     )
     return members.flatMap(({ id, name }) => {
         const timeline = timelines.get(id)
