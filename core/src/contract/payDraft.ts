@@ -54,7 +54,8 @@ export const Choices = z.object({
     deductions: z.array(Deduction).nullable(),
     /** In place of the store's payday. */
     payDate: z.string().nullable(),
-    absentShiftIds: z.array(Id),
+    /** The starts of the shifts that the owner confirmed as absences. */
+    absences: z.array(z.number()),
     holidaysConfirmed: z.boolean(),
     minimumWageAdded: z.boolean(),
 })

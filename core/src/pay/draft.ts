@@ -20,7 +20,7 @@ export const NO_CHOICES: Choices = {
     answers: [],
     deductions: null,
     payDate: null,
-    absentShiftIds: [],
+    absences: [],
     holidaysConfirmed: false,
     minimumWageAdded: false,
 }

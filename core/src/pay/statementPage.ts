@@ -17,10 +17,11 @@ import {
     type WordedLine,
 } from './wording'
 
+// The margin is the body's, since iOS ignores a page's and a browser prints its address there.
 const STYLE = `
-@page { size: A4; margin: 14mm }
+@page { size: A4; margin: 0 }
 * { box-sizing: border-box }
-body { margin: 0; color: #000; background: #fff; overflow-wrap: anywhere; font-variant-numeric: tabular-nums;
+body { margin: 0; padding: 14mm; box-decoration-break: clone; color: #000; background: #fff; overflow-wrap: anywhere; font-variant-numeric: tabular-nums;
     font: 9pt/1.35 -apple-system, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif }
 h1 { font-size: 16pt; margin: 0 0 8pt }
 h2 { font-size: 8.5pt; margin: 8pt 0 2pt; break-after: avoid }
@@ -33,11 +34,14 @@ dd { margin: 0; text-align: right }
 .particulars dt { color: #444; white-space: nowrap }
 .totals { margin: 8pt 0 0 45% }
 .totals div:first-child { font-size: 13pt; font-weight: bold; border-bottom: 1.5pt solid #000 }
-.details { display: block; columns: 2; font-size: 7.5pt }
-.details.short { columns: 4 }
-.details dd { flex-shrink: 0; max-width: 70% }
+.work, .detail { display: block; font-size: 7.5pt }
+.work { columns: 2 }
+.details { columns: 3; column-gap: 16pt; margin-top: 10pt }
+.details h2 { margin-top: 0 }
+.detail { margin-bottom: 6pt }
+.detail dt { flex-shrink: 0 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; margin-top: 10pt }
-th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; border-bottom: 0.5pt solid #ccc }
+th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; white-space: pre-line; border-bottom: 0.5pt solid #ccc }
 th { border-top: 1pt solid #000; border-bottom: 0.5pt solid #000 }
 th:first-child { width: 28% }
 th:last-child { width: 18% }
@@ -79,25 +83,18 @@ function table(
     return `<table>${head}${[...lines, total].map((line) => row('td', line)).join('')}</table>`
 }
 
-const SHORT_DETAIL = 24
-
-function detailSections(statement: Statement, language: Language): string[] {
+/** The sessions, then the days or weeks behind each other line. */
+function detailSections(statement: Statement, language: Language): string {
     const t = translatorFor(language)
-    return statement.lines.flatMap((line) => {
+    const [work = '', ...others] = statement.lines.map((line) => {
         const details = detailsOf(line, statement, language)
-        if (details.length === 0) return []
-        const isShort = details.every(
-            ({ label, value }) => label.length + value.length <= SHORT_DETAIL,
-        )
-        const title =
-            line.kind === 'basePay'
-                ? t('pay.statement.work')
-                : t(`pay.lines.${line.kind}`)
-        return [
-            element('h2', title),
-            list(isShort ? 'details short' : 'details', details),
-        ]
+        if (details.length === 0) return ''
+        return line.kind === 'basePay'
+            ? element('h2', t('pay.statement.work')) + list('work', details)
+            : element('h2', t(`pay.lines.${line.kind}`)) +
+                  list('detail', details)
     })
+    return `${work}<div class="details">${others.join('')}</div>`
 }
 
 export const statementFileName = (
@@ -142,7 +139,7 @@ export function statementPage(
             { label: t('pay.statement.net'), value: format.won(net) },
             ...differenceOf(statement, language),
         ]),
-        ...detailSections(statement, language),
+        detailSections(statement, language),
         `<p>${element('small', t('pay.statement.rounding'))}</p>`,
     ]
     const title = element('title', statementFileName(statement, language))

@@ -108,7 +108,9 @@ export function timesheetOf({
     released,
 }: Work): Timesheet {
     const weeks = new Map<Day, Week>()
+    let latest: Week | undefined
     function weekFor(day: Day): Week {
+        if (latest && latest.first <= day && day <= latest.last) return latest
         const first = startOfWeek(day, weekStartDay)
         let week = weeks.get(first)
         if (!week) {
@@ -122,6 +124,7 @@ export function timesheetOf({
             }
             weeks.set(first, week)
         }
+        latest = week
         return week
     }
 
@@ -139,11 +142,8 @@ export function timesheetOf({
             attended: workDay !== undefined,
             countsOn: workDay ?? shift.date,
         }
-        const week = weekFor(shift.date)
-        week.shifts.push(entry)
-        const countsIn =
-            entry.countsOn === shift.date ? week : weekFor(entry.countsOn)
-        countsIn.counted.push(entry)
+        weekFor(shift.date).shifts.push(entry)
+        weekFor(entry.countsOn).counted.push(entry)
     }
     for (const shift of released) weekFor(shift.date).released.push(shift)
     weeks.forEach(markOvertime)

@@ -58,10 +58,11 @@ function product(part: Part, language: Language): string {
     }
 }
 
+/** One product to a line. */
 export const formulaOf = (parts: readonly Part[], language: Language): string =>
     parts
         .map((part) => `${part.won < 0 ? '−' : '+'} ${product(part, language)}`)
-        .join(' ')
+        .join('\n')
         .replace(/^\+ /, '')
 
 type Setting = Pick<Statement, 'salaried' | 'fivePlusStaff'>

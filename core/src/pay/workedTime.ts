@@ -110,10 +110,17 @@ export function measureSessions<Session extends Interval>(
         }))
         .filter(({ start, end }) => end > start)
         .sort(byStart)
+    let first = 0
     for (const shift of [...shifts].sort(byStart)) {
-        const during = stretches.filter((stretch) => overlaps(stretch, shift))
+        // Both lists are in order, so a shift looks only at the sessions around it.
+        while ((stretches[first]?.end ?? Infinity) <= shift.start) first++
+        let last = first
+        while ((stretches[last]?.start ?? Infinity) < shift.end) last++
+        const during = stretches
+            .slice(first, last)
+            .filter((stretch) => overlaps(stretch, shift))
         for (const stretch of during) stretch.shifts.push(shift)
-        takeBreak(shift, during)
+        if (shift.breakMin > 0) takeBreak(shift, during)
     }
     return stretches.map((stretch) => {
         const breakMin = sumOf(stretch.breaks, minutesIn)

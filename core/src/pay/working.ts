@@ -38,38 +38,34 @@ function amountOf(parts: readonly Part[]): number {
     return Number(numerator / denominator)
 }
 
-/** Two parts as one, when they differ only in how much of the same thing they pay for. */
-function joined(a: Part, b: Part): Part | undefined {
-    if (a.won !== b.won) return undefined
+/** Adds a part to an earlier one, if the two differ only in how much of the same thing they pay for. */
+function absorb(earlier: Part, part: Part): boolean {
+    if (earlier.won !== part.won) return false
     if (
-        a.type === 'work' &&
-        b.type === 'work' &&
-        a.perHours === b.perHours &&
-        a.premium === b.premium
+        earlier.type === 'work' &&
+        part.type === 'work' &&
+        earlier.perHours === part.perHours &&
+        earlier.premium === part.premium
     )
-        return { ...a, minutes: a.minutes + b.minutes }
-    if (
-        a.type === 'paidDay' &&
-        b.type === 'paidDay' &&
-        a.minutes === b.minutes &&
-        a.weeks === b.weeks
+        earlier.minutes += part.minutes
+    else if (
+        earlier.type === 'paidDay' &&
+        part.type === 'paidDay' &&
+        earlier.minutes === part.minutes &&
+        earlier.weeks === part.weeks
     )
-        return { ...a, count: a.count + b.count }
-    if (a.type === 'salary' && b.type === 'salary')
-        return { ...a, days: a.days + b.days }
-    return undefined
+        earlier.count += part.count
+    else if (earlier.type === 'salary' && part.type === 'salary')
+        earlier.days += part.days
+    else return false
+    return true
 }
 
 function shortened(parts: readonly Part[]): Part[] {
     const result: Part[] = []
-    for (const part of parts) {
-        const isMerged = result.some((earlier, index) => {
-            const both = joined(earlier, part)
-            if (both) result[index] = both
-            return both !== undefined
-        })
-        if (!isMerged) result.push(part)
-    }
+    for (const part of parts)
+        if (!result.some((earlier) => absorb(earlier, part)))
+            result.push({ ...part })
     return result
 }
 

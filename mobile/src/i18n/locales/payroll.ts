@@ -27,6 +27,7 @@ export const en = {
         waiting: 'Waits for {{causes}}',
         sent: 'Sent {{sentAt, moment}}',
         superseded: 'Replaced by a correction',
+        changed: 'Out of date',
         outOfDate: 'Out of date by {{difference, won}}',
     },
     send: {
@@ -173,6 +174,7 @@ export const ko: typeof en = {
         waiting: '확인 필요: {{causes}}',
         sent: '{{sentAt, moment}} 보냄',
         superseded: '정정 명세서로 대체됨',
+        changed: '보낸 뒤 변동',
         outOfDate: '보낸 뒤 변동, 차액 {{difference, won}}',
     },
     send: {

@@ -23,7 +23,9 @@ export function MissedShiftCard({
 }: MissedShiftCardProps): ReactNode {
     const { t } = useTranslation()
     const confirmAbsences = useWrite('confirmAbsences')
-    const mode = shift.absent ? 'text' : 'outlined'
+    const look = shift.absent
+        ? {}
+        : ({ mode: 'outlined', style: styles.answer } as const)
     return (
         <Card mode="outlined" style={layout.card}>
             <View style={styles.content}>
@@ -36,7 +38,7 @@ export function MissedShiftCard({
                 <View style={layout.wrap}>
                     {!shift.absent && (
                         <TaskButton
-                            mode={mode}
+                            {...look}
                             label={t('payroll.settle.absent')}
                             work={() =>
                                 confirmAbsences({
@@ -46,10 +48,7 @@ export function MissedShiftCard({
                             }
                         />
                     )}
-                    <DialogButton
-                        mode={mode}
-                        label={t('payroll.settle.worked')}
-                    >
+                    <DialogButton {...look} label={t('payroll.settle.worked')}>
                         {(onClose) => (
                             <AddSessionDialog
                                 membershipId={stub.membershipId}
@@ -59,10 +58,7 @@ export function MissedShiftCard({
                             />
                         )}
                     </DialogButton>
-                    <DialogButton
-                        mode={mode}
-                        label={t('payroll.settle.swapped')}
-                    >
+                    <DialogButton {...look} label={t('payroll.settle.swapped')}>
                         {(onClose) => (
                             <ShiftDialog
                                 shift={shift}
@@ -72,7 +68,7 @@ export function MissedShiftCard({
                         )}
                     </DialogButton>
                     <DialogButton
-                        mode={mode}
+                        {...look}
                         label={t('payroll.settle.cancelled')}
                     >
                         {(onClose) => (
@@ -90,6 +86,7 @@ export function MissedShiftCard({
 }
 
 const styles = StyleSheet.create({
+    answer: { flexBasis: '40%', flexGrow: 1 },
     content: {
         paddingHorizontal: 16,
         paddingTop: 4,

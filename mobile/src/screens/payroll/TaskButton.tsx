@@ -3,18 +3,21 @@ import type { ButtonProps } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
 import { WriteButton } from '@/components/WriteButton'
 
-interface TaskButtonProps {
+interface TaskButtonProps extends Pick<ButtonProps, 'mode' | 'style'> {
     readonly label: string
-    readonly mode?: ButtonProps['mode']
     readonly work: () => Promise<unknown>
 }
 
 /** A write that takes one tap. */
-export function TaskButton({ label, mode, work }: TaskButtonProps): ReactNode {
+export function TaskButton({
+    label,
+    work,
+    ...look
+}: Readonly<TaskButtonProps>): ReactNode {
     const task = useTask()
     return (
         <WriteButton
-            mode={mode}
+            {...look}
             disabled={task.pending}
             onPress={() => {
                 task.start(work)

@@ -29,9 +29,14 @@ export function useStubLook(): (stub: Standing) => StubLook {
             return {
                 icon: 'alert-circle-outline',
                 tone: 'error',
-                status: t('payroll.states.outOfDate', {
-                    difference: outOfDateBy,
-                }),
+                status: t(
+                    outOfDateBy === 0
+                        ? 'payroll.states.changed'
+                        : 'payroll.states.outOfDate',
+                    {
+                        difference: outOfDateBy,
+                    },
+                ),
             }
         if (sentAt !== null)
             return {

@@ -67,6 +67,7 @@ export function LineItem({
 const styles = StyleSheet.create({
     working: {
         marginHorizontal: 16,
+        marginTop: 4,
         marginBottom: 8,
         padding: 12,
         borderRadius: 12,

@@ -97,17 +97,29 @@ export const adjustingHandlers: Handlers<
             return { deductions: items.length > 0 ? items : null }
         }),
 
-    confirmAbsences: ({ stubId, shiftIds }, context) =>
-        adjust(context, stubId, ({ choices, looseEnds }) => {
-            const missed = looseEnds.missed.map(({ id }) => id)
-            if (!shiftIds.every((id) => missed.includes(id)))
+    confirmAbsences: async ({ stubId, shiftIds }, context) => {
+        const shifts = await context.db
+            .selectFrom('shifts')
+            .select(['membershipId', 'start'])
+            .where('id', 'in', shiftIds)
+            .execute()
+        return adjust(context, stubId, ({ choices, looseEnds, head }) => {
+            const missed = looseEnds.missed.map(({ start }) => start)
+            if (
+                !shifts.every(
+                    ({ membershipId, start }) =>
+                        membershipId === head.membershipId &&
+                        missed.includes(start),
+                )
+            )
                 throw new Refusal(409, 'shiftNotMissed')
+            const confirmed = [
+                ...choices.absences,
+                ...shifts.map(({ start }) => start),
+            ]
             return {
-                absentShiftIds: missed.filter(
-                    (id) =>
-                        shiftIds.includes(id) ||
-                        choices.absentShiftIds.includes(id),
-                ),
+                absences: missed.filter((start) => confirmed.includes(start)),
             }
-        }),
+        })
+    },
 }

@@ -1,5 +1,4 @@
 // Everything that pay is calculated from, read for a whole store in a handful of queries.
-import type { SessionState } from '@staff/core/contract/attendance'
 import type { PayTerms, StoreSize } from '@staff/core/contract/terms'
 import { officialHolidays } from '@staff/core/pay/holidays'
 import type { Calendar, Conditions } from '@staff/core/pay/payMonth'
@@ -7,8 +6,8 @@ import type { DayRange } from '@staff/core/pay/reach'
 import type { Work } from '@staff/core/pay/timesheet'
 import { byStart, type ScheduledShift } from '@staff/core/pay/workedTime'
 import type { Interval } from '@staff/core/time/interval'
-import { addDays, type Day, type Instant } from '@staff/core/time/seoul'
-import { sql } from 'kysely'
+import { addDays, dayOf, type Day, type Instant } from '@staff/core/time/seoul'
+import { sql, type AliasedRawBuilder } from 'kysely'
 import type { Db } from '../../db/database'
 import type { MembershipRow, StoreRow } from '../../db/tables/staff'
 import { spanOfDays } from '../schedule/shifts'
@@ -26,15 +25,14 @@ export interface Rules {
 export interface UnsettledSession {
     readonly start: Instant
     readonly end: Instant | null
-    readonly state: SessionState
     readonly inRecordId: string
 }
 
 export interface Account {
     readonly member: MembershipRow
     readonly conditions: Conditions & { readonly terms: PayTerms[] }
-    readonly work: Omit<Work, 'shifts'> & {
-        readonly shifts: (ScheduledShift & { readonly id: string })[]
+    readonly work: Work & {
+        readonly shifts: ScheduledShift[]
         readonly sessions: Interval[]
         readonly released: ScheduledShift[]
     }
@@ -72,15 +70,37 @@ export const wasEmployedIn = (
     joinedAt <= last &&
     (leftAt === null || leftAt >= first)
 
+/**
+ * A member's rows as one text of whole numbers. A large store's month has 100,000 shifts and
+ * sessions, and the drivers take several times longer to build a row than the database to find it.
+ */
+function packed(...columns: string[]): AliasedRawBuilder<string, 'numbers'> {
+    const row = sql.join(
+        columns.map((column) => sql.ref(column)),
+        sql` || ',' || `,
+    )
+    return sql<string>`string_agg(${row}, ',')`.as('numbers')
+}
+
+function unpack<Item>(
+    text: string,
+    width: number,
+    itemOf: (...row: number[]) => Item,
+): Item[] {
+    const numbers = JSON.parse(`[${text}]`) as number[]
+    const items: Item[] = []
+    for (let at = 0; at < numbers.length; at += width)
+        items.push(itemOf(...numbers.slice(at, at + width)))
+    return items
+}
+
 async function readRows(
     db: Db,
     storeId: string,
     { first, last }: DayRange,
     membershipId?: string,
 ) {
-    const [column, id] = membershipId
-        ? (['membershipId', membershipId] as const)
-        : (['storeId', storeId] as const)
+    const id = membershipId ?? storeId
     const { start, end } = spanOfDays(
         addDays(first, -MARGIN_DAYS),
         addDays(last, MARGIN_DAYS),
@@ -89,6 +109,8 @@ async function readRows(
         .selectFrom('memberships')
         .where(membershipId ? 'id' : 'storeId', '=', id)
         .where('joinedAt', 'is not', null)
+    const isInRange = sql<boolean>`"membershipId" in ${staff.select('id')} and start >= ${start} and start < ${end}`
+    const sessions = db.selectFrom('workSessions').where(isInRange)
     return {
         members: await staff
             .selectAll()
@@ -103,28 +125,21 @@ async function readRows(
             .execute(),
         shifts: await db
             .selectFrom('shifts')
-            .select(['id', 'membershipId', 'date', 'start', 'end', 'breakMin'])
-            .where(column, '=', id)
-            .where('start', '>=', start)
-            .where('start', '<', end)
+            .select(['membershipId', packed('start', 'end', 'breakMin')])
+            .where(isInRange)
             .where('publishedAt', 'is not', null)
+            .groupBy('membershipId')
             .execute(),
-        sessions: await db
-            .selectFrom('workSessions')
-            .select(['membershipId', 'start', 'end', 'state'])
-            // Reading this for every paid session too would slow a large store's month.
-            .select(
-                sql<
-                    string | null
-                >`case when state in ('open', 'doubtful') then "inRecordId" end`.as(
-                    'inRecordId',
-                ),
-            )
-            .where('membershipId', 'in', staff.select('id'))
-            .where('start', '>=', start)
-            .where('start', '<', end)
+        paid: await sessions
+            .select(['membershipId', packed('start', 'end')])
+            .where('state', '=', 'paid')
+            .groupBy('membershipId')
             .execute(),
-        requests: await db
+        unsettled: await sessions
+            .select(['membershipId', 'start', 'end', 'inRecordId'])
+            .where('state', 'in', ['open', 'doubtful'])
+            .execute(),
+        released: await db
             .selectFrom('requests')
             .select([
                 'shiftId',
@@ -134,11 +149,27 @@ async function readRows(
                 'end',
                 'breakMin',
             ])
-            .where(column, '=', id)
+            .distinct()
+            .where(membershipId ? 'membershipId' : 'storeId', '=', id)
             .where('state', '=', 'approved')
             .where('date', '>=', first)
             .where('date', '<=', last)
-            .orderBy('decidedAt', 'desc')
+            // A shift that was handed over and later handed back was agreed only once.
+            .where((row) =>
+                row.not(
+                    row.exists(
+                        row
+                            .selectFrom('shifts')
+                            .select('shifts.id')
+                            .whereRef('shifts.id', '=', 'requests.shiftId')
+                            .whereRef(
+                                'shifts.membershipId',
+                                '=',
+                                'requests.membershipId',
+                            ),
+                    ),
+                ),
+            )
             .execute(),
     }
 }
@@ -176,33 +207,24 @@ export async function accountsOf(
     }
     for (const terms of rows.terms)
         accounts.get(terms.membershipId)?.conditions.terms.push(terms)
-    for (const shift of rows.shifts)
-        accounts.get(shift.membershipId)?.work.shifts.push(shift)
-    for (const {
-        membershipId: id,
-        start,
-        end,
-        state,
-        inRecordId,
-    } of rows.sessions) {
-        const account = accounts.get(id)
-        if (state === 'paid' && end !== null)
-            account?.work.sessions.push({ start, end })
-        else if (inRecordId !== null)
-            account?.unsettled.push({ start, end, state, inRecordId })
+    for (const { membershipId: id, numbers } of rows.shifts) {
+        const shifts = unpack(numbers, 3, (start, end, breakMin) => ({
+            date: dayOf(start),
+            start,
+            end,
+            breakMin,
+        }))
+        accounts.get(id)?.work.shifts.push(...shifts.toSorted(byStart))
     }
-    // A shift that was handed over and later handed back was agreed only once.
-    const counted = new Set<string>()
-    for (const request of rows.requests) {
-        const work = accounts.get(request.membershipId)?.work
-        const key = request.membershipId + request.shiftId
-        if (
-            !counted.has(key) &&
-            !work?.shifts.some((shift) => shift.id === request.shiftId)
-        )
-            work?.released.push(request)
-        counted.add(key)
-    }
-    for (const { work } of accounts.values()) work.shifts.sort(byStart)
+    for (const { membershipId: id, numbers } of rows.paid)
+        accounts
+            .get(id)
+            ?.work.sessions.push(
+                ...unpack(numbers, 2, (start, end) => ({ start, end })),
+            )
+    for (const session of rows.unsettled)
+        accounts.get(session.membershipId)?.unsettled.push(session)
+    for (const shift of rows.released)
+        accounts.get(shift.membershipId)?.work.released.push(shift)
     return [...accounts.values()]
 }

@@ -6,7 +6,8 @@ import type { Page } from './book'
 import type { UnsettledSession } from './ledger'
 
 export interface MissedShift {
-    readonly id: string
+    /** A member's shifts never overlap, so this names it. */
+    readonly start: Instant
     /** A session that is not paid yet may turn out to cover it. */
     readonly pending: UnsettledSession | undefined
 }
@@ -59,7 +60,7 @@ export function looseEndsOf({
                     !attended.has(shift),
             )
             .map((shift) => ({
-                id: shift.id,
+                start: shift.start,
                 pending: unsettled.find(
                     ({ start, end }) =>
                         overlaps({ start, end: end ?? now }, shift) &&

@@ -57,11 +57,13 @@ export async function reviewDraft(
         ),
         missedShifts: shifts
             .filter((shift) =>
-                missed.some(({ id, pending }) => id === shift.id && !pending),
+                missed.some(
+                    ({ start, pending }) => start === shift.start && !pending,
+                ),
             )
             .map((shift) => ({
                 ...shift,
-                absent: choices.absentShiftIds.includes(shift.id),
+                absent: choices.absences.includes(shift.start),
             })),
         staleEarlierStubId: waitsFor.includes('earlierStubOutOfDate')
             ? (page.before?.stub.id ?? null)

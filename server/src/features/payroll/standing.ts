@@ -93,7 +93,7 @@ export function liveDraftOf(
         unreviewedRecord: looseEnds.recordIds.length > 0,
         overdueSession: looseEnds.overdue.length > 0,
         missedShift: looseEnds.missed.some(
-            ({ id }) => !choices.absentShiftIds.includes(id),
+            ({ start }) => !choices.absences.includes(start),
         ),
         unansweredFinding: draft.findings.some(
             ({ answer }) => answer === 'open',
