@@ -51,7 +51,7 @@ jest.mock('expo-print', () => ({
     printToFileAsync: ({ html }: { html: string }) => {
         mockOutput.pages.push(html)
         const { File, Paths } =
-            jest.requireMock<typeof import('expo-file-system')>(
+            jest.requireActual<typeof import('expo-file-system')>(
                 'expo-file-system',
             )
         const file = new File(Paths.cache, 'printed.pdf')
