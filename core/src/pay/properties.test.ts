@@ -99,7 +99,7 @@ test('every week that earns weekly holiday pay is paid in exactly one month, and
 function readOut(formula: string): number {
     const asFraction = (text: string): [bigint, bigint] => {
         const [, hours, minutes] =
-            /^(?:(\d+)(?:h|시간) ?)?(?:(\d+)(?:m|분))?$/.exec(text) ?? []
+            /^(?:(\d+)(?:h|시간) ?)?(?:(\d+)[m분])?$/.exec(text) ?? []
         if (hours ?? minutes)
             return [BigInt(Number(hours ?? 0) * 60 + Number(minutes ?? 0)), 60n]
         return text === '0.5' ? [1n, 2n] : [BigInt(text.replace(/\D/g, '')), 1n]

@@ -15,65 +15,69 @@ interface DraftNotesProps {
     readonly stub: StubReview
 }
 
+interface NoteProps extends DraftNotesProps {
+    readonly note: DraftNote
+}
+
+function Note({ stub, note }: NoteProps): ReactNode {
+    const { t } = useTranslation()
+    const { kind, date } = note
+    const actions: Partial<Record<DraftNote['kind'], ReactNode>> = {
+        longSession: (
+            <Button
+                onPress={() => {
+                    router.navigate(
+                        `/owner/attendance?date=${date}&membershipId=${stub.membershipId}`,
+                    )
+                }}
+            >
+                {t('payroll.notes.seeRecords')}
+            </Button>
+        ),
+        beforeApp: (
+            <DialogButton label={t('payroll.line.add')}>
+                {(onClose) => (
+                    <LineDialog
+                        stub={stub}
+                        name={t('payroll.notes.earlierWork', { date })}
+                        onClose={onClose}
+                    />
+                )}
+            </DialogButton>
+        ),
+        leaverDeadline: stub.payDate > date && (
+            <DialogButton label={t('payroll.payDate.change')}>
+                {(onClose) => (
+                    <PayDateDialog
+                        stub={stub}
+                        suggested={date}
+                        onClose={onClose}
+                    />
+                )}
+            </DialogButton>
+        ),
+    }
+    return (
+        <Callout tone="info" text={t(`payroll.notes.${kind}`, note)}>
+            {actions[kind]}
+        </Callout>
+    )
+}
+
 /** What a draft points out without holding it up. */
 export function DraftNotes({ stub }: DraftNotesProps): ReactNode {
     const { t } = useTranslation()
     if (stub.notes.length === 0) return null
-
-    function actionFor({ kind, date }: DraftNote): ReactNode {
-        if (kind === 'longSession') {
-            const onPress = (): void => {
-                router.navigate(
-                    `/owner/attendance?date=${date}&membershipId=${stub.membershipId}`,
-                )
-            }
-            return (
-                <Button onPress={onPress}>
-                    {t('payroll.notes.seeRecords')}
-                </Button>
-            )
-        }
-        if (kind === 'beforeApp') {
-            return (
-                <DialogButton label={t('payroll.line.add')}>
-                    {(onClose) => (
-                        <LineDialog
-                            stub={stub}
-                            name={t('payroll.notes.earlierWork', { date })}
-                            onClose={onClose}
-                        />
-                    )}
-                </DialogButton>
-            )
-        }
-        return (
-            kind === 'leaverDeadline' &&
-            stub.payDate > date && (
-                <DialogButton label={t('payroll.payDate.change')}>
-                    {(onClose) => (
-                        <PayDateDialog
-                            stub={stub}
-                            suggested={date}
-                            onClose={onClose}
-                        />
-                    )}
-                </DialogButton>
-            )
-        )
-    }
-
     return (
         <>
             <SectionTitle title={t('payroll.notes.title')} />
             <View style={layout.padded}>
                 {stub.notes.map((note, index) => (
-                    <Callout
+                    <Note
                         key={`${note.kind}${index}`}
-                        tone="info"
-                        text={t(`payroll.notes.${note.kind}`, note)}
-                    >
-                        {actionFor(note)}
-                    </Callout>
+                        stub={stub}
+                        note={note}
+                    />
                 ))}
             </View>
         </>
