@@ -98,9 +98,10 @@ export const en = {
         monthNotOver:
             'This month runs until {{date, day}}. Later work will need a correction.',
         weekNotOver:
-            'The last week runs until {{date, day}}, so its weekly holiday pay can still change.',
+            'The last week runs until {{date, day}}, so this stub can still change.',
         beforeApp:
             'The store began to use the app on {{date, shortDay}}. Add a line for any earlier work that is not recorded.',
+        payByThen: 'Pay by then',
         earlierWork: 'Work before {{date, shortDay}}',
         leaverDeadline:
             'A leaver must be paid within 14 days, by {{date, day}}.',
@@ -244,9 +245,10 @@ export const ko: typeof en = {
         monthNotOver:
             '이 달은 {{date, day}}에 끝나요. 보낸 뒤의 근무는 정정으로 반영해야 해요.',
         weekNotOver:
-            '마지막 주가 {{date, day}}에 끝나요. 그 주의 주휴수당은 아직 바뀔 수 있어요.',
+            '마지막 주가 {{date, day}}에 끝나요. 그때까지는 금액이 바뀔 수 있어요.',
         beforeApp:
             '{{date, shortDay}}부터 앱을 썼어요. 기록에 없는 그 전 근무가 있다면 항목으로 추가해 주세요.',
+        payByThen: '그날을 지급일로',
         earlierWork: '{{date, shortDay}} 전 근무분',
         leaverDeadline:
             '퇴사자 급여는 14일 이내인 {{date, day}}까지 지급해야 해요.',

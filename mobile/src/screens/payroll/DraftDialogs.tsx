@@ -1,13 +1,12 @@
 import { DeductionsInput, OwnLineInput } from '@staff/core/contract/payDraft'
 import { PayDateInput, type StubReview } from '@staff/core/contract/payroll'
 import { ItemisedKind } from '@staff/core/contract/payStatement'
-import type { Day } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text } from 'react-native-paper'
 import { z } from 'zod'
 import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
+import { Callout } from '@/components/Callout'
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
@@ -102,7 +101,11 @@ export function DeductionsDialog({ stub, onClose }: DialogProps): ReactNode {
             form={form}
             onClose={onClose}
         >
-            <Text variant="bodyMedium">{t('payroll.realDeductions.hint')}</Text>
+            {/* The form is longer than a phone, so a failure is shown at its top as well as its foot. */}
+            <Callout
+                tone={form.failure === null ? 'info' : 'error'}
+                text={form.failure ?? t('payroll.realDeductions.hint')}
+            />
             {ItemisedKind.options.map((kind) => (
                 <WonField
                     key={kind}
@@ -120,21 +123,13 @@ export function DeductionsDialog({ stub, onClose }: DialogProps): ReactNode {
     )
 }
 
-interface PayDateDialogProps extends DialogProps {
-    readonly suggested?: Day
-}
-
-export function PayDateDialog({
-    stub,
-    suggested = stub.payDate,
-    onClose,
-}: PayDateDialogProps): ReactNode {
+export function PayDateDialog({ stub, onClose }: DialogProps): ReactNode {
     const { t } = useTranslation()
     const words = useSharedWords()
     const adjust = useWrite('adjustDraft')
     const form = useApiForm(
         PayDateInput,
-        { payDate: suggested },
+        { payDate: stub.payDate },
         async ({ payDate }) => {
             await adjust({ stubId: stub.id, payDate })
             onClose()

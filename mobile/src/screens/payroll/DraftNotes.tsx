@@ -5,11 +5,13 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from 'react-native-paper'
+import { useWrite } from '@/api/useWrite'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { DialogButton } from './DialogButton'
-import { LineDialog, PayDateDialog } from './DraftDialogs'
+import { LineDialog } from './DraftDialogs'
+import { TaskButton } from './TaskButton'
 
 interface DraftNotesProps {
     readonly stub: StubReview
@@ -21,6 +23,7 @@ interface NoteProps extends DraftNotesProps {
 
 function Note({ stub, note }: NoteProps): ReactNode {
     const { t } = useTranslation()
+    const adjust = useWrite('adjustDraft')
     const { kind, date } = note
     const actions: Partial<Record<DraftNote['kind'], ReactNode>> = {
         longSession: (
@@ -46,15 +49,10 @@ function Note({ stub, note }: NoteProps): ReactNode {
             </DialogButton>
         ),
         leaverDeadline: stub.payDate > date && (
-            <DialogButton label={t('payroll.payDate.change')}>
-                {(onClose) => (
-                    <PayDateDialog
-                        stub={stub}
-                        suggested={date}
-                        onClose={onClose}
-                    />
-                )}
-            </DialogButton>
+            <TaskButton
+                label={t('payroll.notes.payByThen')}
+                work={() => adjust({ stubId: stub.id, payDate: date })}
+            />
         ),
     }
     return (

@@ -168,11 +168,42 @@ test('pay and the size of the store hold from a date, and a mistaken entry can b
         'valueChange',
         true,
     )
-    await type('Holds from', '2027-05-01')
+    // Before the day on which the store was created, and so before its first entry.
+    await type('Holds from', '2027-03-01')
     await press('Save')
-    await expectText('From May 1, 2027')
-    expect(await owner.call('storeSizes', { storeId })).toMatchObject([
-        { fivePlusStaff: false },
-        { from: '2027-05-01', fivePlusStaff: true },
+    await expectNoText('Under five staff')
+    expect(await owner.call('storeSizes', { storeId })).toEqual([
+        { from: '2027-03-01', fivePlusStaff: true },
     ])
+})
+
+test('marks, unknown holidays and a leaver’s deadline are each settled in the draft', async () => {
+    const store = await startStore('2099-01-05T09:00')
+    const { owner, worker, storeId, server } = store
+    await owner.call('setQrEnabled', { storeId, enabled: true })
+    const scan = {
+        storeId,
+        code: (await owner.call('qrCodes', { storeId })).poster,
+    }
+    await worker.call('clockByQr', scan)
+    await server.moveTo('2099-01-05T13:00')
+    await worker.call('clockByQr', scan)
+    await owner.call('endMembership', {
+        membershipId: worker.membershipId,
+        leftAt: '2099-01-05',
+    })
+    await openApp(owner, '/owner/payroll')
+    await press(/Mina/)
+    await expectText(/^2 records count as accepted/)
+    await press('Mark as seen')
+    await press('I have checked')
+    await expectText(/Ready to send/)
+    await expectText('A leaver must be paid within 14 days, by Mon, Jan 19.')
+    await press('Pay by then')
+    await press('Add the shortfall')
+    await expectText('Top-up to the minimum wage')
+    expect(await draftFor(store, worker, '2099-01')).toMatchObject({
+        payDate: '2099-01-19',
+        gross: 42_800,
+    })
 })

@@ -1,5 +1,6 @@
 import type { MemberDetail } from '@staff/core/contract/staff'
 import { PayTermsInput, type PayTerms } from '@staff/core/contract/terms'
+import { placedIn } from '@staff/core/pay/dating'
 import { inForceOn } from '@staff/core/time/dated'
 import type { Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
@@ -20,23 +21,22 @@ import { PayFields } from './PayFields'
 type Editing = PayTerms & { readonly replaces?: Day }
 
 interface PayDialogProps {
-    readonly membershipId: string
+    readonly member: MemberDetail
     readonly entry: Editing
     readonly onClose: () => void
 }
 
-function PayDialog({
-    membershipId,
-    entry,
-    onClose,
-}: PayDialogProps): ReactNode {
+function PayDialog({ member, entry, onClose }: PayDialogProps): ReactNode {
     const { t } = useTranslation()
     const setPayTerms = useWrite('setPayTerms')
     const form = useApiForm(
         PayTermsInput,
         { ...entry, hourlyWage: entry.hourlyWage || '' },
         async (terms) => {
-            await setPayTerms({ ...terms, membershipId })
+            await setPayTerms({
+                ...placedIn(member.terms, terms),
+                membershipId: member.id,
+            })
             report(t('common.saved'))
             onClose()
         },
@@ -109,7 +109,7 @@ export function PayTermsSection({ member }: PayTermsSectionProps): ReactNode {
             </View>
             {editing && (
                 <PayDialog
-                    membershipId={membershipId}
+                    member={member}
                     entry={editing}
                     onClose={() => {
                         setEditing(undefined)

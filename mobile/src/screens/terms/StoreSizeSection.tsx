@@ -1,4 +1,5 @@
 import { StoreSizeInput, type StoreSize } from '@staff/core/contract/terms'
+import { placedIn } from '@staff/core/pay/dating'
 import type { Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -26,15 +27,21 @@ const sizeKey = (fivePlusStaff: boolean) =>
 
 interface SizeDialogProps {
     readonly storeId: string
+    readonly history: readonly StoreSize[]
     readonly entry: Editing
     readonly onClose: () => void
 }
 
-function SizeDialog({ storeId, entry, onClose }: SizeDialogProps): ReactNode {
+function SizeDialog({
+    storeId,
+    history,
+    entry,
+    onClose,
+}: SizeDialogProps): ReactNode {
     const { t } = useTranslation()
     const setStoreSize = useWrite('setStoreSize')
     const form = useApiForm(StoreSizeInput, entry, async (size) => {
-        await setStoreSize({ ...size, storeId })
+        await setStoreSize({ ...placedIn(history, size), storeId })
         report(t('common.saved'))
         onClose()
     })
@@ -99,6 +106,7 @@ export function StoreSizeSection(): ReactNode {
             {editing && (
                 <SizeDialog
                     storeId={storeId}
+                    history={sizes.data ?? []}
                     entry={editing}
                     onClose={() => {
                         setEditing(undefined)
