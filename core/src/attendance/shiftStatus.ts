@@ -26,6 +26,8 @@ export const sessionsCovering = <Session extends WorkSession>(
             session.state !== 'void' &&
             overlaps(spanOf(session), shift) &&
             (isAccepted(session.outStatus) ||
+                // An in late in one shift can be linked to the next, and is an arrival at both.
+                shift.start <= session.start ||
                 runOf(session, shifts).includes(shift)),
     )
 
