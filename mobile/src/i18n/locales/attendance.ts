@@ -7,7 +7,6 @@ export const en = {
     whoseRecords: 'Whose records?',
     whoWorked: 'Who worked?',
     noStaff: 'This store has no staff yet. Invite them from Staff.',
-    export: 'Export CSV',
     empty: 'No work is recorded for this period. If someone could not clock in, add their work with +.',
     noneOfMine:
         'Nothing is recorded for this month. Your clock-ins appear here.',
@@ -72,7 +71,6 @@ export const ko: typeof en = {
     whoseRecords: '누구의 기록을 볼까요?',
     whoWorked: '누가 근무했나요?',
     noStaff: '아직 직원이 없어요. 직원 메뉴에서 초대해 주세요.',
-    export: 'CSV로 내보내기',
     empty: '이 기간에는 근무 기록이 없어요. 기록하지 못한 근무는 +를 눌러 추가해 주세요.',
     noneOfMine: '이 달에는 기록이 없어요. 출근하면 여기에 나타나요.',
     paidTime: '유급 근무',

@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next'
 import { Appbar } from 'react-native-paper'
 import { call } from '@/api/client'
 import { useRead } from '@/api/useRead'
-import { useTask } from '@/api/useTask'
 import { layout } from '@/components/layout'
+import { ExportAction } from '@/components/ExportAction'
 import { Loaded } from '@/components/Loaded'
 import { PeriodHeader } from '@/components/PeriodHeader'
 import { Screen } from '@/components/Screen'
 import { StoreSwitcher } from '@/components/StoreSwitcher'
 import { SwipeToPage } from '@/components/SwipeToPage'
 import { useStore } from '@/context/me'
-import { shareFile } from '@/services/files'
 import { useOffline } from '@/state/connection'
 import { usePeriod, type PeriodUnit } from '@/utils/usePeriod'
 import { AddSessionDialog, type SessionToAdd } from './AddSessionDialog'
@@ -48,7 +47,6 @@ export function AttendanceScreen(): ReactNode {
         pollEvery: unit === 'day' ? REFRESH_EVERY : undefined,
     })
     const [adding, setAdding] = useState<SessionToAdd | 'someone' | null>(null)
-    const exporting = useTask()
     const offline = useOffline()
 
     function addFor({ id, name }: { id: string; name: string }): void {
@@ -74,15 +72,8 @@ export function AttendanceScreen(): ReactNode {
                             else setAdding('someone')
                         }}
                     />
-                    <Appbar.Action
-                        icon="tray-arrow-down"
-                        accessibilityLabel={t('attendance.export')}
-                        disabled={offline || exporting.pending}
-                        onPress={() => {
-                            exporting.start(() =>
-                                call('attendanceCsv', filter).then(shareFile),
-                            )
-                        }}
+                    <ExportAction
+                        download={() => call('attendanceCsv', filter)}
                     />
                 </>
             }

@@ -5,20 +5,17 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
-import { Appbar } from 'react-native-paper'
 import { call } from '@/api/client'
 import { useRead } from '@/api/useRead'
-import { useTask } from '@/api/useTask'
 import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
+import { ExportAction } from '@/components/ExportAction'
 import { Loaded } from '@/components/Loaded'
 import { PeriodHeader } from '@/components/PeriodHeader'
 import { Screen } from '@/components/Screen'
 import { StoreSwitcher } from '@/components/StoreSwitcher'
 import { SwipeToPage } from '@/components/SwipeToPage'
 import { useStore } from '@/context/me'
-import { shareFile } from '@/services/files'
-import { useOffline } from '@/state/connection'
 import { useToday } from '@/utils/useNow'
 import { usePeriod } from '@/utils/usePeriod'
 import { PayCard } from '../stub/PayCard'
@@ -86,8 +83,6 @@ function StubList({ payroll }: StubListProps): ReactNode {
 export function PayrollScreen(): ReactNode {
     const { t } = useTranslation()
     const store = useStore()
-    const offline = useOffline()
-    const exporting = useTask()
     const period = usePeriod('month', {
         openAt: firstDayOf(monthToPay(store, useToday())),
     })
@@ -102,17 +97,9 @@ export function PayrollScreen(): ReactNode {
             title={t('nav.payroll')}
             scroll={false}
             actions={
-                <Appbar.Action
-                    icon="tray-arrow-down"
-                    accessibilityLabel={t('payroll.export')}
-                    disabled={
-                        offline || exporting.pending || stubs.length === 0
-                    }
-                    onPress={() => {
-                        exporting.start(async () =>
-                            shareFile(await call('payrollCsv', selection)),
-                        )
-                    }}
+                <ExportAction
+                    disabled={stubs.length === 0}
+                    download={() => call('payrollCsv', selection)}
                 />
             }
             header={

@@ -7,8 +7,8 @@ import type {
 } from '@staff/core/contract/attendance'
 import { translatorFor, type Translate } from '@staff/core/i18n/translator'
 import { dayOf, timeOf } from '@staff/core/time/seoul'
-import { stringify } from 'csv-stringify/sync'
 import type { Handler } from '../../http/handler'
+import { csvFile } from '../csvFile'
 import { ownedStores } from '../stores/stores'
 import { ownerLog } from './log'
 
@@ -88,18 +88,13 @@ export const attendanceCsv: Handler<
             store: storeNames.get(row.storeId),
         })),
     )
-    const csv = stringify(rows, {
-        columns: COLUMNS.map((key) => ({ key, header: t(`clock.csv.${key}`) })),
-        header: true,
-        // Without the mark, Korean Excel reads the file as CP949.
-        bom: true,
-        escape_formulas: true,
-        record_delimiter: 'windows',
-        quoted_match: /[\r\n]/,
-    })
-    return {
-        name: `${t('clock.csv.fileName')}_${filter.from}_${filter.to}.csv`,
-        type: 'text/csv; charset=utf-8',
-        bytes: Buffer.from(csv),
-    }
+    const columns = COLUMNS.map((key) => ({
+        key,
+        header: t(`clock.csv.${key}`),
+    }))
+    return csvFile(
+        `${t('clock.csv.fileName')}_${filter.from}_${filter.to}`,
+        columns,
+        rows,
+    )
 }

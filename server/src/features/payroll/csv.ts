@@ -2,8 +2,8 @@ import type { ListedStub, payrollRoutes } from '@staff/core/contract/payroll'
 import { BaseLineKind } from '@staff/core/contract/payStatement'
 import { translatorFor } from '@staff/core/i18n/translator'
 import { sumOf } from '@staff/core/pay/workedTime'
-import { stringify } from 'csv-stringify/sync'
 import type { Handler } from '../../http/handler'
+import { csvFile } from '../csvFile'
 import { isOwed, openBook } from './book'
 import { newestOf } from './standing'
 
@@ -55,37 +55,23 @@ export const payrollCsv: Handler<typeof payrollRoutes.payrollCsv> = async (
                         : stub.net - stub.earlierNet,
             }
         })
-    const csv = stringify(rows, {
-        columns: [
-            ...BEFORE_LINES.map((key) => ({
-                key,
-                header: t(`payroll.csv.${key}`),
-            })),
-            ...BaseLineKind.options.map((key) => ({
-                key,
-                header: t(`pay.lines.${key}`),
-            })),
-            ...AFTER_LINES.map((key) => ({
-                key,
-                header: t(`payroll.csv.${key}`),
-            })),
-        ],
-        header: true,
-        bom: true,
-        escape_formulas: true,
-        // A minus sign would otherwise be escaped too, and the amount turn into text.
-        cast: {
-            number: (value) => ({
-                value: String(value),
-                escape_formulas: false,
-            }),
-        },
-        record_delimiter: 'windows',
-        quoted_match: /[\r\n]/,
-    })
-    return {
-        name: `${t('payroll.csv.fileName')}_${selection.month}.csv`,
-        type: 'text/csv; charset=utf-8',
-        bytes: Buffer.from(csv),
-    }
+    const columns = [
+        ...BEFORE_LINES.map((key) => ({
+            key,
+            header: t(`payroll.csv.${key}`),
+        })),
+        ...BaseLineKind.options.map((key) => ({
+            key,
+            header: t(`pay.lines.${key}`),
+        })),
+        ...AFTER_LINES.map((key) => ({
+            key,
+            header: t(`payroll.csv.${key}`),
+        })),
+    ]
+    return csvFile(
+        `${t('payroll.csv.fileName')}_${selection.month}`,
+        columns,
+        rows,
+    )
 }
