@@ -43,8 +43,21 @@ export function createTranslations(
 
 const shared = createTranslations(sharedWords, 'ko')
 
-export function translatorFor(language: Language): Translate {
+function createTranslator(language: Language): Translate {
     // i18next's own key types are global, and the app's words claim them.
-    const translate: unknown = shared.getFixedT(language)
-    return translate as Translate
+    const fixed: unknown = shared.getFixedT(language)
+    const translate = fixed as Translate
+    // An export asks for the same few words thousands of times.
+    const plainWords = new Map<string, string>()
+    return (key, params) => {
+        if (params) return translate(key, params)
+        const words = plainWords.get(key) ?? translate(key)
+        plainWords.set(key, words)
+        return words
+    }
 }
+
+const translators = { ko: createTranslator('ko'), en: createTranslator('en') }
+
+export const translatorFor = (language: Language): Translate =>
+    translators[language]

@@ -1,8 +1,8 @@
 import type { InputOf, ReplyOf, RouteName } from '@staff/core/contract/routes'
-import { randomUUID } from 'expo-crypto'
 import { useRef } from 'react'
 import { isRefusal } from './apiError'
 import { call } from './client'
+import { newIdempotencyKey } from './idempotencyKey'
 import { queryClient } from './queryClient'
 
 export type Write<Name extends RouteName> = (
@@ -20,7 +20,7 @@ export function useWrite<Name extends RouteName>(name: Name): Write<Name> {
     return async (input, upload) => {
         const request = JSON.stringify([input, upload?.length])
         if (unanswered.current?.request !== request)
-            unanswered.current = { request, key: randomUUID() }
+            unanswered.current = { request, key: newIdempotencyKey() }
         try {
             const reply = await call(name, input, {
                 idempotencyKey: unanswered.current.key,

@@ -25,6 +25,8 @@ export function sqliteDatabase(connection: Sqlite.Database): Database {
     connection.pragma('synchronous = FULL')
     connection.pragma('fullfsync = ON')
     connection.pragma('foreign_keys = ON')
+    // Or each batch's savepoints would spill to a temporary file.
+    connection.pragma('temp_store = MEMORY')
 
     // Kysely would prepare every statement afresh.
     const statements = new Map<string, Sqlite.Statement>()

@@ -3,10 +3,10 @@ import {
     type ClockKind,
     type PressReply,
 } from '@staff/core/contract/clock'
-import { randomUUID } from 'expo-crypto'
 import { Platform } from 'react-native'
 import { ApiError } from '@/api/apiError'
 import { call } from '@/api/client'
+import { newIdempotencyKey } from '@/api/idempotencyKey'
 import { queryClient } from '@/api/queryClient'
 import type { Reading } from '@/services/location'
 
@@ -33,7 +33,7 @@ export const newPress = (
 ): Outgoing => ({
     intent,
     reading,
-    idempotencyKey: randomUUID(),
+    idempotencyKey: newIdempotencyKey(),
     madeAt: Date.now(),
 })
 

@@ -49,11 +49,18 @@ async function closeStore(context: Context, store: StoreRow): Promise<void> {
 }
 
 async function forgetPrivateData(db: Db, membershipId: string): Promise<void> {
-    await db
-        .updateTable('clockRecords')
-        .set({ lat: null, lng: null })
+    const erase = db.updateTable('clockRecords').set({ lat: null, lng: null })
+    const sessions = db
+        .selectFrom('workSessions')
         .where('membershipId', '=', membershipId)
-        .where('lat', 'is not', null)
+    for (const half of ['inRecordId', 'outRecordId'] as const) {
+        await erase
+            .where('id', 'in', sessions.select(half).$castTo<{ id: string }>())
+            .execute()
+    }
+    await erase
+        .where('membershipId', '=', membershipId)
+        .where('sessionId', 'is', null)
         .execute()
     // A contract is a labour record. The other documents are the worker's own.
     await db

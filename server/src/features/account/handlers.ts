@@ -38,7 +38,8 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
     updateMe: (changes, { db, caller }) =>
         db
             .updateTable('users')
-            .set({ id: caller.id, ...changes })
+            // A call may change nothing, and SQL needs something to set.
+            .set((row) => ({ phone: row.ref('phone'), ...changes }))
             .where('id', '=', caller.id)
             .returningAll()
             .executeTakeFirstOrThrow(),

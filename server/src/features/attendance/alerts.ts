@@ -4,7 +4,7 @@ import type { Interval } from '@staff/core/time/interval'
 import { DAY } from '@staff/core/time/seoul'
 import { precompiled } from '../../db/precompiled'
 import type { Moment } from '../../http/handler'
-import { notify } from '../inbox/notify'
+import { notify, wasNotified } from '../inbox/notify'
 import {
     oneMember,
     sessionsDuring,
@@ -21,6 +21,8 @@ const findPeople = precompiled((db, args: { membershipId: string }) =>
         .where('memberships.id', '=', args.membershipId),
 )
 
+const alertKey = (shift: PublishedShift): string => `shift:${shift.id}`
+
 async function alertIfDue(
     moment: Moment,
     shift: PublishedShift,
@@ -33,7 +35,7 @@ async function alertIfDue(
     const [people] = await findPeople(moment.db, shift)
     if (!people) return
     await notify(moment, {
-        key: `shift:${shift.id}`,
+        key: alertKey(shift),
         kind: status,
         userId: people.ownerId,
         storeId: shift.storeId,
@@ -54,6 +56,7 @@ export async function alertOnShift(
     shift: PublishedShift,
     shifts: PublishedShift[],
 ): Promise<void> {
+    if (await wasNotified(moment, alertKey(shift))) return
     const member = oneMember(shift.membershipId)
     const sessions = await sessionsDuring(moment.db, member, shift)
     await alertIfDue(moment, shift, { shifts, sessions })

@@ -24,11 +24,31 @@ interface Period {
 
 type Log = Map<Day, Omit<LogDay, 'date' | 'workedMin'>>
 
-const findRecords = forCrew((by) =>
+const findSessionRecords = forCrew((by) =>
+    precompiled((db, args) =>
+        db
+            .selectFrom('workSessions')
+            .innerJoin('clockRecords', (join) =>
+                join.on((row) =>
+                    row('clockRecords.id', 'in', [
+                        row.ref('inRecordId'),
+                        row.ref('outRecordId').$notNull(),
+                    ]),
+                ),
+            )
+            .selectAll('clockRecords')
+            .where('workSessions.membershipId', 'in', crewIds(db, by, args.id))
+            .where('start', '>=', args.start)
+            .where('start', '<=', args.end),
+    ),
+)
+
+const findLoneRecords = forCrew((by) =>
     precompiled((db, args) =>
         db
             .selectFrom('clockRecords')
             .selectAll()
+            .where('sessionId', 'is', null)
             .where('membershipId', 'in', crewIds(db, by, args.id))
             .where('time', '>=', args.start)
             .where('time', '<=', args.end),
@@ -67,13 +87,13 @@ async function fill(
     for (const { session, date } of lines.flatMap((each) => each.sessions)) {
         if (!log.has(date)) continue
         reach.start = Math.min(reach.start, session.start)
-        reach.end = Math.max(reach.end, session.end ?? session.start)
+        reach.end = Math.max(reach.end, session.start)
     }
-    const records = await findRecords(db, crew, reach)
+    const records = await findSessionRecords(db, crew, reach)
     const byId = new Map<string | null, ClockRecordRow>(
         records.map((record) => [record.id, record]),
     )
-    const lone = records.filter(({ sessionId }) => sessionId === null)
+    const lone = await findLoneRecords(db, crew, spanOfDays(from, to))
 
     for (const { whose, sessions, shifts } of lines) {
         for (const line of shifts)

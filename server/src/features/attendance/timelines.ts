@@ -54,9 +54,9 @@ const findShifts = forCrew((by) =>
             .selectFrom('shifts')
             .selectAll()
             .where((row) =>
-                by === 'storeId'
-                    ? row('storeId', '=', args.id)
-                    : row('membershipId', 'in', crewIds(db, by, args.id)),
+                by === 'userId'
+                    ? row('membershipId', 'in', crewIds(db, by, args.id))
+                    : row(by === 'id' ? 'membershipId' : by, '=', args.id),
             )
             .where('start', '>=', args.start)
             .where('start', '<=', args.end)

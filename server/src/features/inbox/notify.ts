@@ -69,3 +69,12 @@ export async function notify(
         createdAt: now,
     })
 }
+
+const findKey = precompiled((db, args: { key: string }) =>
+    db.selectFrom('notices').select('key').where('key', '=', args.key),
+)
+
+export const wasNotified = async (
+    { db }: Moment,
+    key: string,
+): Promise<boolean> => (await findKey(db, { key })).length > 0

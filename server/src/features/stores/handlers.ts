@@ -18,7 +18,8 @@ export async function changeStore(
 ): Promise<Store> {
     const store = await context.db
         .updateTable('stores')
-        .set({ ...changes, id })
+        // A call may change nothing, and SQL needs something to set.
+        .set((row) => ({ name: row.ref('name'), ...changes }))
         .where('id', '=', id)
         .returningAll()
         .executeTakeFirstOrThrow()

@@ -16,7 +16,7 @@ create table "idempotencyKeys" (
     "inputHash" text not null,
     reply text not null,
     "createdAt" bigint not null,
-    primary key ("userId", route, key)
+    primary key (key, "userId", route)
 );
 create index "idempotencyKeysByAge" on "idempotencyKeys" ("createdAt");
 

@@ -1,8 +1,10 @@
+// A record is found through its session. An index of all records by member, which a
+// foreign key to memberships would need too, would cost every press another page on disk.
 export const attendance = `
 create table "clockRecords" (
     id text not null primary key,
     "storeId" text not null references stores,
-    "membershipId" text not null references memberships,
+    "membershipId" text not null,
     "sessionId" text,
     "shiftId" text,
     kind text not null,
@@ -22,7 +24,7 @@ create table "clockRecords" (
     "editReason" text,
     "awaitsReview" integer not null
 );
-create index "recordsByMember" on "clockRecords" ("membershipId", time);
+create index "loneRecords" on "clockRecords" ("membershipId", time) where "sessionId" is null;
 create index "recordsToReview" on "clockRecords" ("storeId", time) where "awaitsReview" = 1;
 create index "recordsWithCoordinates" on "clockRecords" ("serverTime") where lat is not null;
 
