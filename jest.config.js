@@ -2,7 +2,7 @@ const [nativePackages, ...otherPatterns] =
     require('jest-expo/jest-preset').transformIgnorePatterns
 
 const esmOnlyPackages =
-    'gifted-charts-core|cookie|content-disposition|lossless-json|uuid|@hyunbinseo'
+    'cookie|content-disposition|lossless-json|uuid|@hyunbinseo'
 
 const nodeProject = (name) => ({
     displayName: name,

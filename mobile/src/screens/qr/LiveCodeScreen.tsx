@@ -1,4 +1,5 @@
 import { SECOND } from '@staff/core/time/seoul'
+import { useKeepAwake } from 'expo-keep-awake'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -22,6 +23,8 @@ export function LiveCodeScreen(): ReactNode {
     const format = useFormats()
     const { id: storeId, name } = useStore()
     const now = useNow(SECOND)
+    // A browser may have refused the lock, and then has none to release.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true })
     const codes = useRead(
         'qrCodes',
         { storeId },
