@@ -27,6 +27,7 @@ if (!process.env.STAFF_SKIP_BUILD) {
             'core/src',
             'mobile/src',
             'mobile/assets',
+            'mobile/public',
             'mobile/app.config.ts',
         ],
         buildWebApp,

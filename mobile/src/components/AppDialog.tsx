@@ -6,6 +6,7 @@ import {
     View,
 } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper'
+import { Callout } from './Callout'
 import { layout } from './layout'
 
 interface AppDialogProps {
@@ -13,6 +14,8 @@ interface AppDialogProps {
     readonly onClose: () => void
     /** Off to stop a stray tap outside from losing what was typed. */
     readonly dismissable?: boolean
+    /** Stays in view beside the buttons, however long the content is. */
+    readonly failure?: string | null
     readonly actions: ReactNode
     readonly children?: ReactNode
 }
@@ -22,6 +25,7 @@ export function AppDialog({
     title,
     onClose,
     dismissable = true,
+    failure,
     actions,
     children,
 }: AppDialogProps): ReactNode {
@@ -50,6 +54,11 @@ export function AppDialog({
                         >
                             {children}
                         </ScrollView>
+                        {failure ? (
+                            <View style={styles.content}>
+                                <Callout tone="error" text={failure} />
+                            </View>
+                        ) : null}
                         <Dialog.Actions style={styles.actions}>
                             <View style={[layout.wrap, styles.buttons]}>
                                 {actions}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { Button, Text } from 'react-native-paper'
 import { messageOf } from '@/api/apiError'
 import { AppDialog } from './AppDialog'
-import { Callout } from './Callout'
 import { WriteButton } from './WriteButton'
 
 interface ConfirmDialogProps {
@@ -40,6 +39,7 @@ export function ConfirmDialog({
         <AppDialog
             title={title}
             onClose={onClose}
+            failure={failure}
             actions={
                 <>
                     <Button onPress={onClose}>{t('common.cancel')}</Button>
@@ -55,7 +55,6 @@ export function ConfirmDialog({
         >
             {text !== undefined && <Text variant="bodyMedium">{text}</Text>}
             {children}
-            {failure !== undefined && <Callout tone="error" text={failure} />}
         </AppDialog>
     )
 }

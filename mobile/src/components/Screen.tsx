@@ -1,6 +1,6 @@
-import { useNavigation } from 'expo-router'
+import { useIsFocused, useNavigation } from 'expo-router'
 import { DrawerActions } from 'expo-router/react-navigation'
-import type { ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
     KeyboardAvoidingView,
@@ -11,9 +11,12 @@ import {
 import { Appbar, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { InboxButton } from '@/screens/inbox/InboxButton'
+import { useSnackbar } from '@/state/snackbar'
 import { goBack } from '@/utils/goBack'
 import { layout } from './layout'
 import { OfflineBanner } from './OfflineBanner'
+
+const BOTTOM_BAR_HEIGHT = 80
 
 export interface ScreenProps {
     readonly title: string
@@ -45,6 +48,14 @@ export function Screen({
     const insets = useSafeAreaInsets()
     // Under a tab, the bottom bar keeps clear of the home indicator.
     const paddingBottom = kind === 'tab' ? 0 : insets.bottom
+
+    const isFocused = useIsFocused()
+    const [footerHeight, setFooterHeight] = useState(0)
+    const clearance =
+        (kind === 'tab' ? BOTTOM_BAR_HEIGHT : 0) + (footer ? footerHeight : 0)
+    useEffect(() => {
+        if (isFocused) useSnackbar.setState({ clearance })
+    }, [isFocused, clearance])
 
     return (
         <View
@@ -93,7 +104,12 @@ export function Screen({
                     </View>
                 )}
                 {footer && (
-                    <View style={[styles.readable, styles.footer]}>
+                    <View
+                        style={[styles.readable, styles.footer]}
+                        onLayout={({ nativeEvent }) => {
+                            setFooterHeight(nativeEvent.layout.height)
+                        }}
+                    >
                         {footer}
                     </View>
                 )}

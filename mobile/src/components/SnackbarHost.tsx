@@ -9,7 +9,7 @@ function dismiss(): void {
 }
 
 export function SnackbarHost(): ReactNode {
-    const { current } = useSnackbar()
+    const { current, clearance } = useSnackbar()
     if (!current) return null
     return (
         <Portal key={current.text}>
@@ -18,8 +18,8 @@ export function SnackbarHost(): ReactNode {
                 action={current.action}
                 duration={(current.action ? 7 : 4) * SECOND}
                 onDismiss={dismiss}
-                wrapperStyle={styles.wrapper}
-                // With nothing to press, it must not block the button beneath it.
+                wrapperStyle={[styles.wrapper, { bottom: clearance }]}
+                // With nothing to press, it must not block the rows beneath it.
                 style={[styles.bar, !current.action && styles.untouchable]}
             >
                 {current.text}
@@ -29,8 +29,7 @@ export function SnackbarHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    // Clear of the bottom bar, and of a page's main button.
-    wrapper: { bottom: 76, alignItems: 'center' },
+    wrapper: { alignItems: 'center' },
     bar: { width: '94%', maxWidth: 560 },
     untouchable: { pointerEvents: 'none' },
 })

@@ -1,6 +1,7 @@
 import { pickLanguage, type Language } from '@staff/core/i18n/language'
 import { createTranslations } from '@staff/core/i18n/translator'
 import { getLocales } from 'expo-localization'
+import { Platform } from 'react-native'
 import { usePreferences, type Preferences } from '@/state/preferences'
 import { appWords } from './locales/index'
 
@@ -27,3 +28,12 @@ export const i18n = createTranslations(
 usePreferences.subscribe(
     (preferences) => void i18n.changeLanguage(languageFor(preferences)),
 )
+
+if (Platform.OS === 'web') {
+    // Screen readers choose their voice by it.
+    const tellBrowser = (language: string): void => {
+        document.documentElement.lang = language
+    }
+    tellBrowser(i18n.language)
+    i18n.on('languageChanged', tellBrowser)
+}

@@ -1,4 +1,5 @@
 import { queryClient, queryPersister } from '@/api/queryClient'
+import { forgetSharedFiles } from '@/services/files'
 import { secretStorage } from '@/services/secretStorage'
 import { persistedStore } from './persisted'
 import { useWorkspace } from './workspace'
@@ -15,4 +16,5 @@ export async function forgetUser(): Promise<void> {
     useWorkspace.setState(useWorkspace.getInitialState())
     queryClient.clear()
     await queryPersister.removeClient()
+    forgetSharedFiles()
 }

@@ -5,8 +5,15 @@ export interface Report {
     readonly action?: { readonly label: string; readonly onPress: () => void }
 }
 
-export const useSnackbar = create<{ readonly current: Report | null }>(() => ({
+interface SnackbarState {
+    readonly current: Report | null
+    /** The height of what stays at the foot of the screen in view, which a snackbar must not cover. */
+    readonly clearance: number
+}
+
+export const useSnackbar = create<SnackbarState>(() => ({
     current: null,
+    clearance: 0,
 }))
 
 /** Tells the user, in a snackbar, what just happened. */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { Button } from 'react-native-paper'
 import type { FormStatus } from '@/api/useApiForm'
 import { AppDialog } from '../AppDialog'
-import { Callout } from '../Callout'
 import { SubmitButton } from './SubmitButton'
 
 interface FormDialogProps {
@@ -27,6 +26,7 @@ export function FormDialog({
             title={title}
             onClose={onClose}
             dismissable={!form.dirty}
+            failure={form.failure}
             actions={
                 <>
                     <Button onPress={onClose}>{t('common.cancel')}</Button>
@@ -35,9 +35,6 @@ export function FormDialog({
             }
         >
             {children}
-            {form.failure !== null && (
-                <Callout tone="error" text={form.failure} />
-            )}
         </AppDialog>
     )
 }

@@ -1,6 +1,7 @@
+import { openSettings } from 'expo-linking'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform, View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { Button, Text } from 'react-native-paper'
 import { ApiError, isRefusal, messageOf } from '@/api/apiError'
 import { AppDialog } from '@/components/AppDialog'
@@ -71,7 +72,7 @@ function NoLocationDialog({
                         mode="contained"
                         onPress={() => {
                             flow.close()
-                            void Linking.openSettings()
+                            void openSettings()
                         }}
                     >
                         {t('clock.openSettings')}

@@ -1,7 +1,8 @@
 import { Camera, CameraView } from 'expo-camera'
+import { openSettings } from 'expo-linking'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppState, Linking, Platform, StyleSheet, View } from 'react-native'
+import { AppState, Platform, StyleSheet, View } from 'react-native'
 import { ActivityIndicator, useTheme } from 'react-native-paper'
 import { EmptyState } from '@/components/EmptyState'
 import { prepareDecoder } from '@/services/decoder'
@@ -58,7 +59,7 @@ export function Viewfinder({ onRead }: ViewfinderProps): ReactNode {
     if (state !== 'ready') {
         const settings = {
             label: t('clock.openSettings'),
-            onPress: () => void Linking.openSettings(),
+            onPress: () => void openSettings(),
         }
         return (
             <EmptyState

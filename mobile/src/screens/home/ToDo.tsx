@@ -52,7 +52,7 @@ export function SetUpPrompts({ home }: HomeProps): ReactNode {
         })),
         ...home.withoutStaff.map((storeId) => ({
             storeId,
-            path: '/owner/staff',
+            path: '/owner/invite',
             icon: 'account-plus-outline',
             title: t('home.inviteStaff'),
             text: t('home.inviteStaffHint'),

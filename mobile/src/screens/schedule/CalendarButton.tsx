@@ -1,8 +1,8 @@
 import type { MyMembership } from '@staff/core/contract/account'
 import { addDays, startOfDay } from '@staff/core/time/seoul'
+import { openSettings } from 'expo-linking'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking } from 'react-native'
 import { call } from '@/api/client'
 import { useTask } from '@/api/useTask'
 import { WriteButton } from '@/components/WriteButton'
@@ -36,13 +36,13 @@ export function CalendarButton({
                 }),
             })),
         })
-        const openSettings = {
+        const toSettings = {
             label: t('schedule.calendar.settings'),
-            onPress: () => void Linking.openSettings(),
+            onPress: () => void openSettings(),
         }
         report(
             t(`schedule.calendar.${outcome}`),
-            outcome === 'denied' ? openSettings : undefined,
+            outcome === 'denied' ? toSettings : undefined,
         )
     }
 

@@ -1,10 +1,11 @@
-import { router } from 'expo-router'
+import { Redirect, router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Appbar, Avatar, Card, Text } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { Screen } from '@/components/Screen'
+import { useMe } from '@/context/me'
 
 const CHOICES = [
     { role: 'owner', icon: 'store-outline', path: '/create-store' },
@@ -17,6 +18,9 @@ const CHOICES = [
 
 export function RoleScreen(): ReactNode {
     const { t } = useTranslation()
+    const { stores, memberships } = useMe()
+    // The copy that led here can be older than a store or a membership.
+    if (stores.length + memberships.length > 0) return <Redirect href="/" />
     return (
         <Screen
             kind="root"

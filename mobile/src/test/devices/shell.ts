@@ -42,6 +42,7 @@ jest.mock('@expo/ui/jetpack-compose', () => ({
 // Android's picker needs its native module as soon as it is imported. Tests type their dates.
 jest.mock('react-native-modal-datetime-picker', () => () => null)
 jest.mock('@/services/files', () => ({
+    forgetSharedFiles: () => mockOutput.files.splice(0),
     shareFile: (file: FileContent) =>
         Promise.resolve(mockOutput.files.push(file)),
 }))
