@@ -23,22 +23,42 @@ afterEach(async () => {
     }
 })
 
-/** The built web app and the real server on loopback, on a clock that the test moves. The app follows that clock. */
-export async function startSite(
-    start = '2027-03-08T08:00',
-    settings?: Partial<Settings>,
-): Promise<Site> {
-    const webFolder = join(process.cwd(), 'dist/web')
-    const server = await createHarness(await openDatabase('memory'), start, {
-        webFolder,
-        ...settings,
-    })
+async function serve(server: Harness, port: number): Promise<Site> {
     const site = {
         ...server,
-        origin: await server.app.listen({ host: '127.0.0.1', port: 0 }),
+        origin: await server.app.listen({ host: '127.0.0.1', port }),
     }
     running.push(site)
     return site
+}
+
+/**
+ * The built web app and the real server on loopback, on a clock that the test moves.
+ * The app follows that clock. With a folder, the database is a file there.
+ */
+export async function startSite(
+    start = '2027-03-08T08:00',
+    settings?: Partial<Settings>,
+    folder?: string,
+): Promise<Site> {
+    const webFolder = join(process.cwd(), 'dist/web')
+    const database = await openDatabase(folder ? { folder } : 'memory')
+    return serve(
+        await createHarness(database, start, { webFolder, ...settings }),
+        0,
+    )
+}
+
+/** A new server at the same address, which has only what is in the folder. */
+export async function restartSite(site: Site, folder: string): Promise<Site> {
+    running.splice(running.indexOf(site), 1)
+    await site.close()
+    const server = await createHarness(
+        await openDatabase({ folder }),
+        site.clock(),
+        site.settings,
+    )
+    return serve(server, Number(new URL(site.origin).port))
 }
 
 export interface SiteWithStore extends Workplace {
