@@ -34,7 +34,7 @@ test('an owner runs a month: settles a flag, adds a finding and a bonus, sends, 
         as: owner,
         path: '/owner/payroll',
     })
-    await phone.expectText(/^Waits for a clock record to review/)
+    await phone.expectText(/^To settle: a clock record to review/)
     await phone.press('Mina')
     await phone.press('Accept')
     await phone.expectText('1h × ₩10,000 × 0.5')

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Text, useTheme } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { layout } from './layout'
 
 interface SectionTitleProps {
@@ -16,13 +16,12 @@ export function SectionTitle({
     flush = false,
     children,
 }: SectionTitleProps): ReactNode {
-    const { colors } = useTheme()
     return (
         <View style={[layout.row, styles.line, !flush && styles.inset]}>
             <Text
                 role="heading"
                 variant="titleSmall"
-                style={[layout.grow, { color: colors.primary }]}
+                style={[layout.grow, styles.title]}
             >
                 {title}
             </Text>
@@ -33,5 +32,7 @@ export function SectionTitle({
 
 const styles = StyleSheet.create({
     line: { minHeight: 36, marginTop: 8 },
+    // Weight and not colour, which would make it look like the button beside it.
+    title: { fontWeight: '700' },
     inset: { paddingLeft: 16, paddingRight: 8 },
 })

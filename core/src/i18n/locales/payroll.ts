@@ -29,14 +29,14 @@ export const en = {
     },
     words: {
         blockers: {
-            earlierStubOutOfDate: 'last month’s stub is out of date',
+            earlierStubOutOfDate: 'last month’s out-of-date stub',
             unreviewedRecord: 'a clock record to review',
             overdueSession: 'a missing clock-out',
             missedShift: 'a shift with no work',
             unansweredFinding: 'the legal check',
             holidaysUnknown: 'holidays to confirm',
             negativeNet: 'more taken off than is paid',
-            figuresChanged: 'the figures have changed since you saw them',
+            figuresChanged: 'figures that changed since you saw them',
         },
         csv: {
             fileName: 'payroll',

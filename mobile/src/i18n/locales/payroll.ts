@@ -23,7 +23,7 @@ export const en = {
     states: {
         ready: 'Ready to send',
         correctionReady: 'Correction ready to send',
-        waiting: 'Waits for {{causes}}',
+        waiting: 'To settle: {{causes}}',
         sent: 'Sent {{sentAt, moment}}',
         superseded: 'Replaced by a correction',
         changed: 'Out of date',

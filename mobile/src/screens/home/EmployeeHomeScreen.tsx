@@ -102,11 +102,11 @@ export function EmployeeHomeScreen(): ReactNode {
                 {(data) => (
                     <>
                         {post && <WorkStateCard home={data} />}
+                        <EstimateCard />
+                        <MembershipSwitcher />
                         {memberships.some(
                             ({ state }) => state === 'active',
                         ) && <MyWeek week={data.week} />}
-                        <EstimateCard />
-                        <MembershipSwitcher />
                         {data.announcement && (
                             <LatestAnnouncement
                                 announcement={data.announcement}
