@@ -89,7 +89,7 @@ test('a stub whose figures change while the send dialog is open is not sent', as
         '2027-03-13T10:00',
     )
     await press('Send')
-    await expectText(/the figures have changed since you saw them/)
+    await expectText(/figures that changed since you saw them/)
     await press('Cancel')
     await expectText('₩250,000')
     expect(await store.worker.call('sentStubs', store.worker)).toEqual([])

@@ -48,6 +48,8 @@ export const crewIds = (
 ): Expression<string> =>
     db.selectFrom('memberships').select('id').where(by, '=', id).$asScalar()
 
+const SHIFT_COLUMNS = { id: 'membershipId', storeId: 'storeId' } as const
+
 const findShifts = forCrew((by) =>
     precompiled((db, args) =>
         db
@@ -56,7 +58,7 @@ const findShifts = forCrew((by) =>
             .where((row) =>
                 by === 'userId'
                     ? row('membershipId', 'in', crewIds(db, by, args.id))
-                    : row(by === 'id' ? 'membershipId' : by, '=', args.id),
+                    : row(SHIFT_COLUMNS[by], '=', args.id),
             )
             .where('start', '>=', args.start)
             .where('start', '<=', args.end)

@@ -128,7 +128,7 @@ test('figures that changed since the owner saw them are not sent, even if they w
     await addWork(store, '2027-03-13', '09:00', '10:00')
     expect((await owner.attempt('sendStub', { stubId })).error).toMatchObject({
         message:
-            'This stub cannot be sent yet: the figures have changed since you saw them.',
+            'This stub cannot be sent yet: figures that changed since you saw them.',
         details: { waitsFor: ['figuresChanged'] },
     })
     const fresh = await review(store)
