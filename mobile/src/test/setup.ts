@@ -18,3 +18,10 @@ jest.mock('react-native-worklets', () =>
 
 // Timers are fake, so this is a count of polls, not a wait.
 configure({ asyncUtilTimeout: 5000 })
+
+// The router's drawer causes this one warning in every file; all others still show.
+const warn = console.warn.bind(console)
+console.warn = (...parts: unknown[]) => {
+    if (!String(parts[0]).startsWith('InteractionManager has been deprecated'))
+        warn(...parts)
+}

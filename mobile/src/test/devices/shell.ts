@@ -1,6 +1,7 @@
 // Stand-ins for the device modules that the shell and the shared services use.
 import { beforeEach, jest } from '@jest/globals'
 import type { FileContent } from '@staff/core/contract/route'
+import Constants, { ExecutionEnvironment } from 'expo-constants'
 
 const mockKeychain = new Map<string, string>()
 const mockOutput: { files: FileContent[]; pages: string[] } = {
@@ -11,6 +12,9 @@ const mockOutput: { files: FileContent[]; pages: string[] } = {
 export const keychain = mockKeychain
 /** What the app handed to the share sheet, and the HTML that it printed or made a PDF of. */
 export const output = mockOutput
+
+// As in a built app. Otherwise expo-linking looks for Expo Go's address.
+Constants.executionEnvironment = ExecutionEnvironment.Bare
 
 beforeEach(() => {
     mockKeychain.clear()
