@@ -15,10 +15,10 @@ export function csvFile(
         escape_formulas: true,
         // A minus sign would otherwise be escaped too, and the amount turn into text.
         cast: {
-            number: (value) => ({
-                value: String(value),
-                escape_formulas: false,
-            }),
+            number: (value) =>
+                value < 0
+                    ? { value: String(value), escape_formulas: false }
+                    : String(value),
         },
         record_delimiter: 'windows',
         quoted_match: /[\r\n]/,

@@ -1,9 +1,12 @@
 import { logLines } from '@staff/core/attendance/log'
-import type { LogDay, LogEntry } from '@staff/core/contract/attendance'
+import {
+    ClockRecord,
+    type LogDay,
+    type LogEntry,
+} from '@staff/core/contract/attendance'
 import { byStart, sumOf } from '@staff/core/pay/workedTime'
 import { addDays, dayOf, eachDay, type Day } from '@staff/core/time/seoul'
 import { precompiled } from '../../db/precompiled'
-import type { ClockRecordRow } from '../../db/tables/attendance'
 import type { MembershipRow } from '../../db/tables/staff'
 import type { Context } from '../../http/handler'
 import { spanOfDays } from '../schedule/shifts'
@@ -24,6 +27,10 @@ interface Period {
 
 type Log = Map<Day, Omit<LogDay, 'date' | 'workedMin'>>
 
+const SHOWN_COLUMNS = ClockRecord.keyof().options.map(
+    (column) => `clockRecords.${column}` as const,
+)
+
 const findSessionRecords = forCrew((by) =>
     precompiled((db, args) =>
         db
@@ -36,7 +43,7 @@ const findSessionRecords = forCrew((by) =>
                     ]),
                 ),
             )
-            .selectAll('clockRecords')
+            .select(SHOWN_COLUMNS)
             .where('workSessions.membershipId', 'in', crewIds(db, by, args.id))
             .where('start', '>=', args.start)
             .where('start', '<=', args.end),
@@ -47,7 +54,7 @@ const findLoneRecords = forCrew((by) =>
     precompiled((db, args) =>
         db
             .selectFrom('clockRecords')
-            .selectAll()
+            .select([...SHOWN_COLUMNS, 'membershipId'])
             .where('sessionId', 'is', null)
             .where('membershipId', 'in', crewIds(db, by, args.id))
             .where('time', '>=', args.start)
@@ -56,7 +63,7 @@ const findLoneRecords = forCrew((by) =>
 )
 
 const loneEntry = (
-    record: ClockRecordRow,
+    record: ClockRecord,
 ): Omit<LogEntry, 'membershipId' | 'storeId' | 'name'> => ({
     state: null,
     in: record.kind === 'in' ? record : null,
@@ -90,18 +97,34 @@ async function fill(
         reach.end = Math.max(reach.end, session.start)
     }
     const records = await findSessionRecords(db, crew, reach)
-    const byId = new Map<string | null, ClockRecordRow>(
+    const byId = new Map<string | null, ClockRecord>(
         records.map((record) => [record.id, record]),
     )
     const lone = await findLoneRecords(db, crew, spanOfDays(from, to))
 
+    // Field by field: over a large store's month, merging by spread is measurably slow.
     for (const { whose, sessions, shifts } of lines) {
-        for (const line of shifts)
-            log.get(line.shift.date)?.shifts.push({ ...whose, ...line })
-        for (const { session, date, ...line } of sessions) {
-            log.get(date)?.entries.push({
-                ...whose,
-                ...line,
+        const { membershipId, storeId, name } = whose
+        for (const { shift, status } of shifts)
+            log.get(shift.date)?.shifts.push({
+                membershipId,
+                storeId,
+                name,
+                shift,
+                status,
+            })
+        for (const line of sessions) {
+            const { session, shift, overdue, lateMin, workedMin, breakMin } =
+                line
+            log.get(line.date)?.entries.push({
+                membershipId,
+                storeId,
+                name,
+                shift,
+                overdue,
+                lateMin,
+                workedMin,
+                breakMin,
                 state: session.state,
                 in: byId.get(session.inRecordId) ?? null,
                 out: byId.get(session.outRecordId) ?? null,
