@@ -25,8 +25,8 @@ export function logLines<Session extends WorkSession>(
     now: Instant,
 ): LogLines<Session> {
     const shifts = timeline.shifts.map((shift) => ({
-        ...attendanceAt(shift, timeline, now),
         shift,
+        ...attendanceAt(shift, timeline, now),
     }))
     const paid = timeline.sessions.flatMap((source) =>
         source.state === 'paid' && source.end !== null

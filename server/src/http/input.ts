@@ -43,12 +43,13 @@ function parse(
 export function inputReader(route: Route): (request: FastifyRequest) => object {
     const path = pathSchemaOf(route)
     const rest = route.input ?? z.object({})
-    return (request) => ({
-        ...parse(
-            rest,
-            takesQuery(route) ? request.query : (request.body ?? {}),
-            request,
-        ),
-        ...parse(path, request.params, request),
-    })
+    return (request) =>
+        Object.assign(
+            parse(
+                rest,
+                takesQuery(route) ? request.query : (request.body ?? {}),
+                request,
+            ),
+            parse(path, request.params, request),
+        )
 }

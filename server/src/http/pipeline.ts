@@ -66,7 +66,7 @@ async function handle(
         call.route.access,
         call.input,
     )
-    return call.handler(call.input, { ...context, scope })
+    return call.handler(call.input, { scope, ...context })
 }
 
 /** An owner's write locks the store; any write locks its caller and the workers whom it is about. */

@@ -73,10 +73,7 @@ export const shiftsStarting = async (
     crew: Crew,
     span: Interval,
 ): Promise<PublishedShift[]> =>
-    (await findShifts(db, crew, span)).map((row) => ({
-        ...presentShift(row),
-        publishedAt: row.publishedAt,
-    }))
+    (await findShifts(db, crew, span)).map(presentShift)
 
 /** All that can decide the link and the run of an in. */
 export const shiftsAround = (

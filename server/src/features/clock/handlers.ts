@@ -30,7 +30,7 @@ function judgeScan(
     scan: Press & { code: string },
     context: Context,
 ): Verdict {
-    const store = { ...post, id: post.storeId }
+    const store = { id: post.storeId, ...post }
     const found = identifyCode(store, scan.code, context.now)
     if (found === 'live') return { status: 'accepted' }
     return found === 'poster'
@@ -42,7 +42,6 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
     clock: async (press, context) => {
         const situation = await situationOf(context, press)
         return recordAttempt(context, {
-            ...situation,
             press,
             method: 'gps',
             time: context.now,
@@ -51,17 +50,18 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
                 press,
                 isUnverifiable(press, context),
             ),
+            ...situation,
         })
     },
 
     clockByQr: async (press, context) => {
         const situation = await situationOf(context, press)
         return recordAttempt(context, {
-            ...situation,
             press,
             method: 'qr',
             time: context.now,
             verdict: judgeScan(situation.post, press, context),
+            ...situation,
         })
     },
 

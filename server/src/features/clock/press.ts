@@ -74,11 +74,7 @@ async function saveRecord(
             opens: 'ownerHome',
         })
     }
-    return {
-        ...record,
-        recordId: record.id,
-        marked: mark !== null,
-    }
+    return { recordId: record.id, marked: mark !== null, ...record }
 }
 
 async function clockIn(

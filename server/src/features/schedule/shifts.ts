@@ -7,9 +7,9 @@ import { precompiled } from '../../db/precompiled'
 import type { ShiftRow } from '../../db/tables/schedule'
 import { notFound } from '../../http/refusal'
 
-export const presentShift = (row: ShiftRow): Shift => ({
-    ...row,
+export const presentShift = (row: ShiftRow): Shift & ShiftRow => ({
     published: row.publishedAt !== null,
+    ...row,
 })
 
 export const isPublished = (row: ShiftRow): boolean => row.publishedAt !== null
