@@ -1,4 +1,4 @@
-// The spec's test double: the real server on an in-memory database, behind an axios adapter.
+// The test double: the real server on an in-memory database, behind an axios adapter.
 import { openDatabase } from '@staff/server/db/open'
 import { createHarness, type Harness } from '@staff/server/harness/server'
 import type { Settings } from '@staff/server/settings'

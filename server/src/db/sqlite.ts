@@ -7,18 +7,24 @@ import type { Tables } from './tables/index'
 
 const MAX_CACHED_STATEMENTS = 500
 
-export function openSqliteFile(
-    file: string,
-    options?: Sqlite.Options,
-): Sqlite.Database {
+function loadDriver(): typeof Sqlite {
+    const require = createRequire(import.meta.url)
     // Version 13 carries its binaries, but crashes on Node 20.
-    const name =
-        parseInt(process.versions.node) >= 22
-            ? 'better-sqlite3'
-            : 'better-sqlite3-node20'
-    const Driver = createRequire(import.meta.url)(name) as typeof Sqlite
-    return new Driver(file, options)
+    if (parseInt(process.versions.node) >= 22)
+        return require('better-sqlite3') as typeof Sqlite
+    try {
+        return require('better-sqlite3-node20') as typeof Sqlite
+    } catch (cause) {
+        // npm drops an optional package silently when its build fails.
+        throw new Error(
+            'SQLite could not be built. Use Node 22 or later, or install Python, make and a C++ compiler and then this package again.',
+            { cause },
+        )
+    }
 }
+
+export const openSqliteFile = (file: string): Sqlite.Database =>
+    new (loadDriver())(file)
 
 export function sqliteDatabase(connection: Sqlite.Database): Database {
     // In WAL mode the default does not sync each commit.

@@ -28,7 +28,7 @@ async function storeWithQr() {
 }
 
 describe('a press', () => {
-    test("works with exactly the spec's bodies, and a scan alternates", async () => {
+    test('works with the shortest bodies, and a scan alternates', async () => {
         const { worker, storeId, codes } = await storeWithQr()
         const body = {
             method: 'gps',
