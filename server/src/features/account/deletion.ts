@@ -8,11 +8,9 @@ import type { Context, Handler } from '../../http/handler'
 import { Refusal } from '../../http/refusal'
 import { notify } from '../inbox/notify'
 import { queueUnlink } from '../signIn/unlink'
+import { declineApplicant, dropApplicant } from '../staff/joining'
 import { membersOf } from '../staff/members'
 import { ownedStores, storeById } from '../stores/stores'
-
-const dropMembership = (db: Db, id: string): Promise<unknown> =>
-    db.deleteFrom('memberships').where('id', '=', id).execute()
 
 /** The store stays, so that its former staff can still read their records and stubs. */
 async function closeStore(context: Context, store: StoreRow): Promise<void> {
@@ -28,14 +26,8 @@ async function closeStore(context: Context, store: StoreRow): Promise<void> {
     )
     if (isStaffed)
         throw new Refusal(409, 'staffStillEmployed', { storeName: store.name })
-    for (const member of members.filter(({ joinedAt }) => joinedAt === null)) {
-        await dropMembership(db, member.id)
-        await notify(context, {
-            ...member,
-            kind: 'declined',
-            opens: 'employeeHome',
-        })
-    }
+    for (const member of members.filter(({ joinedAt }) => joinedAt === null))
+        await declineApplicant(context, member)
     await db
         .deleteFrom('salesEntries')
         .where('storeId', '=', store.id)
@@ -76,7 +68,7 @@ async function leave(context: Context, member: MembershipRow): Promise<void> {
     const { ownerId } = await storeById(db, member.storeId)
     const state = stateOn(member, today)
     if (state === 'pending') {
-        await dropMembership(db, member.id)
+        await dropApplicant(db, member.id)
         await db
             .deleteFrom('notices')
             .where('userId', '=', ownerId)

@@ -3,6 +3,7 @@ import { attendanceAt } from '@staff/core/attendance/shiftStatus'
 import type { EmployeeHome, OpenSession } from '@staff/core/contract/home'
 import { stateOn } from '@staff/core/staff/employment'
 import { addDays, DAY, startOfDay, startOfWeek } from '@staff/core/time/seoul'
+import { byStart } from '@staff/core/pay/workedTime'
 import { precompiled } from '../../db/precompiled'
 import type { Context } from '../../http/handler'
 import { openSessionOf } from '../attendance/rows'
@@ -68,7 +69,7 @@ export async function employeeHome(context: Context): Promise<EmployeeHome> {
                 })) ?? []
             )
         })
-        .toSorted((a, b) => a.shift.start - b.shift.start)
+        .toSorted((a, b) => byStart(a.shift, b.shift))
 
     const announcements = []
     for (const membership of memberships)

@@ -5,6 +5,7 @@ import type {
 } from '@staff/core/contract/sales'
 import { netSales } from '@staff/core/stores/sales'
 import { firstDayOf, lastDayOf } from '@staff/core/time/seoul'
+import { sumOf } from '@staff/core/pay/workedTime'
 import type { SalesEntryRow } from '../../db/tables/office'
 import type { Handlers } from '../../http/handler'
 import { Refusal } from '../../http/refusal'
@@ -17,7 +18,7 @@ const withNet = (row: SalesEntryRow): SalesEntry => ({
 
 function totalOf(entries: readonly SalesEntry[]): SalesFigures {
     const sum = (figure: keyof SalesFigures): number =>
-        entries.reduce((total, entry) => total + entry[figure], 0)
+        sumOf(entries, (entry) => entry[figure])
     return {
         gross: sum('gross'),
         refunds: sum('refunds'),

@@ -7,12 +7,12 @@ import { precompiled } from '../../db/precompiled'
 import type { ShiftRow } from '../../db/tables/schedule'
 import { notFound } from '../../http/refusal'
 
+export const isPublished = (row: ShiftRow): boolean => row.publishedAt !== null
+
 export const presentShift = (row: ShiftRow): Shift & ShiftRow => ({
-    published: row.publishedAt !== null,
+    published: isPublished(row),
     ...row,
 })
-
-export const isPublished = (row: ShiftRow): boolean => row.publishedAt !== null
 
 /** From the first day's midnight to the end of the last. */
 export const spanOfDays = (first: Day, last: Day): Interval => ({

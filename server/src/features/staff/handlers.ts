@@ -7,7 +7,7 @@ import { withExpiredHealthCert } from '../documents/expiry'
 import { notify } from '../inbox/notify'
 import { addPayTerms } from '../terms/history'
 import { checkEmployment, dropShiftsAfter, otherSpells } from './employment'
-import { joinStore, storeByInviteCode } from './joining'
+import { declineApplicant, joinStore, storeByInviteCode } from './joining'
 import {
     activatedMember,
     memberById,
@@ -87,15 +87,7 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
 
     declineMember: async ({ membershipId }, context) => {
         const member = await pendingMember(context.db, membershipId)
-        await context.db
-            .deleteFrom('memberships')
-            .where('id', '=', membershipId)
-            .execute()
-        await notify(context, {
-            ...member,
-            kind: 'declined',
-            opens: 'employeeHome',
-        })
+        await declineApplicant(context, member)
         return {}
     },
 

@@ -4,9 +4,9 @@ import {
     type staffRoutes,
 } from '@staff/core/contract/staff'
 import type { Db } from '../../db/database'
-import type { StoreRow } from '../../db/tables/staff'
+import type { MembershipRow, StoreRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
-import type { Handler } from '../../http/handler'
+import type { Handler, Moment } from '../../http/handler'
 import { Refusal, refuseAtLimit } from '../../http/refusal'
 import { notify } from '../inbox/notify'
 import { memberById, presentMembership } from './members'
@@ -78,4 +78,15 @@ export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
         subject: id,
     })
     return presentMembership(await memberById(db, id), today)
+}
+
+export const dropApplicant = (db: Db, id: string): Promise<unknown> =>
+    db.deleteFrom('memberships').where('id', '=', id).execute()
+
+export async function declineApplicant(
+    moment: Moment,
+    member: MembershipRow,
+): Promise<void> {
+    await dropApplicant(moment.db, member.id)
+    await notify(moment, { ...member, kind: 'declined', opens: 'employeeHome' })
 }
