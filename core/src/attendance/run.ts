@@ -49,6 +49,17 @@ export function runOf<Shift extends Interval>(
     return run
 }
 
+/**
+ * Whether a session with no trusted out counts for a shift that it overlaps: one of its run, or
+ * the one under way at its in, since an in late in one shift can be linked to the next.
+ */
+export const countsFor = (
+    session: Pick<WorkSession, 'start' | 'end'>,
+    shift: Interval,
+    shifts: readonly Interval[],
+): boolean =>
+    shift.start <= session.start || runOf(session, shifts).includes(shift)
+
 /** When the run of a session that is open since `start` is over. */
 export const scheduledEnd = (
     start: Instant,

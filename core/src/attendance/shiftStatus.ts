@@ -1,7 +1,7 @@
 import type { ShiftStatus } from '../contract/attendance'
 import { overlaps, type Interval } from '../time/interval'
 import { MINUTE, type Instant } from '../time/seoul'
-import { runOf } from './run'
+import { countsFor } from './run'
 import { isAccepted, spanOf, type WorkSession } from './sessions'
 
 export const LATE_AFTER = 5 * MINUTE
@@ -16,7 +16,7 @@ export interface Timeline<
     readonly sessions: readonly Session[]
 }
 
-/** Until its out is accepted a session covers only its run, so a forgotten one hides no absence. */
+/** Until its out is accepted a session covers nothing after its run, so a forgotten one hides no absence. */
 export const sessionsCovering = <Session extends WorkSession>(
     shift: Interval,
     { shifts, sessions }: Timeline<Interval, Session>,
@@ -26,9 +26,7 @@ export const sessionsCovering = <Session extends WorkSession>(
             session.state !== 'void' &&
             overlaps(spanOf(session), shift) &&
             (isAccepted(session.outStatus) ||
-                // An in late in one shift can be linked to the next, and is an arrival at both.
-                shift.start <= session.start ||
-                runOf(session, shifts).includes(shift)),
+                countsFor(session, shift, shifts)),
     )
 
 export interface Attendance {

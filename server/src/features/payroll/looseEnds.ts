@@ -1,5 +1,5 @@
 // What in the attendance record must be settled before a month can be paid.
-import { isOverdue, runOf } from '@staff/core/attendance/run'
+import { countsFor, isOverdue, runOf } from '@staff/core/attendance/run'
 import { overlaps } from '@staff/core/time/interval'
 import { dayOf, type Day, type Instant } from '@staff/core/time/seoul'
 import type { Page } from './book'
@@ -65,7 +65,7 @@ export function looseEndsOf({
                     ({ start, end }) =>
                         overlaps({ start, end: end ?? now }, shift) &&
                         (end !== null ||
-                            runOf({ start, end }, work.shifts).includes(shift)),
+                            countsFor({ start, end }, shift, work.shifts)),
                 ),
             })),
     }
