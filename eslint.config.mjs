@@ -10,9 +10,76 @@ import tseslint from 'typescript-eslint'
 
 const tests = ['**/*.test.{ts,tsx}']
 
-const forbidImports = (patterns, paths = []) => ({
-    'no-restricted-imports': ['error', { patterns, paths }],
+/** A folder may import only those before it. */
+const layers = {
+    'core/src': 'utils time i18n contract stores staff schedule attendance pay',
+    'server/src':
+        'db http queries features storage api harness demo scenario cli',
+    'server/src/features':
+        'inbox changes signIn stores documents terms schedule requests staff attendance clock displays sales announcements payroll home account invitations updates',
+    'mobile/src':
+        'utils services state i18n api push context components screens app',
+    'mobile/src/screens':
+        'shifts stub documents terms requests schedule attendance clock qr staff store sales announcements payroll home inbox profile settings signIn update shell',
+}
+
+const upwardImports = (root, above) => ({
+    regex: `^(\\.\\./|@/${root.endsWith('screens') ? 'screens/' : ''})+(${above.join('|')})/`,
+    message: `Imports run one way. See the layers of ${root} in eslint.config.mjs.`,
 })
+
+const memoisers = {
+    name: 'react',
+    importNames: ['memo', 'useCallback', 'useMemo'],
+    message: 'React Compiler memoises.',
+}
+
+/** What no source file of a workspace may import. */
+const foreign = {
+    core: [{ group: ['@staff/*', 'node:*', 'react', 'react-*'] }],
+    server: [{ group: ['@staff/mobile'] }],
+    // The pay calculation would bring the tax table into the phone's bundle.
+    mobile: [
+        {
+            group: [
+                '@staff/server',
+                '@staff/core/pay/draft',
+                '@staff/core/pay/estimate',
+                '@staff/core/pay/deductions/*',
+            ],
+        },
+    ],
+}
+
+/** One block for each folder, since a later block's rule replaces an earlier one's. */
+function importRules(root, inherited = foreign[root.split('/')[0]]) {
+    const folders = layers[root].split(' ')
+    const block = (files, patterns) => ({
+        files: [files],
+        ignores: ['**/src/test/**', ...tests],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { patterns, paths: [memoisers] },
+            ],
+        },
+    })
+    return [
+        // A folder that is not listed may import none that is.
+        block(`${root}/*/**`, [...inherited, upwardImports(root, folders)]),
+        ...folders.flatMap((folder, index) => {
+            const path = `${root}/${folder}`
+            const above = folders.slice(index + 1)
+            const patterns =
+                above.length > 0
+                    ? [...inherited, upwardImports(root, above)]
+                    : inherited
+            return path in layers
+                ? importRules(path, patterns)
+                : block(`${path}/**`, patterns)
+        }),
+    ]
+}
 
 export default defineConfig(
     { ignores: ['dist', 'data', 'coverage', 'mobile/{.expo,android,ios}'] },
@@ -39,12 +106,9 @@ export default defineConfig(
         files: ['**/*.{js,mjs}'],
         languageOptions: { globals: globals.node },
     },
-    {
-        files: ['core/**'],
-        ignores: tests,
-        rules: forbidImports(['@staff/*', 'node:*', 'react', 'react-*']),
-    },
-    { files: ['server/**'], rules: forbidImports(['@staff/mobile']) },
+    ['core/src', 'server/src', 'mobile/src'].flatMap((root) =>
+        importRules(root),
+    ),
     {
         files: ['mobile/src/**'],
         extends: [
@@ -55,20 +119,7 @@ export default defineConfig(
         settings: { react: { version: 'detect' } },
         rules: { 'react/prop-types': 'off' },
     },
-    {
-        files: ['mobile/src/**'],
-        ignores: ['mobile/src/test/**', ...tests],
-        rules: forbidImports(
-            ['@staff/server'],
-            [
-                {
-                    name: 'react',
-                    importNames: ['memo', 'useCallback', 'useMemo'],
-                    message: 'React Compiler memoises.',
-                },
-            ],
-        ),
-    },
+
     {
         files: tests,
         extends: [jest.configs['flat/recommended']],

@@ -8,7 +8,7 @@ import { promisify } from 'node:util'
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals'
 import { APP_SCHEME } from '@staff/core/contract/signIn'
 import { addPublishUpdateCommand } from '@staff/server/cli/publishUpdate'
-import { openDatabase } from '@staff/server/db/open'
+import { openDatabase } from '@staff/server/storage/open'
 import { createHarness } from '@staff/server/harness/server'
 import {
     askForUpdate,

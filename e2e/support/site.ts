@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import { afterEach } from '@jest/globals'
-import { openDatabase } from '@staff/server/db/open'
+import { openDatabase } from '@staff/server/storage/open'
 import { createHarness, type Harness } from '@staff/server/harness/server'
 import {
     hire,

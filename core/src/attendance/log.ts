@@ -1,9 +1,9 @@
 // One member's lines of the attendance log. The minutes are payroll's own.
 import type { LogEntry } from '../contract/attendance'
 import type { Shift } from '../contract/schedule'
-import { measureSessions } from '../pay/workedTime'
+import { measureSessions } from './workedTime'
 import { dayOf, type Day, type Instant } from '../time/seoul'
-import { isOverdue, runOf } from './run'
+import { isOverdue, blockOf } from './shiftBlock'
 import type { WorkSession } from './sessions'
 import { attendanceAt, type Attendance, type Timeline } from './shiftStatus'
 
@@ -42,7 +42,7 @@ export function logLines<Session extends WorkSession>(
     const sessions = timeline.sessions.map((session) => {
         const { start, end, state } = session
         const measure = measures.get(session)
-        const [shift] = runOf({ start, end: end ?? now }, timeline.shifts)
+        const [shift] = blockOf({ start, end: end ?? now }, timeline.shifts)
         const lateShift = shifts.find(
             ({ status, arrival }) => status === 'late' && arrival === start,
         )

@@ -1,7 +1,7 @@
 import type { RosterEntry } from '../contract/home'
 import type { Shift } from '../contract/schedule'
 import { dayOf, MINUTE, type Instant } from '../time/seoul'
-import { isOverdue, linkedShift, runOf } from './run'
+import { isOverdue, linkedShift, blockOf } from './shiftBlock'
 import type { WorkSession } from './sessions'
 import { attendanceAt, sessionsCovering, type Timeline } from './shiftStatus'
 
@@ -13,7 +13,7 @@ const shiftReached = (
     shifts: readonly Shift[],
     now: Instant,
 ): Shift | undefined =>
-    runOf(open, shifts)
+    blockOf(open, shifts)
         .filter((shift) => shift.start <= now)
         .pop() ?? linkedShift(open.start, shifts)
 
@@ -64,7 +64,7 @@ export function rosterLines(
                 ? !current
                 : session.state !== 'void' &&
                   dayOf(session.start) === today &&
-                  runOf(session, shifts).length === 0,
+                  blockOf(session, shifts).length === 0,
         )
         .map((session): RosterLine => ({
             shift: null,

@@ -5,7 +5,7 @@ import { fromWallTime, timeOf } from '../time/seoul'
 import { posterHtml } from './poster'
 import { qrText, readQrText } from './qrText'
 import { rosterLines } from './roster'
-import { linkedShift, overdueAt } from './run'
+import { linkedShift, overdueAt } from './shiftBlock'
 import type { WorkSession } from './sessions'
 import { distanceFrom } from './verdict'
 

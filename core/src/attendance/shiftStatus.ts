@@ -1,7 +1,7 @@
 import type { ShiftStatus } from '../contract/attendance'
 import { overlaps, type Interval } from '../time/interval'
 import { MINUTE, type Instant } from '../time/seoul'
-import { countsFor } from './run'
+import { countsFor } from './shiftBlock'
 import { isAccepted, spanOf, type WorkSession } from './sessions'
 
 export const LATE_AFTER = 5 * MINUTE

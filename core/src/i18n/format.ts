@@ -1,7 +1,14 @@
 // By hand, because Intl is slow here and differs between Hermes and V8.
 import type { Interval } from '../time/interval'
-import { addDays, dayOf, timeOf, weekdayOf } from '../time/seoul'
-import type { Day, Instant, Month } from '../time/seoul'
+import {
+    addDays,
+    dayOf,
+    timeOf,
+    weekdayOf,
+    type Day,
+    type Instant,
+    type Month,
+} from '../time/seoul'
 import type { Language } from './language'
 
 const WEEKDAYS = {

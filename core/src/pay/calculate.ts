@@ -2,6 +2,7 @@
 import type { BaseLineKind, FindingKind, Line } from '../contract/payStatement'
 import { isEmployedOn } from '../staff/employment'
 import type { Day } from '../time/seoul'
+import { sumOf } from '../utils/lists'
 import { paidHoliday } from './findings/paidHoliday'
 import { partMonth } from './findings/partMonth'
 import { partTimeOvertime } from './findings/partTimeOvertime'
@@ -13,7 +14,6 @@ import { nightPay } from './lines/nightPay'
 import { overtimePay } from './lines/overtimePay'
 import { weeklyHolidayPay } from './lines/weeklyHolidayPay'
 import type { PayMonth } from './payMonth'
-import { sumOf } from './workedTime'
 
 export interface Calculation {
     readonly lines: readonly Line[]

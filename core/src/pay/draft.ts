@@ -8,12 +8,12 @@ import type {
 import type { Deduction, FindingKind, Line } from '../contract/payStatement'
 import { isEmployedOn } from '../staff/employment'
 import type { Day } from '../time/seoul'
+import { sumOf } from '../utils/lists'
 import { calculate, totalOf, type Calculation } from './calculate'
 import { flatDeductions } from './deductions'
+import { lineOf } from './formula'
 import { belowMinimumBy, minimumWageOn, raisedToMinimum } from './minimumWage'
 import { payMonthOf, type PayMonth } from './payMonth'
-import { sumOf } from './workedTime'
-import { lineOf } from './working'
 
 export const NO_CHOICES: Choices = {
     ownLines: [],
@@ -138,7 +138,7 @@ export const redraftOf = (month: PayMonth, choices: Choices): Draft =>
     )
 
 /** Equal for two drafts exactly when their hours, amounts and open questions are. */
-export function resultOf({
+export function fingerprintOf({
     workedMin,
     lines,
     deductions,

@@ -1,12 +1,11 @@
-import type { Interval } from '../time/interval'
+import { byStart, type Interval } from '../time/interval'
 import { dayOf, type Instant } from '../time/seoul'
 import { calculateLines, earnedBy, totalOf } from './calculate'
 import { flatDeductions } from './deductions'
 import { payMonthOf, type Calendar, type Conditions } from './payMonth'
 import { timesheetOf, type Work } from './timesheet'
-import { byStart } from './workedTime'
 
-export interface Outlook {
+export interface Present {
     readonly now: Instant
     /** The in of an open, accepted session that is not overdue. */
     readonly workingSince: Instant | undefined
@@ -22,7 +21,7 @@ export interface EstimatedPay {
 /** The remaining shifts, as sessions worked to plan. */
 function plannedSessions(
     shifts: readonly Interval[],
-    { now, workingSince }: Outlook,
+    { now, workingSince }: Present,
 ): Interval[] {
     const planned: Interval[] = []
     for (const shift of shifts.filter(({ end }) => end > now).sort(byStart)) {
@@ -37,11 +36,11 @@ export function estimate(
     calendar: Calendar,
     conditions: Conditions,
     work: Work,
-    outlook: Outlook,
+    present: Present,
 ): EstimatedPay {
     const sessions = [
         ...work.sessions,
-        ...plannedSessions(work.shifts, outlook),
+        ...plannedSessions(work.shifts, present),
     ]
     const planned = payMonthOf(
         calendar,
@@ -50,7 +49,7 @@ export function estimate(
     )
     const gross = totalOf(calculateLines(planned))
     const soFar = payMonthOf(calendar, conditions, timesheetOf(work))
-    const earned = Math.min(gross, earnedBy(soFar, dayOf(outlook.now)))
+    const earned = Math.min(gross, earnedBy(soFar, dayOf(present.now)))
     return {
         gross,
         net: gross - totalOf(flatDeductions(planned, gross)),

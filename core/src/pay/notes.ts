@@ -1,7 +1,8 @@
 import type { DraftNote } from '../contract/payDraft'
+import { minutesIn } from '../time/interval'
 import { addDays, startOfWeek, type Day } from '../time/seoul'
+import { sumOf } from '../utils/lists'
 import type { PayMonth } from './payMonth'
-import { minutesIn, sumOf } from './workedTime'
 
 const LONG_BY_MIN = 60
 /** Labor Standards Act, article 36. */

@@ -1,13 +1,15 @@
 import { expect, test } from '@jest/globals'
 import fc from 'fast-check'
+import { measureSessions } from '../attendance/workedTime'
 import { languages } from '../i18n/language'
 import { overlaps } from '../time/interval'
 import { DAY, dayOf, MINUTE, startOfDay } from '../time/seoul'
+import { sumOf } from '../utils/lists'
 import { amountIn, calculate, calculateLines, totalOf } from './calculate'
 import { draftOf, NO_CHOICES } from './draft'
 import { estimate } from './estimate'
+import { lookbackOf, wholeWeeksOf } from './lookback'
 import { calendarOf } from './payMonth'
-import { reachOf, wholeWeeksOf } from './reach'
 import { byTheMinute } from './test/byTheMinute'
 import {
     hourlySpells,
@@ -19,7 +21,6 @@ import {
 } from './test/randomWork'
 import { minutesOf, timesheetOf } from './timesheet'
 import { formulaOf } from './wording'
-import { measureSessions, sumOf } from './workedTime'
 
 const SEEDED = { seed: 20_270_501, numRuns: 150 }
 const calendar = calendarOf(MONTH)
@@ -195,7 +196,7 @@ test("the estimate equals the draft's calculated lines once nothing in the month
 test('nothing outside the reach of a month changes its lines or findings', () => {
     holds(spells, (spell) => {
         const month = calendarOf('2027-06')
-        const { first } = reachOf(
+        const { first } = lookbackOf(
             [month],
             spell.work.weekStartDay,
             spell.conditions,

@@ -4,7 +4,7 @@ import type { PayTerms } from '../contract/terms'
 import type { Day } from '../time/seoul'
 import type { PayMonth } from './payMonth'
 import { FULL_WEEK_MIN, type WorkDay } from './timesheet'
-import { lineOf } from './working'
+import { lineOf } from './formula'
 
 /** The paid hours in a full-timer's month, weekly holidays included. */
 export const HOURS_IN_SALARY = 209

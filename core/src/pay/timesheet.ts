@@ -1,14 +1,13 @@
 // One member's work, laid out in whole weeks and work days. No money yet.
-import type { Interval } from '../time/interval'
-import { addDays, startOfWeek, type Day } from '../time/seoul'
 import {
-    byStart,
     measureSessions,
     scheduledMinutes,
-    sumOf,
     type ScheduledShift,
     type WorkedSession,
-} from './workedTime'
+} from '../attendance/workedTime'
+import { byStart, type Interval } from '../time/interval'
+import { addDays, startOfWeek, type Day } from '../time/seoul'
+import { sumOf } from '../utils/lists'
 
 export const FULL_DAY_MIN = 480
 export const FULL_WEEK_MIN = 2400

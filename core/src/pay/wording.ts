@@ -11,7 +11,7 @@ import { formats } from '../i18n/format'
 import type { Language } from '../i18n/language'
 import { translatorFor } from '../i18n/translator'
 import { dayOf } from '../time/seoul'
-import { DAYS_IN_PAID_WEEK } from './working'
+import { DAYS_IN_PAID_WEEK } from './formula'
 
 export interface Detail {
     readonly label: string

@@ -4,9 +4,9 @@
 /** Milliseconds since the Unix epoch. */
 export type Instant = number
 /** A Seoul date, `YYYY-MM-DD`. Sorts as text. */
-export type Day = string
-/** `YYYY-MM`. */
-export type Month = string
+export type Day = string & { readonly unit?: 'day' }
+/** `YYYY-MM`. The `unit` exists only for the compiler, which then tells a month from a day. */
+export type Month = string & { readonly unit?: 'month' }
 /** A Seoul time of day, `HH:MM`. */
 export type TimeOfDay = string
 
@@ -32,6 +32,9 @@ function dayNamed(number: number): Day {
     }
     return day
 }
+
+export const dropSeconds = (instant: Instant): Instant =>
+    Math.floor(instant / MINUTE) * MINUTE
 
 export const dayOf = (instant: Instant): Day =>
     dayNamed(Math.floor((instant + SEOUL_OFFSET) / DAY))

@@ -21,8 +21,9 @@ import axios, {
 import { i18n } from '@/i18n/i18n'
 import { serverUrl } from '@/services/serverUrl'
 import { noteServerTime, useConnection } from '@/state/connection'
-import { forgetUser, useSignIn } from '@/state/signIn'
+import { useSignIn } from '@/state/signIn'
 import { ApiError } from './apiError'
+import { forgetUser } from './forgetUser'
 
 const TIMEOUT = 10 * SECOND
 const FILE_TIMEOUT = 120 * SECOND

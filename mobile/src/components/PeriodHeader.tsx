@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button, IconButton, Text } from 'react-native-paper'
 import { useFormats } from '@/i18n/language'
-import type { Period } from '@/utils/usePeriod'
+import type { Period } from '@/state/usePeriod'
 import { layout } from './layout'
 import { SwipeToPage } from './SwipeToPage'
 

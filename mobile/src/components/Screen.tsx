@@ -10,7 +10,7 @@ import {
 } from 'react-native'
 import { Appbar, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { InboxButton } from '@/screens/inbox/InboxButton'
+import { InboxButton } from './InboxButton'
 import { useSnackbar } from '@/state/snackbar'
 import { goBack } from '@/utils/goBack'
 import { layout } from './layout'

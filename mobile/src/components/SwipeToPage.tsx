@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import type { Period } from '@/utils/usePeriod'
+import type { Period } from '@/state/usePeriod'
 
 const SWIPE_DISTANCE = 60
 

@@ -1,4 +1,5 @@
 import type { Interval } from '@staff/core/time/interval'
+import type { Instant } from '@staff/core/time/seoul'
 
 export interface CalendarEntry extends Interval {
     readonly id: string
@@ -9,6 +10,8 @@ export interface CalendarEntry extends Interval {
 export interface CalendarEntries extends Interval {
     /** Tells these entries from the user's own, and from those of their other jobs. */
     readonly source: string
+    /** When the schedule was read, on the server's clock. */
+    readonly readAt: Instant
     readonly entries: readonly CalendarEntry[]
 }
 

@@ -2,7 +2,7 @@ import { InviteCode } from '@staff/core/contract/fields'
 import { getInstallReferrerAsync } from 'expo-application'
 import { getStringAsync } from 'expo-clipboard'
 import { Platform } from 'react-native'
-import { codeInLink } from '@/utils/inviteLink'
+import { codeInLink } from './inviteLink'
 
 /** The landing page passes the code through Google Play as the referrer, and on iOS copies the link. */
 export async function readInstallInvite(): Promise<string | null> {

@@ -11,11 +11,12 @@ import {
 import type { Settings } from '@staff/server/settings'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
+import { forgetUser } from '@/api/forgetUser'
 import { queryClient } from '@/api/queryClient'
 import { useConnection } from '@/state/connection'
 import { useHeldInvite } from '@/state/heldInvite'
 import { usePreferences } from '@/state/preferences'
-import { forgetUser, useSignIn } from '@/state/signIn'
+import { useSignIn } from '@/state/signIn'
 import { useSnackbar } from '@/state/snackbar'
 import { createDouble, type Double } from './double'
 

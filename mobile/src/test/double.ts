@@ -1,5 +1,5 @@
 // The test double: the real server on an in-memory database, behind an axios adapter.
-import { openDatabase } from '@staff/server/db/open'
+import { openDatabase } from '@staff/server/storage/open'
 import { createHarness, type Harness } from '@staff/server/harness/server'
 import type { Settings } from '@staff/server/settings'
 import {

@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import { expect, test } from '@jest/globals'
-import { sqliteFileIn } from '../db/open'
+import { sqliteFileIn } from '../storage/open'
 import { press } from '../harness/clockSetUp'
 import { samplePdf } from '../harness/sampleFiles'
 import { installationAt, newFolder, newInstallation } from '../test/command'

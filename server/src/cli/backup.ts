@@ -1,11 +1,11 @@
 import * as fs from 'node:fs'
 import { dirname } from 'node:path'
 import type { Command } from 'commander'
-import { FORMAT, migrate, storedFormat } from '../db/migrate'
-import { existingSqliteFile } from '../db/open'
+import { FORMAT, migrate, storedFormat } from '../storage/migrate'
+import { existingSqliteFile } from '../storage/open'
 import { postgresDatabase } from '../db/postgres'
 import { openSqliteFile, sqliteDatabase } from '../db/sqlite'
-import { dumpFromPostgres } from '../db/transfer'
+import { dumpFromPostgres } from '../storage/transfer'
 import { databaseLocation, dataOption } from './options'
 
 function copySqlite(folder: string, target: string): void {

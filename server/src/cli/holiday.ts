@@ -2,7 +2,7 @@ import { DayField, text } from '@staff/core/contract/fields'
 import { InvalidArgumentError, type Command } from 'commander'
 import type { ZodType } from 'zod'
 import type { Db } from '../db/database'
-import { openDatabase } from '../db/open'
+import { openDatabase } from '../storage/open'
 import { databaseLocation, dataOption } from './options'
 
 interface HolidayOptions {

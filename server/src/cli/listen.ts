@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url'
-import { createApp } from '../http/app'
-import type { Services } from '../services'
-import { startTimers } from '../timers'
+import { createApp } from '../api/app'
+import type { Services } from '../http/services'
+import { startTimers } from '../api/timers'
 
 /** The build puts the web app beside the bundled command. */
 export const webFolder = fileURLToPath(new URL('web', import.meta.url))

@@ -1,7 +1,7 @@
 import type { Command } from 'commander'
-import { existingSqliteFile, openDatabase } from '../db/open'
+import { existingSqliteFile, openDatabase } from '../storage/open'
 import { openSqliteFile } from '../db/sqlite'
-import { loadIntoPostgres } from '../db/transfer'
+import { loadIntoPostgres } from '../storage/transfer'
 import { databaseLocation, dataOption } from './options'
 
 async function move(folder: string): Promise<number> {

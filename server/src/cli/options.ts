@@ -1,5 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander'
-import type { DatabaseLocation } from '../db/open'
+import type { DatabaseLocation } from '../storage/open'
 
 export const dataOption = (
     help = 'where the SQLite database lives, unless DATABASE_URL is set',

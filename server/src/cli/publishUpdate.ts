@@ -1,7 +1,7 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto'
 import { existsSync, readFileSync } from 'node:fs'
 import type { Command } from 'commander'
-import { openDatabase, sqliteFileIn } from '../db/open'
+import { openDatabase, sqliteFileIn } from '../storage/open'
 import { publishUpdate } from '../features/updates/publish'
 import { CONFIG_FILE, readExport } from '../features/updates/readExport'
 import { databaseLocation, dataOption } from './options'

@@ -1,5 +1,5 @@
 import type { Command } from 'commander'
-import { openDatabase } from '../db/open'
+import { openDatabase } from '../storage/open'
 import { readSettings } from '../settings'
 import { listen, webFolder } from './listen'
 import { databaseLocation, dataOption, portOption } from './options'

@@ -1,6 +1,6 @@
 import { copyFileSync } from 'node:fs'
 import { expect, test } from '@jest/globals'
-import { sqliteFileIn } from '../db/open'
+import { sqliteFileIn } from '../storage/open'
 import { createHarness } from '../harness/server'
 import { installationAt, newFolder, newInstallation } from '../test/command'
 import { contentsOf } from '../test/contents'

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { fromWallTime } from '@staff/core/time/seoul'
 import { testServer } from '../test/testServer'
-import { DEMO_OWNER } from './cast'
+import { DEMO_OWNER } from './sampleStores'
 import { seedDemo } from './seedDemo'
 
 test('the demo has two stores at work, a paid month and things to decide', async () => {

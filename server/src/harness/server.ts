@@ -1,10 +1,10 @@
 import { fromWallTime, type Instant } from '@staff/core/time/seoul'
 import type { FastifyInstance } from 'fastify'
 import type { Database } from '../db/database'
-import { createApp } from '../http/app'
-import type { Services } from '../services'
+import { createApp } from '../api/app'
+import type { Services } from '../http/services'
 import type { Settings } from '../settings'
-import { runTimers } from '../timers'
+import { runTimers } from '../api/timers'
 import {
     createClient,
     inProcess,

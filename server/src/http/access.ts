@@ -3,16 +3,13 @@ import type { Access } from '@staff/core/contract/route'
 import { stateOn, type MembershipState } from '@staff/core/staff/employment'
 import { dayOf } from '@staff/core/time/seoul'
 import { precompiled } from '../db/precompiled'
-import type { Moment } from './handler'
+import type { Scope, TxContext } from './context'
 import { notFound, Refusal } from './refusal'
-import { findSubject, idFieldsOf, type Subject } from './subjects'
-
-export interface Scope {
-    readonly storeId: string
-    readonly isOwner: boolean
-    /** The workers whom the call's ids are about. */
-    readonly userIds: readonly string[]
-}
+import {
+    findResourceOwner,
+    idFieldsOf,
+    type ResourceOwner,
+} from './resourceOwners'
 
 const findEmployments = precompiled(
     (db, args: { userId: string; storeId: string }) =>
@@ -33,14 +30,17 @@ const admitted: Readonly<Record<Access, readonly MembershipState[]>> = {
     staff: ['active'],
 }
 
-async function subjectsOf({ db }: Moment, input: object): Promise<Subject[]> {
-    const subjects: Subject[] = []
+async function resourceOwnersOf(
+    { db }: TxContext,
+    input: object,
+): Promise<ResourceOwner[]> {
+    const resources: ResourceOwner[] = []
     for (const field of idFieldsOf(input)) {
-        const subject = await findSubject(db, field)
-        if (!subject) throw notFound()
-        subjects.push(subject)
+        const resource = await findResourceOwner(db, field)
+        if (!resource) throw notFound()
+        resources.push(resource)
     }
-    return subjects
+    return resources
 }
 
 /**
@@ -49,29 +49,29 @@ async function subjectsOf({ db }: Moment, input: object): Promise<Subject[]> {
  * With no ids there is nothing to check: the handler reads only the caller's own.
  */
 export async function authorize(
-    moment: Moment,
+    context: TxContext,
     userId: string,
     access: Access,
     input: object,
 ): Promise<Scope | null> {
-    const subjects = await subjectsOf(moment, input)
-    if (!subjects[0]) return null
-    const { storeId, ownerId } = subjects[0]
-    if (subjects.some((subject) => subject.storeId !== storeId))
+    const resources = await resourceOwnersOf(context, input)
+    if (!resources[0]) return null
+    const { storeId, ownerId } = resources[0]
+    if (resources.some((resource) => resource.storeId !== storeId))
         throw notFound()
 
-    const userIds = subjects.flatMap((subject) => subject.userId ?? [])
+    const userIds = resources.flatMap((resource) => resource.userId ?? [])
     const scope = { storeId, isOwner: ownerId === userId, userIds }
     if (scope.isOwner && access !== 'self') return scope
 
-    const employments = await findEmployments(moment.db, { userId, storeId })
+    const employments = await findEmployments(context.db, { userId, storeId })
     const isKnown =
         (employments.length > 0 || scope.isOwner) &&
-        subjects.every((subject) => !subject.hidden) &&
+        resources.every((resource) => !resource.hidden) &&
         userIds.every((id) => id === userId)
     if (!isKnown) throw notFound()
 
-    const today = dayOf(moment.now)
+    const today = dayOf(context.now)
     if (
         !employments.some((spell) =>
             admitted[access].includes(stateOn(spell, today)),

@@ -1,8 +1,8 @@
 import { DAY } from '@staff/core/time/seoul'
 import { precompiled } from '../db/precompiled'
 import type { IdempotencyKeyRow } from '../db/tables/accounts'
-import type { Services } from '../services'
-import type { Context } from './handler'
+import type { Services } from './services'
+import type { Context } from './context'
 import { Refusal } from './refusal'
 import { digest } from './signIns'
 
@@ -32,7 +32,7 @@ const storeKey = precompiled(
  * Gives a repeated write its first reply. The key is stored in the write's own
  * transaction, under the caller's lock, so a write and its key stand or fall together.
  */
-export async function once(
+export async function withIdempotency(
     { db, now, caller, request }: Omit<Context, 'scope'>,
     route: string,
     input: object,

@@ -1,17 +1,12 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@staff/core/time/seoul'
 import { precompiled } from '../db/precompiled'
-import type { Services } from '../services'
-import type { Moment } from './handler'
+import type { Caller, TxContext } from './context'
 import { Refusal } from './refusal'
+import type { Services } from './services'
 
 export const SIGN_IN_IDLE_LIMIT = 90 * DAY
 export const STAND_IN_PREFIX = 'local:'
-
-export interface Caller {
-    readonly id: string
-    readonly tokenHash: string
-}
 
 export const digest = (text: string | Uint8Array): string =>
     hash('sha256', text, 'base64url')
@@ -19,7 +14,7 @@ export const digest = (text: string | Uint8Array): string =>
 export const newSecret = (): string => randomBytes(32).toString('base64url')
 
 export async function startSignIn(
-    { db, now }: Moment,
+    { db, now }: TxContext,
     userId: string,
 ): Promise<string> {
     const token = newSecret()

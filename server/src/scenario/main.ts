@@ -1,7 +1,7 @@
 // npm run -s scenario -- FILE
 import { readFile } from 'node:fs/promises'
 import { resolve } from 'node:path'
-import { openDatabase } from '../db/open'
+import { openDatabase } from '../storage/open'
 import { readScenarios } from './format'
 import { replay } from './replay'
 

@@ -7,7 +7,7 @@ import { SIGN_IN_IDLE_LIMIT } from '../http/signIns'
 import { clockSteps } from './clockSteps'
 import { WallTime, type Scenario, type Step } from './format'
 import { paySteps } from './paySteps'
-import { setStage } from './stage'
+import { setStage } from './setUp'
 import type { Observation, Stage } from './step'
 
 const runners = new Map(Object.entries({ ...clockSteps, ...paySteps }))

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import type { Database } from '../db/database'
-import { openDatabase } from '../db/open'
+import { openDatabase } from '../storage/open'
 
 /** Every row of every table, in a form that is equal on SQLite and PostgreSQL. */
 export async function contentsOf({

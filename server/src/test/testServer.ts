@@ -1,7 +1,7 @@
 import { afterEach } from '@jest/globals'
 import { sql } from 'kysely'
 import type { Database } from '../db/database'
-import { openDatabase } from '../db/open'
+import { openDatabase } from '../storage/open'
 import { postgresDatabase } from '../db/postgres'
 import { newId } from '../db/values'
 import { createHarness, type Harness } from '../harness/server'

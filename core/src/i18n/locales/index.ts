@@ -1,63 +1,41 @@
+import * as announcements from './announcements'
 import * as clock from './clock'
 import * as common from './common'
-import * as office from './office'
+import * as documents from './documents'
 import * as pay from './pay'
 import * as payroll from './payroll'
+import * as sales from './sales'
 import * as schedule from './schedule'
 import * as signIn from './signIn'
 import * as staff from './staff'
 
-const en = {
+const wordsIn = (language: 'en' | 'ko') => ({
     errors: {
-        ...common.en.errors,
-        ...signIn.en.errors,
-        ...staff.en.errors,
-        ...schedule.en.errors,
-        ...clock.en.errors,
-        ...payroll.en.errors,
-        ...office.en.errors,
+        ...common[language].errors,
+        ...signIn[language].errors,
+        ...staff[language].errors,
+        ...schedule[language].errors,
+        ...clock[language].errors,
+        ...payroll[language].errors,
+        ...sales[language].errors,
+        ...documents[language].errors,
     },
     notices: {
-        ...signIn.en.notices,
-        ...staff.en.notices,
-        ...schedule.en.notices,
-        ...clock.en.notices,
-        ...payroll.en.notices,
-        ...office.en.notices,
+        ...signIn[language].notices,
+        ...staff[language].notices,
+        ...schedule[language].notices,
+        ...clock[language].notices,
+        ...payroll[language].notices,
+        ...announcements[language].notices,
     },
-    problems: common.en.problems,
-    clock: clock.en.words,
-    payroll: payroll.en.words,
-    signIn: signIn.en.words,
-    pay: pay.en,
-}
+    problems: common[language].problems,
+    clock: clock[language].words,
+    payroll: payroll[language].words,
+    signIn: signIn[language].words,
+    pay: pay[language],
+})
 
-export type SharedWords = typeof en
-
-const ko: SharedWords = {
-    errors: {
-        ...common.ko.errors,
-        ...signIn.ko.errors,
-        ...staff.ko.errors,
-        ...schedule.ko.errors,
-        ...clock.ko.errors,
-        ...payroll.ko.errors,
-        ...office.ko.errors,
-    },
-    notices: {
-        ...signIn.ko.notices,
-        ...staff.ko.notices,
-        ...schedule.ko.notices,
-        ...clock.ko.notices,
-        ...payroll.ko.notices,
-        ...office.ko.notices,
-    },
-    problems: common.ko.problems,
-    clock: clock.ko.words,
-    payroll: payroll.ko.words,
-    signIn: signIn.ko.words,
-    pay: pay.ko,
-}
+export type SharedWords = ReturnType<typeof wordsIn>
 
 /** The words that both the server and the app use. */
-export const sharedWords = { en, ko }
+export const sharedWords = { en: wordsIn('en'), ko: wordsIn('ko') }

@@ -1,11 +1,11 @@
 import type { Line, LineRow, Part } from '../../contract/payStatement'
 import { isEmployedOn } from '../../staff/employment'
 import { addDays, weekdayOf, type Day } from '../../time/seoul'
+import { sumOf } from '../../utils/lists'
+import { lineOf } from '../formula'
 import type { PayMonth } from '../payMonth'
 import { paidDayPart, type MeanWeek } from '../rates'
 import { agreedMinutes, QUALIFYING_WEEK_MIN } from '../timesheet'
-import { sumOf } from '../workedTime'
-import { lineOf } from '../working'
 
 export const USUAL_WEEKS = 4
 

@@ -2,7 +2,7 @@ import type { Line } from '../../contract/payStatement'
 import { isEmployedOn } from '../../staff/employment'
 import type { PayMonth } from '../payMonth'
 import { salaryParts } from '../rates'
-import { lineOf } from '../working'
+import { lineOf } from '../formula'
 
 /** Negative: the salary for the calendar days before joining and after leaving. */
 export function partMonth(month: PayMonth): Line & { kind: 'partMonth' } {

@@ -1,10 +1,10 @@
 import type { Line, LineRow, Part } from '../../contract/payStatement'
 import type { Day } from '../../time/seoul'
+import { sumOf } from '../../utils/lists'
+import { lineOf } from '../formula'
 import type { PayMonth } from '../payMonth'
 import { paidDayPart } from '../rates'
 import { agreedMinutes, QUALIFYING_WEEK_MIN, type Week } from '../timesheet'
-import { sumOf } from '../workedTime'
-import { lineOf } from '../working'
 
 /**
  * The day that gives a week its month and its terms. A shift's own date decides, as it does

@@ -1,7 +1,7 @@
 import type { Line } from '../../contract/payStatement'
 import type { PayMonth } from '../payMonth'
 import { dailyLine, salaryParts } from '../rates'
-import { lineOf } from '../working'
+import { lineOf } from '../formula'
 
 /** Hours at the wage, and the salary by calendar days. Joining or leaving is left to `partMonth`. */
 export function basePay(

@@ -2,7 +2,7 @@ import type { Line, LineRow, Part } from '../../contract/payStatement'
 import type { PayMonth } from '../payMonth'
 import { paidDayPart } from '../rates'
 import { minutesOf, QUALIFYING_WEEK_MIN, type Week } from '../timesheet'
-import { lineOf } from '../working'
+import { lineOf } from '../formula'
 
 type Verdict = Pick<LineRow, 'unpaid' | 'missedOn'> & { readonly part?: Part }
 

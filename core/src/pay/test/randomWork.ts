@@ -18,7 +18,7 @@ import {
     type PayMonth,
 } from '../payMonth'
 import { timesheetOf, type Work } from '../timesheet'
-import type { ScheduledShift } from '../workedTime'
+import type { ScheduledShift } from '../../attendance/workedTime'
 
 export interface Spell {
     readonly conditions: Conditions

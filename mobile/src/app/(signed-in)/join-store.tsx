@@ -1,1 +1,1 @@
-export { JoinStoreScreen as default } from '@/screens/start/JoinStoreScreen'
+export { JoinStoreScreen as default } from '@/screens/signIn/JoinStoreScreen'

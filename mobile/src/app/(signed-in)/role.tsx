@@ -1,1 +1,1 @@
-export { RoleScreen as default } from '@/screens/start/RoleScreen'
+export { RoleScreen as default } from '@/screens/signIn/RoleScreen'

@@ -1,1 +1,1 @@
-export { InviteLinkScreen as default } from '@/screens/invite/InviteLinkScreen'
+export { InviteLinkScreen as default } from '@/screens/signIn/InviteLinkScreen'

@@ -7,7 +7,7 @@ import { AppDialog } from '@/components/AppDialog'
 import { Chips } from '@/components/Chips'
 import { PickerButton } from '@/components/form/PickerButton'
 import { layout } from '@/components/layout'
-import type { Period, PeriodUnit } from '@/utils/usePeriod'
+import type { Period, PeriodUnit } from '@/state/usePeriod'
 import { MemberDialog } from './MemberDialog'
 
 const UNITS = ['day', 'week', 'month'] as const

@@ -3,7 +3,7 @@ import type {
     LogEntry,
     LogShift,
 } from '@staff/core/contract/attendance'
-import { sumOf } from '@staff/core/pay/workedTime'
+import { sumOf } from '@staff/core/utils/lists'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet } from 'react-native'

@@ -11,7 +11,7 @@ import { PeriodHeader } from '@/components/PeriodHeader'
 import { Screen } from '@/components/Screen'
 import { SwipeToPage } from '@/components/SwipeToPage'
 import { useMembership } from '@/context/me'
-import { usePeriod } from '@/utils/usePeriod'
+import { usePeriod } from '@/state/usePeriod'
 import { LogList } from './LogList'
 
 export function MyRecordsScreen(): ReactNode {

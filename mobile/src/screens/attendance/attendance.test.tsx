@@ -3,6 +3,7 @@ import { SECOND } from '@staff/core/time/seoul'
 import { noticesOf, press as pressAs } from '@staff/server/harness/clockSetUp'
 import { hire, openStore, publishShift } from '@staff/server/harness/setUp'
 import { screen } from '@testing-library/react-native'
+import { forgetUser } from '@/api/forgetUser'
 import {
     expectNoText,
     expectText,
@@ -13,7 +14,6 @@ import {
     startStore,
     type,
 } from '@/test/app'
-import { forgetUser } from '@/state/signIn'
 import { output } from '@/test/devices/shell'
 
 const MORNING = { date: '2027-03-08', start: '09:00', end: '14:00' }

@@ -7,7 +7,7 @@ import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
 import { FormDialog } from '@/components/form/FormDialog'
 import { report } from '@/state/snackbar'
-import { useNow } from '@/utils/useNow'
+import { useNow } from '@/state/useNow'
 import { MomentFields, MomentInput, momentOf } from '../attendance/MomentFields'
 import { platform } from './sendPress'
 

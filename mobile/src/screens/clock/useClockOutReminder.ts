@@ -2,7 +2,7 @@ import type { EmployeeHome } from '@staff/core/contract/home'
 import { MINUTE } from '@staff/core/time/seoul'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { cancelReminder, setReminder } from '@/services/reminders'
+import { cancelReminder, setReminder } from '@/push/reminders'
 
 const ID = 'clock-out'
 const AFTER_SCHEDULED_END = 30 * MINUTE

@@ -7,7 +7,7 @@ import { ActivityIndicator, List, Text } from 'react-native-paper'
 import { call } from '@/api/client'
 import { useTask } from '@/api/useTask'
 import { shareFile } from '@/services/files'
-import { ExpiryBadge } from './ExpiryBadge'
+import { ExpiryBadge } from '@/components/ExpiryBadge'
 import { canPreview, PhotoDialog } from './PhotoDialog'
 
 interface DocumentRowProps {

@@ -7,7 +7,7 @@ import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useMe } from '@/context/me'
 import { useFormats } from '@/i18n/language'
-import { ShiftRow } from '../schedule/ShiftRow'
+import { ShiftRow } from '@/screens/shifts/ShiftRow'
 import { StateTag } from './StateTag'
 
 const LOOKS = { onTime: 'done', late: 'late', absent: 'absent' } as const

@@ -6,7 +6,7 @@ import { Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { SummaryCard } from '@/components/SummaryCard'
 import { useFormats } from '@/i18n/language'
-import { useNow } from '@/utils/useNow'
+import { useNow } from '@/state/useNow'
 
 const NONE = '–'
 
@@ -46,7 +46,7 @@ export function WorkStateCard({ home }: WorkStateCardProps): ReactNode {
                     },
                     { label: t('home.ends'), value: timeOf(nextShift?.end) },
                 ]}
-                status={t('home.notWorking')}
+                status={t('home.notClockedIn')}
             />
         )
     }

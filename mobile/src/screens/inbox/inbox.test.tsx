@@ -4,9 +4,9 @@ import { HOUR } from '@staff/core/time/seoul'
 import { hire, openStore } from '@staff/server/harness/setUp'
 import { act, screen } from '@testing-library/react-native'
 import type { renderRouter } from 'expo-router/testing-library'
-import { cancelReminder, setReminder } from '@/services/reminders'
+import { forgetUser } from '@/api/forgetUser'
+import { cancelReminder, setReminder } from '@/push/reminders'
 import { serverNow } from '@/state/connection'
-import { forgetUser } from '@/state/signIn'
 import { useWorkspace } from '@/state/workspace'
 import {
     expectNoText,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
-import { stopBackgroundPoll } from '@/services/backgroundPoll'
-import { withdrawAllNotifications } from '@/services/notifications'
-import { useDelivery } from '@/state/delivery'
+import { stopBackgroundPoll } from '@/push/backgroundPoll'
+import { withdrawAllNotifications } from '@/push/notifications'
+import { useDelivery } from '@/push/delivery'
 
 /** Whoever uses the phone next must not see the last user's notices or reminders. */
 export function useSilenceAtSignOut(signedIn: boolean): void {

@@ -10,8 +10,8 @@ import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { useSharedWords } from '@/i18n/language'
-import { DialogButton } from './DialogButton'
-import { TaskButton } from './TaskButton'
+import { DialogButton } from '@/components/DialogButton'
+import { TaskButton } from '@/components/TaskButton'
 
 interface StubProps {
     readonly stub: StubReview

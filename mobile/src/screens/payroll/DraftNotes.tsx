@@ -9,9 +9,9 @@ import { useWrite } from '@/api/useWrite'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
-import { DialogButton } from './DialogButton'
+import { DialogButton } from '@/components/DialogButton'
 import { LineDialog } from './DraftDialogs'
-import { TaskButton } from './TaskButton'
+import { TaskButton } from '@/components/TaskButton'
 
 interface DraftNotesProps {
     readonly stub: StubReview

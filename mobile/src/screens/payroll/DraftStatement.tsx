@@ -9,7 +9,7 @@ import { useFormats } from '@/i18n/language'
 import { useOffline } from '@/state/connection'
 import { AmountRow } from '../stub/AmountRow'
 import { StatementView } from '../stub/StatementView'
-import { DialogButton } from './DialogButton'
+import { DialogButton } from '@/components/DialogButton'
 import { DeductionsDialog, LineDialog, PayDateDialog } from './DraftDialogs'
 import { MissedShiftCard } from './MissedShiftCard'
 

@@ -11,7 +11,7 @@ import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useFormats, useSharedWords } from '@/i18n/language'
 import { LineItem } from '../stub/LineItem'
-import { TaskButton } from './TaskButton'
+import { TaskButton } from '@/components/TaskButton'
 
 interface StubProps {
     readonly stub: StubReview

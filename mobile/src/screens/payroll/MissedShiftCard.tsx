@@ -6,10 +6,10 @@ import { Card, Text } from 'react-native-paper'
 import { useWrite } from '@/api/useWrite'
 import { layout } from '@/components/layout'
 import { AddSessionDialog } from '../attendance/AddSessionDialog'
-import { ShiftDialog } from '../schedule/ShiftDialog'
-import { ShiftRow } from '../schedule/ShiftRow'
-import { DialogButton } from './DialogButton'
-import { TaskButton } from './TaskButton'
+import { ShiftDialog } from '@/screens/shifts/ShiftDialog'
+import { ShiftRow } from '@/screens/shifts/ShiftRow'
+import { DialogButton } from '@/components/DialogButton'
+import { TaskButton } from '@/components/TaskButton'
 
 interface MissedShiftCardProps {
     readonly stub: StubReview

@@ -8,7 +8,7 @@ import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { useFormats } from '@/i18n/language'
-import { useToday } from '@/utils/useNow'
+import { useToday } from '@/state/useNow'
 
 export type StubToSend = Pick<
     ListedStub,

@@ -12,7 +12,7 @@ import { RecordActions } from '../attendance/RecordActions'
 import { ReviewCard } from '../attendance/ReviewCard'
 import { MissedShiftCard } from './MissedShiftCard'
 import { openStub } from './stubLook'
-import { TaskButton } from './TaskButton'
+import { TaskButton } from '@/components/TaskButton'
 
 interface MarksProps {
     readonly records: readonly RecordInContext[]

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, List, Text } from 'react-native-paper'
 import { call } from '@/api/client'
+import { forgetUser } from '@/api/forgetUser'
 import { useTask } from '@/api/useTask'
 import { AppDialog } from '@/components/AppDialog'
-import { forgetUser } from '@/state/signIn'
 
 /** The device forgets the user at once, whether or not the server can be told. */
 function signOut(): Promise<void> {

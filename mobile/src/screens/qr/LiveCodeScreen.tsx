@@ -11,7 +11,7 @@ import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { useStore } from '@/context/me'
 import { useFormats } from '@/i18n/language'
-import { useNow } from '@/utils/useNow'
+import { useNow } from '@/state/useNow'
 import { StoreCode } from './StoreCode'
 
 /** A quarter of a code's life, so that one or two failed refreshes go unnoticed. */

@@ -7,7 +7,7 @@ import { Button, Text } from 'react-native-paper'
 import { AppDialog } from '@/components/AppDialog'
 import { Loaded } from '@/components/Loaded'
 import { WriteButton } from '@/components/WriteButton'
-import { ShiftRow } from '../schedule/ShiftRow'
+import { ShiftRow } from '@/screens/shifts/ShiftRow'
 import { RequestDialog } from './RequestDialog'
 import { useOwnShifts } from './useOwnShifts'
 

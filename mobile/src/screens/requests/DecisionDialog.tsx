@@ -7,7 +7,7 @@ import { useWrite } from '@/api/useWrite'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormDialog } from '@/components/form/FormDialog'
 import { report } from '@/state/snackbar'
-import { ColleagueField } from '../schedule/ColleagueField'
+import { ColleagueField } from '@/screens/shifts/ColleagueField'
 import { RequestSummary } from './RequestSummary'
 
 export interface Decision {

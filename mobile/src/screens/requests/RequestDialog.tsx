@@ -10,8 +10,8 @@ import { ChoiceField } from '@/components/form/ChoiceField'
 import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
 import { report } from '@/state/snackbar'
-import { ColleagueField } from '../schedule/ColleagueField'
-import { ShiftRow } from '../schedule/ShiftRow'
+import { ColleagueField } from '@/screens/shifts/ColleagueField'
+import { ShiftRow } from '@/screens/shifts/ShiftRow'
 
 interface RequestDialogProps {
     readonly shift: Shift

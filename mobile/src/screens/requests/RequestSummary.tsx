@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { useFormats } from '@/i18n/language'
-import { useShiftTimes } from '../schedule/useShiftTimes'
+import { useShiftTimes } from '@/screens/shifts/useShiftTimes'
 
 const STATE_TONES = {
     pending: 'tertiary',

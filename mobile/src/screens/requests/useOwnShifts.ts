@@ -4,7 +4,7 @@ import type { Shift } from '@staff/core/contract/schedule'
 import { MINUTE } from '@staff/core/time/seoul'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useRead } from '@/api/useRead'
-import { useNow } from '@/utils/useNow'
+import { useNow } from '@/state/useNow'
 
 interface OwnShifts {
     readonly query: UseQueryResult<ReplyOf<'upcomingShifts'>>

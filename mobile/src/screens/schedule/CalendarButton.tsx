@@ -7,6 +7,7 @@ import { call } from '@/api/client'
 import { useTask } from '@/api/useTask'
 import { WriteButton } from '@/components/WriteButton'
 import { writeToCalendar } from '@/services/calendar'
+import { serverNow } from '@/state/connection'
 import { report } from '@/state/snackbar'
 
 interface CalendarButtonProps {
@@ -26,6 +27,7 @@ export function CalendarButton({
         })
         const outcome = await writeToCalendar({
             source: membershipId,
+            readAt: serverNow(),
             start: startOfDay(from),
             end: startOfDay(addDays(through, 1)),
             entries: shifts.map((shift) => ({

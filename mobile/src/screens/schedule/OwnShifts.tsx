@@ -1,7 +1,8 @@
+import { scheduledMinutes } from '@staff/core/attendance/workedTime'
 import type { MyMembership } from '@staff/core/contract/account'
 import type { Shift } from '@staff/core/contract/schedule'
-import { scheduledMinutes, sumOf } from '@staff/core/pay/workedTime'
 import { addDays, startOfWeek, type Day } from '@staff/core/time/seoul'
+import { sumOf } from '@staff/core/utils/lists'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -10,9 +11,9 @@ import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useFormats } from '@/i18n/language'
+import { ShiftRow } from '@/screens/shifts/ShiftRow'
 import { RequestDialog } from '../requests/RequestDialog'
 import { useOwnShifts } from '../requests/useOwnShifts'
-import { ShiftRow } from './ShiftRow'
 
 interface OwnShiftsProps {
     readonly membership: MyMembership

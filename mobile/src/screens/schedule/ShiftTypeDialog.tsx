@@ -8,7 +8,7 @@ import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
 import { useStore } from '@/context/me'
 import { ColorField, SHIFT_COLORS } from './ColorField'
-import { TimesFields } from './TimesFields'
+import { TimesFields } from '@/screens/shifts/TimesFields'
 
 interface ShiftTypeDialogProps {
     /** The one to edit; none to add one. */

@@ -1,9 +1,9 @@
 import type { ShiftType } from '@staff/core/contract/schedule'
 import { spanOn } from '@staff/core/time/interval'
 import type { ReactNode } from 'react'
-import { useToday } from '@/utils/useNow'
-import { ColorRow, type RowProps } from './ColorRow'
-import { useShiftTimes } from './useShiftTimes'
+import { useToday } from '@/state/useNow'
+import { ColorRow, type RowProps } from '@/screens/shifts/ColorRow'
+import { useShiftTimes } from '@/screens/shifts/useShiftTimes'
 
 interface ShiftTypeRowProps extends RowProps {
     readonly type: ShiftType

@@ -9,7 +9,7 @@ import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { PeriodHeader } from '@/components/PeriodHeader'
 import { SwipeToPage } from '@/components/SwipeToPage'
-import { usePeriod } from '@/utils/usePeriod'
+import { usePeriod } from '@/state/usePeriod'
 import { WeekGrid } from './WeekGrid'
 
 interface StoreScheduleProps {

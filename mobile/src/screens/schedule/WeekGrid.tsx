@@ -1,17 +1,18 @@
+import { scheduledMinutes } from '@staff/core/attendance/workedTime'
 import type {
     ScheduledMember,
     Shift,
     WeekSchedule,
 } from '@staff/core/contract/schedule'
-import { scheduledMinutes, sumOf } from '@staff/core/pay/workedTime'
 import { addDays, eachDay, weekdayOf, type Day } from '@staff/core/time/seoul'
+import { sumOf } from '@staff/core/utils/lists'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Divider, Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { useFormats } from '@/i18n/language'
-import { useToday } from '@/utils/useNow'
+import { useToday } from '@/state/useNow'
 import { GridCell } from './GridCell'
 
 export interface Cell {

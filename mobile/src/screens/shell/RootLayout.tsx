@@ -4,7 +4,7 @@ import { SnackbarHost } from '@/components/SnackbarHost'
 import { AppProviders } from '@/context/AppProviders'
 import { useSignIn } from '@/state/signIn'
 import { useSilenceAtSignOut } from '../inbox/useSilenceAtSignOut'
-import { useInviteFromInstall } from '../invite/useInviteFromInstall'
+import { useInviteFromInstall } from '@/screens/signIn/useInviteFromInstall'
 import { UpdatePrompt } from '../update/UpdatePrompt'
 import '@/state/browserFlow'
 

@@ -20,7 +20,7 @@ import {
 } from '@/test/app'
 import { phone } from '@/test/devices/phone'
 import { keychain } from '@/test/devices/shell'
-import { inviteLink } from '@/utils/inviteLink'
+import { inviteLink } from '@/services/inviteLink'
 
 const ROLE_QUESTION = 'How will you use the app?'
 

@@ -11,7 +11,7 @@ import { WriteButton } from '@/components/WriteButton'
 import { report } from '@/state/snackbar'
 import { goBack } from '@/utils/goBack'
 import { groupPhone } from '@/utils/groupPhone'
-import { useToday } from '@/utils/useNow'
+import { useToday } from '@/state/useNow'
 import { PayFields } from '../terms/PayFields'
 import { MemberFields } from './MemberFields'
 

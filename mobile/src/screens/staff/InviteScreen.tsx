@@ -13,7 +13,7 @@ import { useStore } from '@/context/me'
 import { textContact } from '@/services/contacts'
 import { shareText } from '@/services/shareText'
 import { report } from '@/state/snackbar'
-import { inviteLink } from '@/utils/inviteLink'
+import { inviteLink } from '@/services/inviteLink'
 
 export function InviteScreen(): ReactNode {
     const { t } = useTranslation()

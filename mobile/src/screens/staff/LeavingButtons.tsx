@@ -10,7 +10,7 @@ import { FormDialog } from '@/components/form/FormDialog'
 import { WhenField } from '@/components/form/WhenField'
 import { WriteButton } from '@/components/WriteButton'
 import { report } from '@/state/snackbar'
-import { useToday } from '@/utils/useNow'
+import { useToday } from '@/state/useNow'
 
 interface LeavingProps {
     readonly member: Member

@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen'
 import { SectionTitle } from '@/components/SectionTitle'
 import { StoreSwitcher } from '@/components/StoreSwitcher'
 import { useStore } from '@/context/me'
-import { ExpiryBadge } from '../documents/ExpiryBadge'
+import { ExpiryBadge } from '@/components/ExpiryBadge'
 import { employmentLine } from './employmentLine'
 
 const ICONS = {

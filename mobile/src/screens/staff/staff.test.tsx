@@ -13,7 +13,7 @@ import {
     startStore,
     type,
 } from '@/test/app'
-import { belongings } from '@/test/devices/office'
+import { belongings } from '@/test/devices/pickers'
 import { output } from '@/test/devices/shell'
 
 const ODD_NAME = '<b>=1+1"'

@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useMembership } from '@/context/me'
 import { useFormats } from '@/i18n/language'
-import { EstimateCard } from '../payroll/EstimateCard'
+import { EstimateCard } from './EstimateCard'
 import { StubRow, type StubLook } from './StubRow'
 
 interface MyStubsProps {

@@ -8,7 +8,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { useOffline } from '@/state/connection'
 import { report } from '@/state/snackbar'
-import { useToday } from '@/utils/useNow'
+import { useToday } from '@/state/useNow'
 
 interface HistoryProps<Entry> {
     /** Oldest first. */

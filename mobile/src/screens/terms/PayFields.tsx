@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { WonField } from '@/components/form/WonField'
-import { useToday } from '@/utils/useNow'
+import { useToday } from '@/state/useNow'
 import { MinimumWageNotice } from './MinimumWageNotice'
 
 type PayValues = z.input<typeof PayInput> & { from?: string }

@@ -1,8 +1,8 @@
 // Stand-ins for the device modules behind notifications, sign-in, invitations and updates.
 import { beforeEach, jest } from '@jest/globals'
 import type { NotificationContentInput } from 'expo-notifications'
-import { createLocalPush } from '@/services/localPush'
-import type { PushPort } from '@/services/PushPort'
+import { createLocalPush } from '@/push/localPush'
+import type { PushPort } from '@/push/PushPort'
 
 interface Raised extends NotificationContentInput {
     /** When it falls due, on the device's clock; absent for one shown at once. */
@@ -69,11 +69,11 @@ beforeEach(() => {
     Object.assign(mockPhone, newPhone())
 })
 
-jest.mock('@/services/push', () => ({
+jest.mock('@/push/push', () => ({
     get push() {
         return mockPhone.push === 'local'
             ? mockLocalPush
-            : jest.requireActual<{ push: PushPort }>('@/services/push').push
+            : jest.requireActual<{ push: PushPort }>('@/push/push').push
     },
 }))
 jest.mock('expo-task-manager', () => ({

@@ -1,7 +1,9 @@
 import type { AccountTables } from './accounts'
+import type { AnnouncementTables } from './announcements'
 import type { AttendanceTables } from './attendance'
-import type { OfficeTables } from './office'
+import type { DocumentTables } from './documents'
 import type { PayrollTables } from './payroll'
+import type { SalesTables } from './sales'
 import type { ScheduleTables } from './schedule'
 import type { SignInTables } from './signIn'
 import type { StaffTables } from './staff'
@@ -14,4 +16,6 @@ export interface Tables
         ScheduleTables,
         AttendanceTables,
         PayrollTables,
-        OfficeTables {}
+        SalesTables,
+        AnnouncementTables,
+        DocumentTables {}

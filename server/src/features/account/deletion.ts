@@ -4,13 +4,13 @@ import { stateOn } from '@staff/core/staff/employment'
 import type { Db } from '../../db/database'
 import { lock } from '../../db/postgres'
 import type { MembershipRow, StoreRow } from '../../db/tables/staff'
-import type { Context, Handler } from '../../http/handler'
+import type { Context, Handler } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { notify } from '../inbox/notify'
 import { queueUnlink } from '../signIn/unlink'
 import { declineApplicant, dropApplicant } from '../staff/joining'
-import { membersOf } from '../staff/members'
-import { ownedStores, storeById } from '../stores/stores'
+import { membersOf } from '../../queries/members'
+import { ownedStores, storeById } from '../../queries/stores'
 
 /** The store stays, so that its former staff can still read their records and stubs. */
 async function closeStore(context: Context, store: StoreRow): Promise<void> {

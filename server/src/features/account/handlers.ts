@@ -1,7 +1,7 @@
 import type { accountRoutes } from '@staff/core/contract/account'
-import type { Handlers } from '../../http/handler'
-import { presentMembership } from '../staff/members'
-import { ownedStores, presentStore } from '../stores/stores'
+import type { Handlers } from '../../http/context'
+import { presentMembership } from '../../queries/members'
+import { ownedStores, presentStore } from '../../queries/stores'
 import { deleteAccount } from './deletion'
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {

@@ -6,9 +6,9 @@ import { shorten } from '@staff/core/i18n/shorten'
 import { stateOn } from '@staff/core/staff/employment'
 import { MAX } from 'uuid'
 import { newId } from '../../db/values'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { notify } from '../inbox/notify'
-import { membersOf } from '../staff/members'
+import { membersOf } from '../../queries/members'
 
 const OPENING_LENGTH = 100
 

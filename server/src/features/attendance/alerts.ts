@@ -3,7 +3,7 @@ import { attendanceAt } from '@staff/core/attendance/shiftStatus'
 import type { Interval } from '@staff/core/time/interval'
 import { DAY } from '@staff/core/time/seoul'
 import { precompiled } from '../../db/precompiled'
-import type { Moment } from '../../http/handler'
+import type { TxContext } from '../../http/context'
 import { notify, wasNotified } from '../inbox/notify'
 import {
     oneMember,
@@ -11,7 +11,7 @@ import {
     timelinesDuring,
     type MemberTimeline,
     type PublishedShift,
-} from './timelines'
+} from '../../queries/timelines'
 
 const findPeople = precompiled((db, args: { membershipId: string }) =>
     db
@@ -24,17 +24,17 @@ const findPeople = precompiled((db, args: { membershipId: string }) =>
 const alertKey = (shift: PublishedShift): string => `shift:${shift.id}`
 
 async function alertIfDue(
-    moment: Moment,
+    context: TxContext,
     shift: PublishedShift,
     timeline: MemberTimeline,
 ): Promise<void> {
     // Nobody could have been on time for a shift that they were given after its start.
     if (shift.publishedAt === null || shift.publishedAt > shift.start) return
-    const { status, lateMin } = attendanceAt(shift, timeline, moment.now)
+    const { status, lateMin } = attendanceAt(shift, timeline, context.now)
     if (status !== 'late' && status !== 'absent') return
-    const [people] = await findPeople(moment.db, shift)
+    const [people] = await findPeople(context.db, shift)
     if (!people) return
-    await notify(moment, {
+    await notify(context, {
         key: alertKey(shift),
         kind: status,
         userId: people.ownerId,
@@ -52,24 +52,24 @@ async function alertIfDue(
 
 /** For a press, which has the member's shifts at hand. */
 export async function alertOnShift(
-    moment: Moment,
+    context: TxContext,
     shift: PublishedShift,
     shifts: PublishedShift[],
 ): Promise<void> {
-    if (await wasNotified(moment, alertKey(shift))) return
+    if (await wasNotified(context, alertKey(shift))) return
     const member = oneMember(shift.membershipId)
-    const sessions = await sessionsDuring(moment.db, member, shift)
-    await alertIfDue(moment, shift, { shifts, sessions })
+    const sessions = await sessionsDuring(context.db, member, shift)
+    await alertIfDue(context, shift, { shifts, sessions })
 }
 
 /** Judges a member's shifts that start within a span, both ends included. */
 export async function alertOnShiftsStarting(
-    moment: Moment,
+    context: TxContext,
     membershipId: string,
     { start, end }: Interval,
 ): Promise<void> {
     const timelines = await timelinesDuring(
-        moment.db,
+        context.db,
         oneMember(membershipId),
         // No shift is longer than a day.
         { start, end: end + DAY },
@@ -77,5 +77,5 @@ export async function alertOnShiftsStarting(
     for (const timeline of timelines.values())
         for (const shift of timeline.shifts)
             if (start <= shift.start && shift.start <= end)
-                await alertIfDue(moment, shift, timeline)
+                await alertIfDue(context, shift, timeline)
 }

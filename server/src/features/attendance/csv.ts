@@ -7,9 +7,9 @@ import type {
 } from '@staff/core/contract/attendance'
 import { translatorFor, type Translate } from '@staff/core/i18n/translator'
 import { dayOf, timeOf } from '@staff/core/time/seoul'
-import type { Handler } from '../../http/handler'
-import { csvFile } from '../csvFile'
-import { ownedStores } from '../stores/stores'
+import type { Handler } from '../../http/context'
+import { csvFile } from '../../http/csvFile'
+import { ownedStores } from '../../queries/stores'
 import { ownerLog } from './log'
 
 const COLUMNS = [

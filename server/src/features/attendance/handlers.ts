@@ -1,7 +1,7 @@
 import type { attendanceRoutes } from '@staff/core/contract/attendance'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { notFound, Refusal } from '../../http/refusal'
-import { memberById } from '../staff/members'
+import { memberById } from '../../queries/members'
 import {
     accept,
     addRecord,
@@ -13,7 +13,7 @@ import {
 import { attendanceCsv } from './csv'
 import { memberLog, ownerLog } from './log'
 import { recordsInContext } from './review'
-import { recordById } from './rows'
+import { recordById } from '../../queries/records'
 import { halvesWith, saveSession } from './sessions'
 
 export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {

@@ -4,21 +4,21 @@ import {
     type LogDay,
     type LogEntry,
 } from '@staff/core/contract/attendance'
-import { byStart, sumOf } from '@staff/core/pay/workedTime'
+import { byStart, spanOfDays } from '@staff/core/time/interval'
 import { addDays, dayOf, eachDay, type Day } from '@staff/core/time/seoul'
+import { sumOf } from '@staff/core/utils/lists'
 import { precompiled } from '../../db/precompiled'
 import type { MembershipRow } from '../../db/tables/staff'
-import type { Context } from '../../http/handler'
-import { spanOfDays } from '../schedule/shifts'
-import { memberById, membersOf } from '../staff/members'
-import { ownedStores } from '../stores/stores'
+import type { Context } from '../../http/context'
+import { memberById, membersOf } from '../../queries/members'
+import { ownedStores } from '../../queries/stores'
 import {
-    crewIds,
-    forCrew,
+    filteredIds,
+    forFilter,
     oneMember,
     timelinesDuring,
-    type Crew,
-} from './timelines'
+    type MemberFilter,
+} from '../../queries/timelines'
 
 interface Period {
     readonly from: Day
@@ -31,7 +31,7 @@ const SHOWN_COLUMNS = ClockRecord.keyof().options.map(
     (column) => `clockRecords.${column}` as const,
 )
 
-const findSessionRecords = forCrew((by) =>
+const findSessionRecords = forFilter((by) =>
     precompiled((db, args) =>
         db
             .selectFrom('workSessions')
@@ -44,19 +44,23 @@ const findSessionRecords = forCrew((by) =>
                 ),
             )
             .select(SHOWN_COLUMNS)
-            .where('workSessions.membershipId', 'in', crewIds(db, by, args.id))
+            .where(
+                'workSessions.membershipId',
+                'in',
+                filteredIds(db, by, args.id),
+            )
             .where('start', '>=', args.start)
             .where('start', '<=', args.end),
     ),
 )
 
-const findLoneRecords = forCrew((by) =>
+const findLoneRecords = forFilter((by) =>
     precompiled((db, args) =>
         db
             .selectFrom('clockRecords')
             .select([...SHOWN_COLUMNS, 'membershipId'])
             .where('sessionId', 'is', null)
-            .where('membershipId', 'in', crewIds(db, by, args.id))
+            .where('membershipId', 'in', filteredIds(db, by, args.id))
             .where('time', '>=', args.start)
             .where('time', '<=', args.end),
     ),
@@ -78,13 +82,13 @@ const loneEntry = (
 async function fill(
     log: Log,
     { db, now }: Context,
-    crew: Crew,
+    filter: MemberFilter,
     members: readonly MembershipRow[],
     { from, to }: Period,
 ): Promise<void> {
     // Nights cross the period's ends, and a break depends on every session of its shift.
     const span = spanOfDays(addDays(from, -1), addDays(to, 2))
-    const timelines = await timelinesDuring(db, crew, span)
+    const timelines = await timelinesDuring(db, filter, span)
     const lines = members.map(({ id, storeId, name }) => ({
         whose: { membershipId: id, storeId, name },
         ...logLines(timelines.get(id) ?? { shifts: [], sessions: [] }, now),
@@ -96,11 +100,11 @@ async function fill(
         reach.start = Math.min(reach.start, session.start)
         reach.end = Math.max(reach.end, session.start)
     }
-    const records = await findSessionRecords(db, crew, reach)
+    const records = await findSessionRecords(db, filter, reach)
     const byId = new Map<string | null, ClockRecord>(
         records.map((record) => [record.id, record]),
     )
-    const lone = await findLoneRecords(db, crew, spanOfDays(from, to))
+    const lone = await findLoneRecords(db, filter, spanOfDays(from, to))
 
     // Field by field: over a large store's month, merging by spread is measurably slow.
     for (const { whose, sessions, shifts } of lines) {

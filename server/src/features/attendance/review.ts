@@ -1,5 +1,9 @@
 // Records as the owner sees them when deciding.
-import { isOverdue, RUN_REACH, runOf } from '@staff/core/attendance/run'
+import {
+    isOverdue,
+    BLOCK_LOOKUP,
+    blockOf,
+} from '@staff/core/attendance/shiftBlock'
 import {
     REVIEW_PAGE,
     type RecordInContext,
@@ -7,7 +11,7 @@ import {
 import type { OwnerHome } from '@staff/core/contract/home'
 import { sql } from 'kysely'
 import type { Db } from '../../db/database'
-import { presentShift } from '../schedule/shifts'
+import { presentShift } from '../../queries/shifts'
 
 /** Three queries, however many records. They come back oldest first. */
 export async function recordsInContext(
@@ -46,12 +50,12 @@ export async function recordsInContext(
         .where(
             'shifts.start',
             '>=',
-            sql<number>`${since} - ${sql.lit(RUN_REACH.before)}`,
+            sql<number>`${since} - ${sql.lit(BLOCK_LOOKUP.before)}`,
         )
         .where(
             'shifts.start',
             '<=',
-            sql<number>`${since} + ${sql.lit(RUN_REACH.after)}`,
+            sql<number>`${since} + ${sql.lit(BLOCK_LOOKUP.after)}`,
         )
         .where('publishedAt', 'is not', null)
         .orderBy('shifts.start')
@@ -64,7 +68,7 @@ export async function recordsInContext(
         const shift =
             start === null
                 ? shifts.findLast((each) => each.start < time)
-                : runOf({ start, end }, shifts)[0]
+                : blockOf({ start, end }, shifts)[0]
         const partner = halves.find(
             (half) =>
                 sessionId && half.sessionId === sessionId && half.id !== id,

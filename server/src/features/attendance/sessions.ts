@@ -1,5 +1,5 @@
 // Keeps a session in step with its two records, and refuses what cannot be true.
-import { linkedShift, RUN_REACH } from '@staff/core/attendance/run'
+import { linkedShift, BLOCK_LOOKUP } from '@staff/core/attendance/shiftBlock'
 import { sessionState, spanOf } from '@staff/core/attendance/sessions'
 import { isEmployedOn } from '@staff/core/staff/employment'
 import { overlaps } from '@staff/core/time/interval'
@@ -8,12 +8,12 @@ import type { Db } from '../../db/database'
 import type { ClockRecordRow, WorkSessionRow } from '../../db/tables/attendance'
 import type { MembershipRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
-import type { Moment } from '../../http/handler'
+import type { TxContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { memberById } from '../staff/members'
+import { memberById } from '../../queries/members'
 import { alertOnShiftsStarting } from './alerts'
-import { insertSession, recordById, updateSession } from './rows'
-import { sessionsDuring, shiftsAround } from './timelines'
+import { insertSession, recordById, updateSession } from '../../queries/records'
+import { sessionsDuring, shiftsAround } from '../../queries/timelines'
 
 type Times = Pick<WorkSessionRow, 'start' | 'end'>
 
@@ -25,7 +25,7 @@ export function checkTimes({ start, end }: Times, now: Instant): void {
 }
 
 async function checkRoom(
-    { db, now }: Moment,
+    { db, now }: TxContext,
     session: WorkSessionRow,
     member: MembershipRow,
 ): Promise<void> {
@@ -80,10 +80,10 @@ export async function halvesWith(
 
 /** Call it once the records are written: a refusal rolls them back too. */
 export async function saveSession(
-    moment: Moment,
+    context: TxContext,
     { in: first, out, stored }: Halves,
 ): Promise<void> {
-    const { db, now } = moment
+    const { db, now } = context
     const member = await memberById(db, first.membershipId)
     const session: WorkSessionRow = {
         id: stored?.id ?? newId(),
@@ -97,7 +97,7 @@ export async function saveSession(
         state: sessionState(first.status, out?.status ?? null),
     }
     checkTimes(session, now)
-    if (session.state !== 'void') await checkRoom(moment, session, member)
+    if (session.state !== 'void') await checkRoom(context, session, member)
     await (stored ? updateSession : insertSession)(db, session)
 
     const shifts = await shiftsAround(db, member.id, session.start)
@@ -112,8 +112,8 @@ export async function saveSession(
 
     // A shift that it used to cover, or covers now, may have turned absent or late.
     for (const { start, end } of stored ? [stored, session] : [session]) {
-        await alertOnShiftsStarting(moment, member.id, {
-            start: start - RUN_REACH.before,
+        await alertOnShiftsStarting(context, member.id, {
+            start: start - BLOCK_LOOKUP.before,
             end: end ?? now,
         })
     }

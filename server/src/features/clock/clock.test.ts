@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals'
 import { DAY } from '@staff/core/time/seoul'
-import { openDatabase } from '../../db/open'
+import { openDatabase } from '../../storage/open'
 import { createClient, inProcess } from '../../harness/client'
 import { noticesOf, press, readingFrom } from '../../harness/clockSetUp'
 import { createHarness, type Harness } from '../../harness/server'
@@ -10,7 +10,7 @@ import {
     openStore,
     publishShift,
 } from '../../harness/setUp'
-import { createApp } from '../../http/app'
+import { createApp } from '../../api/app'
 import { TEST_START } from '../../test/samples/sample'
 import { newPostgresUrl, postgresUrl, testStore } from '../../test/testServer'
 import { drawCodes } from './qrCodes'

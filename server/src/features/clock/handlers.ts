@@ -1,4 +1,4 @@
-import { RUN_REACH } from '@staff/core/attendance/run'
+import { BLOCK_LOOKUP } from '@staff/core/attendance/shiftBlock'
 import {
     flagged,
     judgeGps,
@@ -7,15 +7,15 @@ import {
     type Verdict,
 } from '@staff/core/attendance/verdict'
 import type { clockRoutes, Press } from '@staff/core/contract/clock'
-import type { Context, Handlers } from '../../http/handler'
+import type { Context, Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { alertOnShiftsStarting } from '../attendance/alerts'
-import { openSessionOf } from '../attendance/rows'
+import { openSessionOf } from '../../queries/records'
 import { checkTimes } from '../attendance/sessions'
 import { changeStore } from '../stores/handlers'
 import { newQrSecret } from '../stores/secrets'
-import { storeById } from '../stores/stores'
-import { situationOf, type Post } from './post'
+import { storeById } from '../../queries/stores'
+import { situationOf, type ClockableMembership } from './situation'
 import { recordAttempt } from './press'
 import { drawCodes, identifyCode } from './qrCodes'
 
@@ -26,15 +26,15 @@ const isUnverifiable = ({ platform }: Press, { settings }: Context): boolean =>
     platform === 'web' && !settings.local
 
 function judgeScan(
-    post: Post,
+    membership: ClockableMembership,
     scan: Press & { code: string },
     context: Context,
 ): Verdict {
-    const store = { id: post.storeId, ...post }
+    const store = { id: membership.storeId, ...membership }
     const found = identifyCode(store, scan.code, context.now)
     if (found === 'live') return { status: 'accepted' }
     return found === 'poster'
-        ? judgePoster(post, scan, isUnverifiable(scan, context))
+        ? judgePoster(membership, scan, isUnverifiable(scan, context))
         : rejected(found)
 }
 
@@ -46,7 +46,7 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
             method: 'gps',
             time: context.now,
             verdict: judgeGps(
-                situation.post,
+                situation.membership,
                 press,
                 isUnverifiable(press, context),
             ),
@@ -60,7 +60,7 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
             press,
             method: 'qr',
             time: context.now,
-            verdict: judgeScan(situation.post, press, context),
+            verdict: judgeScan(situation.membership, press, context),
             ...situation,
         })
     },
@@ -79,7 +79,7 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
         // While it was open, the session covered the later shifts of its run.
         await alertOnShiftsStarting(context, open.membershipId, {
             start: leftAt,
-            end: leftAt + RUN_REACH.after,
+            end: leftAt + BLOCK_LOOKUP.after,
         })
         return reply
     },

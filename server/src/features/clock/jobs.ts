@@ -3,7 +3,7 @@ import { DAY, type Instant } from '@staff/core/time/seoul'
 import { sql } from 'kysely'
 import { MAX } from 'uuid'
 import { precompiled } from '../../db/precompiled'
-import type { TimerJob } from '../../timers'
+import type { TimerJob } from '../../http/services'
 import { alertOnShiftsStarting } from '../attendance/alerts'
 
 const COORDINATES_KEPT_FOR = 90 * DAY

@@ -1,5 +1,5 @@
 // Turns a judged press into a record, and opens or closes its session.
-import { isOverdue, linkedShift } from '@staff/core/attendance/run'
+import { isOverdue, linkedShift } from '@staff/core/attendance/shiftBlock'
 import { sessionState } from '@staff/core/attendance/sessions'
 import { LATE_AFTER } from '@staff/core/attendance/shiftStatus'
 import {
@@ -11,17 +11,17 @@ import type { Press, PressReply } from '@staff/core/contract/clock'
 import type { Instant } from '@staff/core/time/seoul'
 import type { ClockRecordRow } from '../../db/tables/attendance'
 import { flag, newId } from '../../db/values'
-import type { Context } from '../../http/handler'
+import type { Context } from '../../http/context'
 import { alertOnShift } from '../attendance/alerts'
 import {
     insertRecord,
     insertSession,
     updateSession,
     type OpenSessionRow,
-} from '../attendance/rows'
-import { shiftsAround } from '../attendance/timelines'
+} from '../../queries/records'
+import { shiftsAround } from '../../queries/timelines'
 import { notify } from '../inbox/notify'
-import type { Situation } from './post'
+import type { Situation } from './situation'
 
 export interface Attempt extends Situation {
     readonly press: Press
@@ -32,7 +32,7 @@ export interface Attempt extends Situation {
 
 async function saveRecord(
     context: Context,
-    { post, kind, press, method, verdict, time }: Attempt,
+    { membership, kind, press, method, verdict, time }: Attempt,
     sessionId: string | null = null,
     shiftId: string | null = null,
 ): Promise<PressReply> {
@@ -42,8 +42,8 @@ async function saveRecord(
     const place = status === 'rejected' ? { lat: null, lng: null } : press
     const record = {
         id: newId(),
-        storeId: post.storeId,
-        membershipId: post.membershipId,
+        storeId: membership.storeId,
+        membershipId: membership.membershipId,
         sessionId,
         shiftId,
         kind,
@@ -52,7 +52,7 @@ async function saveRecord(
         lat: place.lat,
         lng: place.lng,
         accuracyM: press.accuracyM,
-        distanceM: distanceFrom(post, press),
+        distanceM: distanceFrom(membership, press),
         method,
         platform: press.platform,
         status,
@@ -66,11 +66,11 @@ async function saveRecord(
     await insertRecord(context.db, record)
     if (status === 'flagged') {
         await notify(context, {
-            key: `flag:${post.membershipId}:${context.today}`,
+            key: `flag:${membership.membershipId}:${context.today}`,
             kind: 'recordFlagged',
-            userId: post.ownerId,
-            storeId: post.storeId,
-            params: { name: post.name },
+            userId: membership.ownerId,
+            storeId: membership.storeId,
+            params: { name: membership.name },
             opens: 'ownerHome',
         })
     }
@@ -81,15 +81,15 @@ async function clockIn(
     context: Context,
     attempt: Attempt,
 ): Promise<PressReply> {
-    const { post, time } = attempt
-    const shifts = await shiftsAround(context.db, post.membershipId, time)
+    const { membership, time } = attempt
+    const shifts = await shiftsAround(context.db, membership.membershipId, time)
     const shift = linkedShift(time, shifts)
     const sessionId = newId()
     const reply = await saveRecord(context, attempt, sessionId, shift?.id)
     await insertSession(context.db, {
         id: sessionId,
-        storeId: post.storeId,
-        membershipId: post.membershipId,
+        storeId: membership.storeId,
+        membershipId: membership.membershipId,
         userId: context.caller.id,
         inRecordId: reply.recordId,
         outRecordId: null,

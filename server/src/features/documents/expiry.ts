@@ -1,6 +1,6 @@
 import type { Day } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
-import type { DocumentRow } from '../../db/tables/office'
+import type { DocumentRow } from '../../db/tables/documents'
 
 export const hasExpired = (
     { expiresOn }: Pick<DocumentRow, 'expiresOn'>,

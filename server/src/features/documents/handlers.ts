@@ -4,11 +4,11 @@ import {
     type StaffDocument,
 } from '@staff/core/contract/documents'
 import type { Db } from '../../db/database'
-import type { DocumentRow } from '../../db/tables/office'
+import type { DocumentRow } from '../../db/tables/documents'
 import { flag, newId } from '../../db/values'
-import type { Context, Handlers } from '../../http/handler'
+import type { Context, Handlers } from '../../http/context'
 import { notFound, Refusal } from '../../http/refusal'
-import { activatedMember } from '../staff/members'
+import { activatedMember } from '../../queries/members'
 import { hasExpired } from './expiry'
 import { identifyFile } from './identify'
 

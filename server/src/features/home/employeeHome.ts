@@ -1,13 +1,13 @@
-import { overdueAt, scheduledEnd } from '@staff/core/attendance/run'
+import { overdueAt, scheduledEnd } from '@staff/core/attendance/shiftBlock'
 import { attendanceAt } from '@staff/core/attendance/shiftStatus'
 import type { EmployeeHome, OpenSession } from '@staff/core/contract/home'
 import { stateOn } from '@staff/core/staff/employment'
+import { byStart } from '@staff/core/time/interval'
 import { addDays, DAY, startOfDay, startOfWeek } from '@staff/core/time/seoul'
-import { byStart } from '@staff/core/pay/workedTime'
 import { precompiled } from '../../db/precompiled'
-import type { Context } from '../../http/handler'
-import { openSessionOf } from '../attendance/rows'
-import { shiftsAround, timelinesDuring } from '../attendance/timelines'
+import type { Context } from '../../http/context'
+import { openSessionOf } from '../../queries/records'
+import { shiftsAround, timelinesDuring } from '../../queries/timelines'
 
 const findMemberships = precompiled((db, args: { userId: string }) =>
     db

@@ -1,5 +1,5 @@
 import type { homeRoutes } from '@staff/core/contract/home'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { employeeHome } from './employeeHome'
 import { ownerHome } from './ownerHome'
 

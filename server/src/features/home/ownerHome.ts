@@ -5,11 +5,11 @@ import { DAY } from '@staff/core/time/seoul'
 import { sql } from 'kysely'
 import type { Db } from '../../db/database'
 import type { MembershipRow } from '../../db/tables/staff'
-import type { Context } from '../../http/handler'
+import type { Context } from '../../http/context'
 import { reviewQueue } from '../attendance/review'
-import { timelinesDuring } from '../attendance/timelines'
-import { membersOf } from '../staff/members'
-import { ownedStores } from '../stores/stores'
+import { timelinesDuring } from '../../queries/timelines'
+import { membersOf } from '../../queries/members'
+import { ownedStores } from '../../queries/stores'
 
 const REQUESTS_SHOWN = 3
 

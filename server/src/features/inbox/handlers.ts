@@ -11,7 +11,7 @@ import { MAX } from 'uuid'
 import type { Db } from '../../db/database'
 import { precompiled } from '../../db/precompiled'
 import type { NoticeRow } from '../../db/tables/accounts'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import type { NoticeKind } from './notify'
 
 const newestFirst = (db: Db, userId: string) =>

@@ -4,7 +4,7 @@ import type { Params } from '@staff/core/i18n/translator'
 import { precompiled } from '../../db/precompiled'
 import type { NoticeRow } from '../../db/tables/accounts'
 import { newId } from '../../db/values'
-import type { Moment } from '../../http/handler'
+import type { TxContext } from '../../http/context'
 
 export type NoticeKind = keyof SharedWords['notices']
 
@@ -56,7 +56,7 @@ const insertNotice = precompiled(
  * Every push passes through here: a sender for `users.pushToken` would follow the notices table.
  */
 export async function notify(
-    { db, now }: Moment,
+    { db, now }: TxContext,
     notice: NewNotice,
 ): Promise<void> {
     const id = newId()
@@ -75,6 +75,6 @@ const findKey = precompiled((db, args: { key: string }) =>
 )
 
 export const wasNotified = async (
-    { db }: Moment,
+    { db }: TxContext,
     key: string,
 ): Promise<boolean> => (await findKey(db, { key })).length > 0

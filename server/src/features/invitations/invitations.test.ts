@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals'
 import { openStore } from '../../harness/setUp'
-import { createApp } from '../../http/app'
+import { createApp } from '../../api/app'
 import { readSettings } from '../../settings'
 import { TEST_START } from '../../test/samples/sample'
 import { testServer, testStore } from '../../test/testServer'

@@ -5,9 +5,9 @@ import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { languageOf } from '../../http/errors'
 import { Refusal } from '../../http/refusal'
-import type { Services } from '../../services'
+import type { Services } from '../../http/services'
 import type { Settings } from '../../settings'
-import { perMinute, sendErrorPage, sendPage } from '../page'
+import { perMinute, sendErrorPage, sendPage } from '../../http/htmlPage'
 import { storeByInviteCode } from '../staff/joining'
 
 // Room for twenty staff on one Wi-Fi, and far too few to guess one of 31^8 codes.

@@ -3,29 +3,29 @@ import { MAX_OWN_LINES, type Choices } from '@staff/core/contract/payDraft'
 import type { payrollRoutes, StubReview } from '@staff/core/contract/payroll'
 import { ItemisedKind } from '@staff/core/contract/payStatement'
 import { newId } from '../../db/values'
-import type { Handlers, Moment } from '../../http/handler'
+import type { Handlers, TxContext } from '../../http/context'
 import { notFound, Refusal, refuseAtLimit } from '../../http/refusal'
-import { pageOf } from './book'
+import { memberMonthOf } from './payrollMonth'
 import { reviewDraft } from './review'
-import { liveDraftOf, type LiveDraft } from './standing'
+import { liveDraftOf, type LiveDraft } from './stubStatus'
 import { storeDrafts, stubById } from './stubRows'
 
 export async function liveDraftById(
-    moment: Moment,
+    context: TxContext,
     stubId: string,
 ): Promise<LiveDraft> {
-    const row = await stubById(moment.db, stubId)
+    const row = await stubById(context.db, stubId)
     if (row.sentAt !== null) throw new Refusal(409, 'stubAlreadySent')
-    return liveDraftOf(await pageOf(moment, row))
+    return liveDraftOf(await memberMonthOf(context, row))
 }
 
 async function adjust(
-    moment: Moment,
+    context: TxContext,
     stubId: string,
     change: (before: LiveDraft) => Partial<Choices>,
 ): Promise<StubReview> {
-    const before = await liveDraftById(moment, stubId)
-    const after = liveDraftOf(before.page, {
+    const before = await liveDraftById(context, stubId)
+    const after = liveDraftOf(before.memberMonth, {
         ...before.choices,
         ...change(before),
     })
@@ -34,8 +34,8 @@ async function adjust(
         throw new Refusal(409, 'netBelowZero', {
             amount: after.draft.overdrawn,
         })
-    await storeDrafts(moment.db, [after.head])
-    return reviewDraft(moment.db, after)
+    await storeDrafts(context.db, [after.summary])
+    return reviewDraft(context.db, after)
 }
 
 type Adjustment =
@@ -49,7 +49,7 @@ export const adjustingHandlers: Handlers<
     Pick<typeof payrollRoutes, Adjustment>
 > = {
     adjustDraft: ({ stubId, answers = [], ...changes }, context) =>
-        adjust(context, stubId, ({ choices, draft, page }) => {
+        adjust(context, stubId, ({ choices, draft, memberMonth }) => {
             const isCurrent = answers.every((given) =>
                 draft.findings.some(
                     ({ kind, amount }) =>
@@ -57,7 +57,7 @@ export const adjustingHandlers: Handlers<
                 ),
             )
             if (!isCurrent) throw new Refusal(409, 'findingChanged')
-            const { first } = page.month.calendar
+            const { first } = memberMonth.month.calendar
             if (changes.payDate && changes.payDate < first)
                 throw new Refusal(
                     409,
@@ -103,12 +103,12 @@ export const adjustingHandlers: Handlers<
             .select(['membershipId', 'start'])
             .where('id', 'in', shiftIds)
             .execute()
-        return adjust(context, stubId, ({ choices, looseEnds, head }) => {
-            const missed = looseEnds.missed.map(({ start }) => start)
+        return adjust(context, stubId, ({ choices, unresolved, summary }) => {
+            const missed = unresolved.missed.map(({ start }) => start)
             if (
                 !shifts.every(
                     ({ membershipId, start }) =>
-                        membershipId === head.membershipId &&
+                        membershipId === summary.membershipId &&
                         missed.includes(start),
                 )
             )

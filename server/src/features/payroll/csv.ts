@@ -1,11 +1,11 @@
 import type { ListedStub, payrollRoutes } from '@staff/core/contract/payroll'
 import { BaseLineKind } from '@staff/core/contract/payStatement'
 import { translatorFor } from '@staff/core/i18n/translator'
-import { sumOf } from '@staff/core/pay/workedTime'
-import type { Handler } from '../../http/handler'
-import { csvFile } from '../csvFile'
-import { isOwed, openBook } from './book'
-import { newestOf } from './standing'
+import { sumOf } from '@staff/core/utils/lists'
+import type { Handler } from '../../http/context'
+import { csvFile } from '../../http/csvFile'
+import { isOwed, loadPayrollMonth } from './payrollMonth'
+import { newestOf } from './stubStatus'
 
 const BEFORE_LINES = [
     'month',
@@ -37,14 +37,14 @@ export const payrollCsv: Handler<typeof payrollRoutes.payrollCsv> = async (
     context,
 ) => {
     const t = translatorFor(context.language)
-    const rows = (await openBook(context, selection))
+    const rows = (await loadPayrollMonth(context, selection))
         .filter(isOwed)
-        .map((page) => {
-            const stub = newestOf(page).listed
+        .map((memberMonth) => {
+            const stub = newestOf(memberMonth).listed
             return {
                 ...stub,
-                store: page.store.name,
-                staffNumber: page.member.staffNumber,
+                store: memberMonth.store.name,
+                staffNumber: memberMonth.member.staffNumber,
                 state: t(`payroll.csv.states.${stateOf(stub)}`),
                 otherPay:
                     stub.gross -

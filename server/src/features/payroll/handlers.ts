@@ -2,40 +2,42 @@ import {
     MAX_LISTED_STUBS,
     type payrollRoutes,
 } from '@staff/core/contract/payroll'
-import { sumOf } from '@staff/core/pay/workedTime'
-import type { Handlers } from '../../http/handler'
+import { sumOf } from '@staff/core/utils/lists'
+import type { Handlers } from '../../http/context'
 import { adjustingHandlers } from './adjusting'
-import { isOwed, openBook } from './book'
 import { payrollCsv } from './csv'
-import { outlookHandlers } from './outlook'
+import { estimateHandlers } from './estimates'
+import { isOwed, loadPayrollMonth } from './payrollMonth'
 import { frozenStatement, reviewStub } from './review'
 import { sendingHandlers } from './sending'
-import { newestOf } from './standing'
 import {
     differs,
     dropDraft,
-    HEAD_COLUMNS,
     presentStub,
     storeDrafts,
     stubById,
+    SUMMARY_COLUMNS,
 } from './stubRows'
+import { newestOf } from './stubStatus'
 
 export const payrollHandlers: Handlers<typeof payrollRoutes> = {
     ...adjustingHandlers,
     ...sendingHandlers,
-    ...outlookHandlers,
+    ...estimateHandlers,
     payrollCsv,
 
     draftPayroll: async (selection, context) => {
-        const pages = await openBook(context, selection)
-        for (const page of pages)
-            if (page.draft && !isOwed(page))
-                await dropDraft(context.db, page.draft.id)
-        const newest = pages.filter(isOwed).map(newestOf)
+        const memberMonths = await loadPayrollMonth(context, selection)
+        for (const memberMonth of memberMonths)
+            if (memberMonth.draft && !isOwed(memberMonth))
+                await dropDraft(context.db, memberMonth.draft.id)
+        const newest = memberMonths.filter(isOwed).map(newestOf)
         await storeDrafts(
             context.db,
             newest.flatMap(({ live }) =>
-                live && differs(live.page.draft, live.head) ? [live.head] : [],
+                live && differs(live.memberMonth.draft, live.summary)
+                    ? [live.summary]
+                    : [],
             ),
         )
         const stubs = newest.map(({ listed }) => listed)
@@ -61,9 +63,9 @@ export const payrollHandlers: Handlers<typeof payrollRoutes> = {
     },
 
     sentStubs: async ({ membershipId }, { db }) => {
-        const heads = await db
+        const summaries = await db
             .selectFrom('payStubs')
-            .select(HEAD_COLUMNS)
+            .select(SUMMARY_COLUMNS)
             .where('membershipId', '=', membershipId)
             .where('sentAt', 'is not', null)
             .orderBy('month', 'desc')
@@ -71,6 +73,6 @@ export const payrollHandlers: Handlers<typeof payrollRoutes> = {
             .orderBy('id', 'desc')
             .limit(MAX_LISTED_STUBS)
             .execute()
-        return heads.map(presentStub)
+        return summaries.map(presentStub)
     },
 }

@@ -6,17 +6,17 @@ import { notesOn } from '@staff/core/pay/notes'
 import { dayOf } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
 import type { PayStubRow } from '../../db/tables/payroll'
-import type { Moment } from '../../http/handler'
+import type { TxContext } from '../../http/context'
 import { recordsInContext } from '../attendance/review'
-import { publishedShiftsOfMember } from '../schedule/shifts'
-import { pageOf } from './book'
+import { publishedShiftsOfMember } from '../../queries/shifts'
+import { memberMonthOf } from './payrollMonth'
 import {
     listDraft,
     listSent,
     liveDraftOf,
     statementOf,
     type LiveDraft,
-} from './standing'
+} from './stubStatus'
 import { choicesOf } from './stubRows'
 
 export const frozenStatement = (json: string): Statement =>
@@ -26,9 +26,9 @@ export async function reviewDraft(
     db: Db,
     live: LiveDraft,
 ): Promise<StubReview> {
-    const { page, choices, waitsFor } = live
-    const { recordIds, overdue, missed } = live.looseEnds
-    const { month, store, member } = page
+    const { memberMonth, choices, waitsFor } = live
+    const { recordIds, overdue, missed } = live.unresolved
+    const { month, store, member } = memberMonth
     const open = [
         ...overdue,
         ...missed.flatMap(({ pending }) =>
@@ -46,7 +46,7 @@ export async function reviewDraft(
         statement: statementOf(live),
         choices,
         notes: notesOn(month, {
-            today: dayOf(page.now),
+            today: dayOf(memberMonth.now),
             weekStartDay: store.weekStartDay,
             firstDayInApp: dayOf(store.createdAt),
         }),
@@ -66,22 +66,23 @@ export async function reviewDraft(
                 absent: choices.absences.includes(shift.start),
             })),
         staleEarlierStubId: waitsFor.includes('earlierStubOutOfDate')
-            ? (page.before?.stub.id ?? null)
+            ? (memberMonth.before?.stub.id ?? null)
             : null,
         correctionId: null,
-        correctsId: page.sent.at(-1)?.id ?? null,
+        correctsId: memberMonth.sent.at(-1)?.id ?? null,
     }
 }
 
 export async function reviewStub(
-    moment: Moment,
+    context: TxContext,
     row: PayStubRow,
 ): Promise<StubReview> {
-    const page = await pageOf(moment, row)
-    if (row.statement === null) return reviewDraft(moment.db, liveDraftOf(page))
-    const index = page.sent.findIndex(({ id }) => id === row.id)
+    const memberMonth = await memberMonthOf(context, row)
+    if (row.statement === null)
+        return reviewDraft(context.db, liveDraftOf(memberMonth))
+    const index = memberMonth.sent.findIndex(({ id }) => id === row.id)
     return {
-        ...listSent(page, row),
+        ...listSent(memberMonth, row),
         statement: frozenStatement(row.statement),
         choices: choicesOf(row),
         notes: [],
@@ -89,7 +90,8 @@ export async function reviewStub(
         openIns: [],
         missedShifts: [],
         staleEarlierStubId: null,
-        correctionId: (page.sent[index + 1] ?? page.draft)?.id ?? null,
-        correctsId: page.sent[index - 1]?.id ?? null,
+        correctionId:
+            (memberMonth.sent[index + 1] ?? memberMonth.draft)?.id ?? null,
+        correctsId: memberMonth.sent[index - 1]?.id ?? null,
     }
 }

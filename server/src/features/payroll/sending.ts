@@ -3,11 +3,16 @@ import type { Blocker } from '@staff/core/contract/payDraft'
 import type { payrollRoutes, WholeStub } from '@staff/core/contract/payroll'
 import { Statement } from '@staff/core/contract/payStatement'
 import { translatorFor } from '@staff/core/i18n/translator'
-import type { Handlers, Moment } from '../../http/handler'
+import type { Handlers, TxContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { notify } from '../inbox/notify'
 import { liveDraftById } from './adjusting'
-import { isOwed, openBook, pageOf, type Page } from './book'
+import {
+    isOwed,
+    loadPayrollMonth,
+    memberMonthOf,
+    type MemberMonth,
+} from './payrollMonth'
 import { reviewDraft } from './review'
 import {
     driftOf,
@@ -15,33 +20,33 @@ import {
     statementOf,
     versionOf,
     type LiveDraft,
-} from './standing'
+} from './stubStatus'
 import {
     choicesOf,
     dropDraft,
     presentStub,
     storeDrafts,
     stubById,
-    type StubHead,
+    type StubSummary,
 } from './stubRows'
 
 /** Without `seen`, the owner is taken to have seen the draft as it was last stored. */
 function blockersOf(
-    { page, head, waitsFor }: LiveDraft,
+    { memberMonth, summary, waitsFor }: LiveDraft,
     seen?: ReadonlySet<string>,
 ): Blocker[] {
     const isUnchanged = seen
-        ? seen.has(versionOf(head.id, head.result))
-        : head.result === page.draft?.result
+        ? seen.has(versionOf(summary.id, summary.result))
+        : summary.result === memberMonth.draft?.result
     return isUnchanged ? waitsFor : [...waitsFor, 'figuresChanged']
 }
 
-async function send(moment: Moment, live: LiveDraft): Promise<WholeStub> {
-    const { db, now } = moment
-    const { member, sent } = live.page
+async function send(context: TxContext, live: LiveDraft): Promise<WholeStub> {
+    const { db, now } = context
+    const { member, sent } = live.memberMonth
     const corrected = sent.at(-1)
     const statement = Statement.parse(statementOf(live))
-    const head = { ...live.head, sentAt: now }
+    const summary = { ...live.summary, sentAt: now }
     if (corrected)
         await db
             .updateTable('payStubs')
@@ -50,28 +55,28 @@ async function send(moment: Moment, live: LiveDraft): Promise<WholeStub> {
             .execute()
     await db
         .updateTable('payStubs')
-        .set({ ...head, statement: JSON.stringify(statement) })
-        .where('id', '=', head.id)
+        .set({ ...summary, statement: JSON.stringify(statement) })
+        .where('id', '=', summary.id)
         .execute()
-    await notify(moment, {
+    await notify(context, {
         userId: member.userId,
         storeId: member.storeId,
         kind: corrected ? 'stubCorrected' : 'stubSent',
-        params: { month: head.month, payDate: head.payDate },
+        params: { month: summary.month, payDate: summary.payDate },
         opens: 'myStub',
-        subject: head.id,
+        subject: summary.id,
     })
-    return { ...presentStub(head), statement }
+    return { ...presentStub(summary), statement }
 }
 
 async function stubInForce(
-    moment: Moment,
+    context: TxContext,
     stubId: string,
-): Promise<{ stub: StubHead; page: Page }> {
-    const stub = await stubById(moment.db, stubId)
+): Promise<{ stub: StubSummary; memberMonth: MemberMonth }> {
+    const stub = await stubById(context.db, stubId)
     if (stub.sentAt === null) throw new Refusal(409, 'stubNotSent')
     if (stub.supersededAt !== null) throw new Refusal(409, 'stubSuperseded')
-    return { stub, page: await pageOf(moment, stub) }
+    return { stub, memberMonth: await memberMonthOf(context, stub) }
 }
 
 type Sending =
@@ -105,9 +110,9 @@ export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
 
     sendReadyStubs: async ({ versions, ...selection }, context) => {
         const seen = versions && new Set(versions)
-        const drafts = (await openBook(context, selection))
-            .filter((page) => page.draft && isOwed(page))
-            .map((page) => liveDraftOf(page))
+        const drafts = (await loadPayrollMonth(context, selection))
+            .filter((memberMonth) => memberMonth.draft && isOwed(memberMonth))
+            .map((memberMonth) => liveDraftOf(memberMonth))
         const ready = drafts.filter(
             (live) => blockersOf(live, seen).length === 0,
         )
@@ -116,9 +121,12 @@ export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
     },
 
     correctStub: async ({ stubId }, context) => {
-        const { stub, page } = await stubInForce(context, stubId)
-        const live = liveDraftOf(page, choicesOf(page.draft ?? stub))
-        await storeDrafts(context.db, [live.head])
+        const { stub, memberMonth } = await stubInForce(context, stubId)
+        const live = liveDraftOf(
+            memberMonth,
+            choicesOf(memberMonth.draft ?? stub),
+        )
+        await storeDrafts(context.db, [live.summary])
         return reviewDraft(context.db, live)
     },
 
@@ -131,8 +139,8 @@ export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
     },
 
     settleStub: async ({ stubId, version }, context) => {
-        const { stub, page } = await stubInForce(context, stubId)
-        const drift = driftOf(stub, page.month)
+        const { stub, memberMonth } = await stubInForce(context, stubId)
+        const drift = driftOf(stub, memberMonth.month)
         if (!drift) return {}
         if (
             version !== undefined &&

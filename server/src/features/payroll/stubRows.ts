@@ -5,7 +5,7 @@ import type { PayStubRow } from '../../db/tables/payroll'
 import { notFound } from '../../http/refusal'
 
 /** A stub without its statement, which is large and read only one at a time. */
-export type StubHead = Omit<PayStubRow, 'statement'>
+export type StubSummary = Omit<PayStubRow, 'statement'>
 
 const DRAFTED_COLUMNS = [
     'payDate',
@@ -22,7 +22,7 @@ const DRAFTED_COLUMNS = [
     'result',
 ] as const
 
-export const HEAD_COLUMNS = [
+export const SUMMARY_COLUMNS = [
     'id',
     'storeId',
     'membershipId',
@@ -36,12 +36,12 @@ export const HEAD_COLUMNS = [
 
 const ROWS_PER_STATEMENT = 100
 
-export const choicesOf = (head: StubHead): Choices =>
-    Choices.parse(JSON.parse(head.choices))
+export const choicesOf = (summary: StubSummary): Choices =>
+    Choices.parse(JSON.parse(summary.choices))
 
-export const presentStub = (head: StubHead): PayStub => ({
-    ...head,
-    state: head.sentAt === null ? 'draft' : 'sent',
+export const presentStub = (summary: StubSummary): PayStub => ({
+    ...summary,
+    state: summary.sentAt === null ? 'draft' : 'sent',
 })
 
 export async function stubById(db: Db, id: string): Promise<PayStubRow> {
@@ -55,14 +55,14 @@ export async function stubById(db: Db, id: string): Promise<PayStubRow> {
 }
 
 export const differs = (
-    stored: StubHead | undefined,
-    drafted: StubHead,
+    stored: StubSummary | undefined,
+    drafted: StubSummary,
 ): boolean =>
     DRAFTED_COLUMNS.some((column) => stored?.[column] !== drafted[column])
 
 export async function storeDrafts(
     db: Db,
-    drafts: readonly StubHead[],
+    drafts: readonly StubSummary[],
 ): Promise<void> {
     for (let index = 0; index < drafts.length; index += ROWS_PER_STATEMENT) {
         await db

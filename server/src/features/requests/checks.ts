@@ -2,10 +2,10 @@ import { isEmployedOn, stateOn } from '@staff/core/staff/employment'
 import { DAY } from '@staff/core/time/seoul'
 import type { ShiftRow } from '../../db/tables/schedule'
 import type { MembershipRow } from '../../db/tables/staff'
-import type { Context, Moment } from '../../http/handler'
+import type { Context, TxContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { refuseHolder } from '../schedule/changes'
-import { memberById } from '../staff/members'
+import { memberById } from '../../queries/members'
 
 export const SUBSTITUTE_FIELD = 'substituteMembershipId'
 
@@ -30,7 +30,7 @@ export async function activeSubstitute(
 
 /** A shift has a clock-in when a session of its holder overlaps it, or an early in is linked to it. */
 export async function refuseClockedIn(
-    { db, now }: Moment,
+    { db, now }: TxContext,
     shift: ShiftRow,
 ): Promise<void> {
     // Sessions never overlap, so only the last to start before the shift's end can tell.

@@ -3,7 +3,7 @@ import { stateOn } from '@staff/core/staff/employment'
 import type { Db } from '../../db/database'
 import type { RequestRow } from '../../db/tables/schedule'
 import { newId } from '../../db/values'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { notify } from '../inbox/notify'
 import {
@@ -13,10 +13,10 @@ import {
     shiftParams,
     tellOfShift,
 } from '../schedule/changes'
-import { ownedStores, storeById } from '../stores/stores'
+import { ownedStores, storeById } from '../../queries/stores'
 import { activeSubstitute, refuseClockedIn, SUBSTITUTE_FIELD } from './checks'
 import { requestById, requestPage } from './requests'
-import { copyOfShift } from './upkeep'
+import { copyOfShift } from '../schedule/syncRequests'
 
 /** Changes a request that is still pending, so that two decisions at once make one. */
 async function close(

@@ -5,11 +5,11 @@ import type {
 } from '@staff/core/contract/sales'
 import { netSales } from '@staff/core/stores/sales'
 import { firstDayOf, lastDayOf } from '@staff/core/time/seoul'
-import { sumOf } from '@staff/core/pay/workedTime'
-import type { SalesEntryRow } from '../../db/tables/office'
-import type { Handlers } from '../../http/handler'
+import { sumOf } from '@staff/core/utils/lists'
+import type { SalesEntryRow } from '../../db/tables/sales'
+import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { ownedStores } from '../stores/stores'
+import { ownedStores } from '../../queries/stores'
 
 const withNet = (row: SalesEntryRow): SalesEntry => ({
     ...row,

@@ -7,12 +7,12 @@ import type { Db } from '../../db/database'
 import { lock } from '../../db/postgres'
 import type { ShiftRow } from '../../db/tables/schedule'
 import type { MembershipRow } from '../../db/tables/staff'
-import type { Moment } from '../../http/handler'
+import type { TxContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { notify, type NoticeKind } from '../inbox/notify'
-import { cancelPendingRequest, cancelUndoneLeave } from '../requests/upkeep'
-import { memberById } from '../staff/members'
-import { isPublished, shiftById, shiftsOfMember } from './shifts'
+import { cancelPendingRequest, cancelUndoneLeave } from './syncRequests'
+import { memberById } from '../../queries/members'
+import { isPublished, shiftById, shiftsOfMember } from '../../queries/shifts'
 
 export interface HeldShift {
     readonly shift: ShiftRow
@@ -37,13 +37,13 @@ export const shiftParams = ({ name, date, start, end }: ShiftRow): Params => ({
 
 /** Tells a member of a change to their schedule. Nobody hears of a draft. */
 export async function tellOfShift(
-    moment: Moment,
+    context: TxContext,
     { shift, holder }: HeldShift,
     kind: NoticeKind,
     params: Params = {},
 ): Promise<void> {
     if (!isPublished(shift)) return
-    await notify(moment, {
+    await notify(context, {
         userId: holder.userId,
         storeId: shift.storeId,
         kind,
@@ -86,7 +86,7 @@ export async function checkPlacement(
 
 /** Saves a shift's new holder or times. */
 export async function saveShift(
-    { db, now }: Moment,
+    { db, now }: TxContext,
     before: ShiftRow,
     after: ShiftRow,
 ): Promise<ShiftRow> {
@@ -114,21 +114,21 @@ export function refuseHolder(
 
 /** Moves a shift and tells the one who takes it. `field` is the input that chose them. */
 export async function handOver(
-    moment: Moment,
+    context: TxContext,
     shift: ShiftRow,
     taker: MembershipRow,
     field: string,
 ): Promise<ShiftRow> {
-    const { db } = moment
+    const { db } = context
     refuseHolder(shift, taker, field)
     await lock(db, [taker.userId])
     await checkPlacement(db, { shift, holder: taker }, field)
     await cancelPendingRequest(db, shift.id)
-    const moved = await saveShift(moment, shift, {
+    const moved = await saveShift(context, shift, {
         ...shift,
         membershipId: taker.id,
     })
-    await tellOfShift(moment, { shift: moved, holder: taker }, 'shiftGiven')
+    await tellOfShift(context, { shift: moved, holder: taker }, 'shiftGiven')
     return moved
 }
 

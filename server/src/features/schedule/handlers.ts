@@ -2,10 +2,10 @@ import type { scheduleRoutes } from '@staff/core/contract/schedule'
 import { spanOn } from '@staff/core/time/interval'
 import type { ShiftRow } from '../../db/tables/schedule'
 import { newId } from '../../db/values'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { refreshPendingRequest } from '../requests/upkeep'
-import { memberById } from '../staff/members'
+import { refreshPendingRequest } from './syncRequests'
+import { memberById } from '../../queries/members'
 import {
     checkPlacement,
     deleteShift,
@@ -15,7 +15,7 @@ import {
     tellOfShift,
 } from './changes'
 import { scheduleReadHandlers } from './reads'
-import { isPublished, presentShift } from './shifts'
+import { isPublished, presentShift } from '../../queries/shifts'
 import { shiftTypeHandlers } from './shiftTypes'
 import { weekHandlers } from './weeks'
 

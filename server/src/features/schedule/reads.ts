@@ -6,17 +6,17 @@ import {
 import { isEmployedOn, stateOn } from '@staff/core/staff/employment'
 import { addDays, eachDay, startOfWeek, type Day } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
-import type { Context, Handlers } from '../../http/handler'
+import type { Context, Handlers } from '../../http/context'
 import { notFound, Refusal } from '../../http/refusal'
-import { memberById, membersOf } from '../staff/members'
-import { ownedStores, storeById } from '../stores/stores'
+import { memberById, membersOf } from '../../queries/members'
+import { ownedStores, storeById } from '../../queries/stores'
 import {
     isPublished,
     presentShift,
     publishedShiftsOfMember,
     shiftById,
     shiftsOfStore,
-} from './shifts'
+} from '../../queries/shifts'
 
 /** The first and last days of the store's week that holds a day. */
 export async function weekAround(

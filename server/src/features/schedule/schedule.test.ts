@@ -12,7 +12,7 @@ import {
     type Workplace,
 } from '../../harness/setUp'
 import { testStore } from '../../test/testServer'
-import { shiftById } from './shifts'
+import { shiftById } from '../../queries/shifts'
 
 const OPEN = { name: 'Open', start: '09:00', end: '14:00', color: '#3f7fbf' }
 const NIGHT = { name: 'Night', start: '22:00', end: '09:30' }

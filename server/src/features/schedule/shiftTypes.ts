@@ -5,7 +5,7 @@ import {
 import type { Db } from '../../db/database'
 import type { ShiftTypeRow } from '../../db/tables/schedule'
 import { newId } from '../../db/values'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { refuseAtLimit } from '../../http/refusal'
 
 const typesOf = (db: Db, storeId: string): Promise<ShiftTypeRow[]> =>

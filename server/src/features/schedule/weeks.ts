@@ -1,16 +1,16 @@
 // What the owner does to a whole week.
 import type { scheduleRoutes } from '@staff/core/contract/schedule'
 import { obstacleTo } from '@staff/core/schedule/placement'
-import { overlaps } from '@staff/core/time/interval'
+import { overlaps, spanOfDays } from '@staff/core/time/interval'
 import { addDays, DAY } from '@staff/core/time/seoul'
 import type { ShiftRow } from '../../db/tables/schedule'
 import { newId } from '../../db/values'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
+import { membersOf } from '../../queries/members'
+import { shiftsOfStore } from '../../queries/shifts'
 import { notify } from '../inbox/notify'
-import { approvedLeave, cancelUndoneLeave } from '../requests/upkeep'
-import { membersOf } from '../staff/members'
 import { weekAround } from './reads'
-import { shiftsOfStore, spanOfDays } from './shifts'
+import { approvedLeave, cancelUndoneLeave } from './syncRequests'
 
 // Both databases limit the values that one statement can bind.
 const ROWS_PER_INSERT = 500

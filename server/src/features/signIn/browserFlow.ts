@@ -10,12 +10,12 @@ import {
 import { MINUTE } from '@staff/core/time/seoul'
 import type { FastifyInstance } from 'fastify'
 import { z } from 'zod'
-import type { Handler } from '../../http/handler'
+import type { Handler } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { digest, newSecret } from '../../http/signIns'
-import type { Services } from '../../services'
+import type { Services } from '../../http/services'
 import type { Settings } from '../../settings'
-import { perMinute, sendErrorPage } from '../page'
+import { perMinute, sendErrorPage } from '../../http/htmlPage'
 import { apiOf, withProvider } from './providers'
 
 /** Long enough to recover a forgotten password on the way. */

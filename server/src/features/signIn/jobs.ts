@@ -1,5 +1,5 @@
+import type { TimerJob } from '../../http/services'
 import { SIGN_IN_IDLE_LIMIT } from '../../http/signIns'
-import type { TimerJob } from '../../timers'
 import { FLOW_LIFETIME } from './browserFlow'
 import { unlinkDeletedAccounts } from './unlink'
 

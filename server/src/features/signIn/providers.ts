@@ -1,6 +1,6 @@
 import type { Provider } from '@staff/core/contract/account'
 import { translatorFor } from '@staff/core/i18n/translator'
-import type { PublicContext } from '../../http/handler'
+import type { PublicContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import type { Settings } from '../../settings'
 import { kakaoApi } from './kakao'

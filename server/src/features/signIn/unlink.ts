@@ -2,8 +2,8 @@
 import { DAY, HOUR } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
 import type { ProviderLinkRow } from '../../db/tables/signIn'
-import type { Moment } from '../../http/handler'
-import type { Services } from '../../services'
+import type { TxContext } from '../../http/context'
+import type { Services } from '../../http/services'
 import { ProviderFailure } from './providerApi'
 import { findApi } from './providers'
 
@@ -25,7 +25,7 @@ export async function rememberLink(
 }
 
 export async function queueUnlink(
-    { db, now }: Moment,
+    { db, now }: TxContext,
     identity: string,
 ): Promise<void> {
     await db

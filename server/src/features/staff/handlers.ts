@@ -1,11 +1,11 @@
 import type { staffRoutes } from '@staff/core/contract/staff'
 import type { Db } from '../../db/database'
 import type { MembershipRow } from '../../db/tables/staff'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { withExpiredHealthCert } from '../documents/expiry'
 import { notify } from '../inbox/notify'
-import { addPayTerms } from '../terms/history'
+import { addPayTerms } from '../../queries/terms'
 import { checkEmployment, dropShiftsAfter, otherSpells } from './employment'
 import { declineApplicant, joinStore, storeByInviteCode } from './joining'
 import {
@@ -14,7 +14,7 @@ import {
     memberDetail,
     membersOf,
     presentMembership,
-} from './members'
+} from '../../queries/members'
 
 const weekdaysJson = (weekdays: number[]): string =>
     JSON.stringify([...new Set(weekdays)].sort((a, b) => a - b))

@@ -6,10 +6,10 @@ import {
 import type { Db } from '../../db/database'
 import type { MembershipRow, StoreRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
-import type { Handler, Moment } from '../../http/handler'
+import type { Handler, TxContext } from '../../http/context'
 import { Refusal, refuseAtLimit } from '../../http/refusal'
 import { notify } from '../inbox/notify'
-import { memberById, presentMembership } from './members'
+import { memberById, presentMembership } from '../../queries/members'
 
 export async function storeByInviteCode(
     db: Db,
@@ -84,9 +84,13 @@ export const dropApplicant = (db: Db, id: string): Promise<unknown> =>
     db.deleteFrom('memberships').where('id', '=', id).execute()
 
 export async function declineApplicant(
-    moment: Moment,
+    context: TxContext,
     member: MembershipRow,
 ): Promise<void> {
-    await dropApplicant(moment.db, member.id)
-    await notify(moment, { ...member, kind: 'declined', opens: 'employeeHome' })
+    await dropApplicant(context.db, member.id)
+    await notify(context, {
+        ...member,
+        kind: 'declined',
+        opens: 'employeeHome',
+    })
 }

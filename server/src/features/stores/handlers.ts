@@ -6,10 +6,10 @@ import {
 import type { Db } from '../../db/database'
 import type { StoreRow } from '../../db/tables/staff'
 import { flag, newId } from '../../db/values'
-import type { Context, Handlers } from '../../http/handler'
+import type { Context, Handlers } from '../../http/context'
 import { Refusal, refuseAtLimit } from '../../http/refusal'
 import { newInviteCode, newQrSecret } from './secrets'
-import { ownedStores, presentStore, storeById } from './stores'
+import { ownedStores, presentStore, storeById } from '../../queries/stores'
 
 export async function changeStore(
     context: Context,

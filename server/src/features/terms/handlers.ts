@@ -5,9 +5,9 @@ import {
 import type { Day } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
 import { flag } from '../../db/values'
-import type { Handlers } from '../../http/handler'
+import type { Handlers } from '../../http/context'
 import { notFound, Refusal, refuseAtLimit } from '../../http/refusal'
-import { addPayTerms, payTermsOf, storeSizesOf } from './history'
+import { addPayTerms, payTermsOf, storeSizesOf } from '../../queries/terms'
 
 type History = readonly { readonly from: Day }[]
 

@@ -5,8 +5,8 @@ import { text } from '@staff/core/contract/fields'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { z } from 'zod'
 import { notFound, Refusal } from '../../http/refusal'
-import type { Services } from '../../services'
-import { perMinute } from '../page'
+import type { Services } from '../../http/services'
+import { perMinute } from '../../http/htmlPage'
 
 export const ASSETS_PATH = '/updates/assets'
 export const NO_UPDATE = JSON.stringify({ type: 'noUpdateAvailable' })

@@ -1,7 +1,9 @@
 import type { Routes } from '@staff/core/contract/routes'
+import { announcementSamples } from './announcements'
 import { clockSamples } from './clock'
-import { officeSamples } from './office'
+import { documentSamples } from './documents'
 import { payrollSamples } from './payroll'
+import { salesSamples } from './sales'
 import type { Samples } from './sample'
 import { scheduleSamples } from './schedule'
 import { signInSamples } from './signIn'
@@ -14,5 +16,7 @@ export const samples: Samples<Routes> = {
     ...scheduleSamples,
     ...clockSamples,
     ...payrollSamples,
-    ...officeSamples,
+    ...salesSamples,
+    ...announcementSamples,
+    ...documentSamples,
 }

@@ -1,1 +1,1 @@
-export { EditStoreScreen as default } from '@/screens/storeDetails/EditStoreScreen'
+export { EditStoreScreen as default } from '@/screens/store/EditStoreScreen'

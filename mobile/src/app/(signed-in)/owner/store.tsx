@@ -1,1 +1,1 @@
-export { StoreDetailsScreen as default } from '@/screens/storeDetails/StoreDetailsScreen'
+export { StoreDetailsScreen as default } from '@/screens/store/StoreDetailsScreen'

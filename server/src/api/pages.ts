@@ -1,0 +1,18 @@
+import type { FastifyInstance } from 'fastify'
+import type { Services } from '../http/services'
+import { registerAppLinks } from '../features/invitations/appLinks'
+import { registerLandingPage } from '../features/invitations/landingPage'
+import { registerCallbacks } from '../features/signIn/browserFlow'
+import { registerUpdates } from '../features/updates/protocol'
+
+/** What the server answers outside the route table, for browsers and phones' systems. */
+export function registerPages(
+    pages: FastifyInstance,
+    services: Services,
+): Promise<void> {
+    registerCallbacks(pages, services)
+    registerLandingPage(pages, services)
+    registerAppLinks(pages, services.settings)
+    registerUpdates(pages, services)
+    return Promise.resolve()
+}
