@@ -1,25 +1,21 @@
-import type { MyMembership } from '../contract/account'
-import { isEmployedOn } from '../staff/employment'
-import type { Day } from '../time/seoul'
+import { isEmployedOn, type Employment } from '../staff/employment'
+import { DAY, dayOf, type Instant } from '../time/seoul'
+import type { Slot } from '../time/shiftTimes'
 
-interface Leanings {
-    /** The store of the open session. */
-    readonly openAt: string | undefined
-    /** Store ids, the most wanted first. */
-    readonly preferred: readonly (string | undefined)[]
-}
-
-/** The memberships under which someone can clock today, and the one that the button serves. */
-export function postsOf(
-    memberships: readonly MyMembership[],
-    today: Day,
-    { openAt, preferred }: Leanings,
-): { posts: MyMembership[]; post: MyMembership | undefined } {
-    const posts = memberships.filter((each) => isEmployedOn(each, today))
-    // An open session can be closed even after the last day employed.
-    const open = memberships.find(({ storeId }) => storeId === openAt)
-    const [wanted] = preferred.flatMap((id) =>
-        posts.filter(({ storeId }) => storeId === id),
+/** Employment is judged by the work day, so a leaver's last night goes on past midnight. */
+export const mayClockIn = (
+    employment: Employment,
+    slots: readonly Slot[],
+    now: Instant,
+): boolean =>
+    isEmployedOn(employment, dayOf(now)) ||
+    slots.some(
+        (slot) =>
+            slot.start <= now &&
+            now < slot.end &&
+            isEmployedOn(employment, slot.date),
     )
-    return { posts, post: open ?? wanted ?? posts[0] }
-}
+
+/** Whether `mayClockIn` depends on the shifts: only on the day after the last. */
+export const leftYesterday = ({ leftAt }: Employment, now: Instant): boolean =>
+    leftAt === dayOf(now - DAY)

@@ -1,11 +1,17 @@
 // One member's lines of the attendance log. The minutes are payroll's own.
-import type { LogEntry } from '../contract/attendance'
+import type {
+    DayTotals,
+    LogDay,
+    LogEntry,
+    ShiftStatus,
+} from '../contract/attendance'
 import type { Shift } from '../contract/schedule'
-import { measureSessions } from './workedTime'
+import type { Grace } from '../contract/terms'
 import { dayOf, type Day, type Instant } from '../time/seoul'
-import { isOverdue, blockOf } from './shiftBlock'
 import type { WorkSession } from './sessions'
+import { blockOf, isOverdue } from './shiftBlock'
 import { attendanceAt, type Attendance, type Timeline } from './shiftStatus'
+import { measureSessions, type PaidSession } from './workedTime'
 
 export interface SessionLine<Session> extends Pick<
     LogEntry,
@@ -20,8 +26,11 @@ export interface LogLines<Session> {
     readonly shifts: (Attendance & { readonly shift: Shift })[]
 }
 
-export function logLines<Session extends WorkSession>(
+export function logLines<
+    Session extends WorkSession & Omit<PaidSession, 'end'>,
+>(
     timeline: Timeline<Shift, Session>,
+    graces: readonly Grace[],
     now: Instant,
 ): LogLines<Session> {
     const shifts = timeline.shifts.map((shift) => ({
@@ -30,11 +39,19 @@ export function logLines<Session extends WorkSession>(
     }))
     const paid = timeline.sessions.flatMap((source) =>
         source.state === 'paid' && source.end !== null
-            ? [{ source, start: source.start, end: source.end }]
+            ? [
+                  {
+                      source,
+                      start: source.start,
+                      end: source.end,
+                      startStatedBy: source.startStatedBy,
+                      endStatedBy: source.endStatedBy,
+                  },
+              ]
             : [],
     )
     const measures = new Map(
-        measureSessions(paid, timeline.shifts).map((measure) => [
+        measureSessions(paid, timeline.slots, graces).map((measure) => [
             measure.session.source,
             measure,
         ]),
@@ -42,19 +59,40 @@ export function logLines<Session extends WorkSession>(
     const sessions = timeline.sessions.map((session) => {
         const { start, end, state } = session
         const measure = measures.get(session)
-        const [shift] = blockOf({ start, end: end ?? now }, timeline.shifts)
+        const block = blockOf({ start, end: end ?? now }, timeline.slots)
+        const shift = timeline.shifts.find((each) => block.includes(each))
         const lateShift = shifts.find(
             ({ status, arrival }) => status === 'late' && arrival === start,
         )
         return {
             session,
-            date: measure?.day ?? shift?.date ?? dayOf(start),
+            date: measure?.day ?? block[0]?.date ?? dayOf(start),
             shift: shift ?? null,
-            overdue: state === 'open' && isOverdue(start, timeline.shifts, now),
+            overdue: state === 'open' && isOverdue(start, timeline.slots, now),
             lateMin: lateShift?.lateMin ?? 0,
             workedMin: measure?.workedMin ?? 0,
             breakMin: measure?.breakMin ?? 0,
         }
     })
     return { sessions, shifts }
+}
+
+export function totalsOf({
+    date,
+    workedMin,
+    entries,
+    shifts,
+}: LogDay): DayTotals {
+    const count = (status: ShiftStatus): number =>
+        shifts.filter((shift) => shift.status === status).length
+    return {
+        date,
+        workedMin,
+        sessions: entries.filter(({ state }) => state !== null).length,
+        late: count('late'),
+        absent: count('absent'),
+        flagged: entries
+            .flatMap((entry) => [entry.in, entry.out])
+            .filter((record) => record?.status === 'flagged').length,
+    }
 }

@@ -1,8 +1,9 @@
 import type { RosterEntry } from '../contract/home'
 import type { Shift } from '../contract/schedule'
+import type { Interval } from '../time/interval'
 import { dayOf, MINUTE, type Instant } from '../time/seoul'
-import { isOverdue, linkedShift, blockOf } from './shiftBlock'
 import type { WorkSession } from './sessions'
+import { blockOf, isOverdue, linkedShift } from './shiftBlock'
 import { attendanceAt, sessionsCovering, type Timeline } from './shiftStatus'
 
 export type RosterLine = Omit<RosterEntry, 'membershipId' | 'storeId' | 'name'>
@@ -17,6 +18,9 @@ const shiftReached = (
         .filter((shift) => shift.start <= now)
         .pop() ?? linkedShift(open.start, shifts)
 
+export const minutesOverdue = (shift: Interval, now: Instant): number =>
+    Math.max(0, Math.floor((now - shift.start) / MINUTE))
+
 function shiftLine(
     shift: Shift,
     timeline: Timeline<Shift>,
@@ -29,8 +33,12 @@ function shiftLine(
         return { ...line, state: status === 'late' ? 'late' : 'working' }
     if (status === 'absent') return { ...line, state: 'absent' }
     if (status === 'pending') {
-        const waited = Math.max(0, Math.floor((now - shift.start) / MINUTE))
-        return { ...line, state: 'notStarted', arrival: null, lateMin: waited }
+        return {
+            ...line,
+            state: 'notStarted',
+            arrival: null,
+            lateMin: minutesOverdue(shift, now),
+        }
     }
     const leftAt = sessionsCovering(shift, timeline).at(-1)?.end ?? null
     return { ...line, state: 'done', leftAt }
@@ -45,7 +53,8 @@ export function rosterLines(
     const today = dayOf(now)
     const open = sessions.find((session) => session.state === 'open')
     const current = open && shiftReached(open, shifts, now)
-    const overlong = open !== undefined && isOverdue(open.start, shifts, now)
+    const overlong =
+        open !== undefined && isOverdue(open.start, timeline.slots, now)
 
     const scheduled = shifts
         .filter(
@@ -75,4 +84,18 @@ export function rosterLines(
             overlong: overlong && session === open,
         }))
     return [...scheduled, ...unscheduled]
+}
+
+/** Someone who forgot to clock out is not at work. Someone who came late counts as late all day. */
+export function rosterCounts(
+    roster: readonly RosterLine[],
+): Record<'working' | 'late' | 'absent', number> {
+    const arrived = roster.filter(
+        ({ arrival, overlong }) => arrival !== null && !overlong,
+    )
+    return {
+        working: arrived.filter(({ state }) => state !== 'done').length,
+        late: arrived.filter(({ lateMin }) => lateMin > 0).length,
+        absent: roster.filter(({ state }) => state === 'absent').length,
+    }
 }

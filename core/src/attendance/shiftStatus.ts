@@ -1,8 +1,9 @@
 import type { ShiftStatus } from '../contract/attendance'
-import { overlaps, type Interval } from '../time/interval'
+import type { Interval } from '../time/interval'
 import { MINUTE, type Instant } from '../time/seoul'
-import { countsFor } from './shiftBlock'
-import { isAccepted, spanOf, type WorkSession } from './sessions'
+import type { Slot } from '../time/shiftTimes'
+import type { WorkSession } from './sessions'
+import { blockOf, countsFor, overdueAt } from './shiftBlock'
 
 export const LATE_AFTER = 5 * MINUTE
 export const ABSENT_AFTER = 30 * MINUTE
@@ -13,20 +14,44 @@ export interface Timeline<
     Session extends WorkSession = WorkSession,
 > {
     readonly shifts: readonly Shift[]
+    /** The shifts with the agreed days that stand in for one. */
+    readonly slots: readonly Slot[]
     readonly sessions: readonly Session[]
 }
 
-/** Until its out is accepted a session covers nothing after its run, so a forgotten one hides no absence. */
 export const sessionsCovering = <Session extends WorkSession>(
     shift: Interval,
-    { shifts, sessions }: Timeline<Interval, Session>,
-): Session[] =>
-    sessions.filter(
+    { slots, sessions }: Timeline<Interval, Session>,
+): Session[] => sessions.filter((session) => countsFor(session, shift, slots))
+
+/** A later shift of an open session's block has no clock-in until it begins. */
+export const isClockedInFor = (
+    shift: Interval,
+    timeline: Timeline,
+    now: Instant,
+): boolean =>
+    sessionsCovering(shift, timeline).some(
         (session) =>
-            session.state !== 'void' &&
-            overlaps(spanOf(session), shift) &&
-            (isAccepted(session.outStatus) ||
-                countsFor(session, shift, shifts)),
+            shift.start <= now ||
+            blockOf(session, timeline.slots)[0]?.start === shift.start,
+    )
+
+/** The next instant at which a status changes with nobody doing anything. */
+export const nextChangeOf = (
+    { shifts, slots, sessions }: Timeline,
+    now: Instant,
+): Instant =>
+    Math.min(
+        ...[
+            ...shifts.flatMap(({ start, end }) => [
+                start,
+                start + ABSENT_AFTER,
+                end,
+            ]),
+            ...sessions.flatMap(({ start, state }) =>
+                state === 'open' ? overdueAt(start, slots) + 1 : [],
+            ),
+        ].filter((instant) => instant > now),
     )
 
 export interface Attendance {

@@ -14,11 +14,15 @@ export interface Fence extends Point {
     readonly radiusM: number
 }
 
-export type Reading = Omit<Press, 'platform'>
+export type Reading = Omit<Press, 'platform' | 'phone'>
 
 export type Verdict =
     | { readonly status: 'accepted'; readonly mark?: Mark }
-    | { readonly status: 'flagged'; readonly reason: FlagReason }
+    | {
+          readonly status: 'flagged'
+          readonly reason: FlagReason
+          readonly mark?: Mark
+      }
     | { readonly status: 'rejected'; readonly reason: RejectReason }
 
 export const flagged = (reason: FlagReason): Verdict => ({
@@ -51,6 +55,14 @@ export function distanceFrom(
 const isPoor = ({ accuracyM }: Reading): boolean =>
     accuracyM === null || accuracyM > WORST_GOOD_ACCURACY_M
 
+/** However poor a reading is, the store may lie beyond all that it allows. */
+const rulesStoreOut = (fence: Fence, reading: Reading): boolean =>
+    (distanceFrom(fence, reading) ?? 0) >
+    fence.radiusM + (reading.accuracyM ?? Infinity)
+
+const isWithheld = ({ lat, withheld }: Reading): boolean =>
+    lat === null && withheld === true
+
 /** `unverifiable`: the reading comes from where a fake cannot be detected. */
 export function judgeGps(
     fence: Fence,
@@ -59,32 +71,62 @@ export function judgeGps(
 ): Verdict {
     if (reading.mock) return flagged('mock_location')
     const distance = distanceFrom(fence, reading)
-    if (distance === null) return flagged('no_fix')
-    if (distance > fence.radiusM + (reading.accuracyM ?? Infinity))
-        return rejected('outside')
+    if (distance === null)
+        return flagged(isWithheld(reading) ? 'location_withheld' : 'no_fix')
+    if (rulesStoreOut(fence, reading)) return rejected('outside')
     if (isPoor(reading)) return flagged('low_accuracy')
     if (distance > fence.radiusM) return rejected('outside')
     return { status: 'accepted', mark: unverifiable ? 'browser' : undefined }
 }
 
-/** A poster can be photographed, so a good reading overrules it, and the lack of one is marked. */
+/** A poster can be photographed, so a reading overrules it, and the lack of a good one is marked. */
 export function judgePoster(
     fence: Fence,
     reading: Reading,
     unverifiable: boolean,
 ): Verdict {
-    const isUnconfirmed = reading.lat === null || isPoor(reading)
-    return isUnconfirmed && !reading.mock
-        ? { status: 'accepted', mark: 'poster_unconfirmed' }
-        : judgeGps(fence, reading, unverifiable)
+    const verdict = judgeGps(fence, reading, unverifiable)
+    if (verdict.status !== 'flagged' || reading.mock) return verdict
+    return {
+        status: 'accepted',
+        mark: isWithheld(reading) ? 'location_withheld' : 'poster_unconfirmed',
+    }
+}
+
+/** A live code counts anywhere. One that was passed on by video call shows by its mark. */
+export function judgeLive(fence: Fence, reading: Reading): Verdict {
+    if (rulesStoreOut(fence, reading))
+        return { status: 'accepted', mark: 'live_far' }
+    return {
+        status: 'accepted',
+        mark: isWithheld(reading) ? 'location_withheld' : undefined,
+    }
+}
+
+/** `shared`: a present colleague pressed with it first. `new`: the worker has pressed with another, and not with this one. */
+export type PhoneStanding = 'usual' | 'new' | 'shared'
+
+/** A refusal comes first, then a faked location, then the shared phone. A new phone outranks the other marks. */
+export function withPhone(verdict: Verdict, phone: PhoneStanding): Verdict {
+    if (verdict.status === 'rejected' || phone === 'usual') return verdict
+    if (phone === 'new') return { ...verdict, mark: 'new_phone' }
+    return verdict.status === 'flagged' && verdict.reason === 'mock_location'
+        ? verdict
+        : flagged('shared_phone')
 }
 
 /** A flag or a rejection for the location comes before any other reason. */
 export const orFlagged = (verdict: Verdict, reason: FlagReason): Verdict =>
-    verdict.status === 'accepted' ? flagged(reason) : verdict
+    verdict.status === 'accepted'
+        ? {
+              status: 'flagged',
+              reason,
+              mark: verdict.mark === 'new_phone' ? verdict.mark : undefined,
+          }
+        : verdict
 
 /** Why a record was flagged, rejected or marked. */
 export const causeOf = (
-    record: ClockRecord,
+    record: Pick<ClockRecord, 'flagReason' | 'rejectReason' | 'mark'>,
 ): FlagReason | RejectReason | Mark | null =>
     record.flagReason ?? record.rejectReason ?? record.mark

@@ -1,8 +1,9 @@
 import { z } from 'zod'
-import { Id, clearable, Phone, text } from './fields'
+import { clearable, Id, nameField, Phone, text } from './fields'
 import { Done, type RouteTable } from './route'
 import { MembershipState } from './staff'
 import { Store } from './stores'
+import { AgreedDay } from './terms'
 
 export const Provider = z.enum(['kakao', 'naver'])
 export type Provider = z.infer<typeof Provider>
@@ -24,6 +25,7 @@ export const MyMembership = z.object({
     joinedAt: z.string().nullable(),
     leftAt: z.string().nullable(),
     fixedWeekdays: z.array(z.number()),
+    agreedWeek: z.array(AgreedDay),
     weekStartDay: z.number(),
     qrEnabled: z.boolean(),
 })
@@ -34,11 +36,13 @@ export const Me = z.object({
     /** The stores that the user owns. */
     stores: z.array(Store),
     memberships: z.array(MyMembership),
+    /** Oldest first, with those that the operator added. */
+    minimumWages: z.array(z.object({ from: z.string(), value: z.number() })),
 })
 export type Me = z.infer<typeof Me>
 
 export const ProfileInput = z.object({
-    displayName: text(40).optional(),
+    displayName: nameField(40).optional(),
     phone: clearable(Phone).optional(),
     pushToken: clearable(text(500)).optional(),
 })
@@ -57,12 +61,15 @@ export const accountRoutes = {
         access: 'signedIn',
         summary: 'Change the name, phone or push token',
         input: ProfileInput,
+        perMinute: 30,
+        changes: null,
         reply: User,
     },
     deleteAccount: {
         method: 'DELETE',
         path: '/me',
         access: 'signedIn',
+        perMinute: 10,
         summary: 'Remove the sign-in and personal data; labour records stay',
         reply: Done,
     },

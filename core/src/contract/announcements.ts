@@ -4,7 +4,14 @@ import { Done, type RouteTable } from './route'
 
 export const ANNOUNCEMENT_PAGE = 20
 
-export const AnnouncementInput = z.object({ title: text(60), body: text(2000) })
+export const MAX_ANNOUNCEMENT_LENGTH = { title: 60, body: 2000 }
+/** At all the stores of one owner, in 24 hours. */
+export const MAX_ANNOUNCEMENTS_A_DAY = 200
+
+export const AnnouncementInput = z.object({
+    title: text(MAX_ANNOUNCEMENT_LENGTH.title),
+    body: text(MAX_ANNOUNCEMENT_LENGTH.body),
+})
 
 export const Announcement = z.object({
     id: Id,
@@ -33,6 +40,7 @@ export const announcementRoutes = {
         access: 'owner',
         summary: 'Post an announcement, and push it to every active member',
         input: AnnouncementInput,
+        perMinute: 30,
         reply: Announcement,
     },
     deleteAnnouncement: {

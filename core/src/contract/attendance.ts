@@ -75,12 +75,16 @@ export const RecordInContext = ClockRecord.extend({
     partner: ClockRecord.nullable(),
     /** Whether "Accept all" covers it. */
     poorReception: z.boolean(),
+    /** For a shared phone: the colleague who pressed with it first. */
+    sharedWith: z.string().nullable(),
+    /** This person's records with the same cause in the 30 days up to this one, itself included. */
+    sameCauseCount: z.number(),
 })
 export type RecordInContext = z.infer<typeof RecordInContext>
 
 export const RecordChange = z.object({
     id: Id,
-    action: z.enum(['added', 'edited', 'accepted', 'rejected']),
+    action: z.enum(['added', 'edited', 'accepted', 'rejected', 'undone']),
     byName: z.string(),
     at: z.number(),
     fromTime: z.number().nullable(),
@@ -121,6 +125,16 @@ export const LogDay = z.object({
 })
 export type LogDay = z.infer<typeof LogDay>
 
+export const DayTotals = z.object({
+    date: z.string(),
+    workedMin: z.number(),
+    sessions: z.number(),
+    late: z.number(),
+    absent: z.number(),
+    flagged: z.number(),
+})
+export type DayTotals = z.infer<typeof DayTotals>
+
 const Period = z
     .object({ from: DayField, to: DayField })
     .refine(({ from, to }) => from <= to, problem('endBeforeStart', 'to'))
@@ -144,14 +158,25 @@ export const attendanceRoutes = {
         path: '/attendance',
         access: 'owner',
         summary: "The work of a member, a store or all the caller's stores",
+        heavy: true,
         input: LogFilter,
         reply: z.array(LogDay),
+    },
+    attendanceTotals: {
+        method: 'GET',
+        path: '/attendance/totals',
+        access: 'owner',
+        heavy: true,
+        summary: 'The attendance log, summed by day',
+        input: LogFilter,
+        reply: z.array(DayTotals),
     },
     attendanceCsv: {
         method: 'GET',
         path: '/attendance/csv',
         access: 'owner',
         summary: 'The attendance log, for a spreadsheet',
+        heavy: true,
         input: LogFilter,
         reply: FileReply,
     },
@@ -162,6 +187,14 @@ export const attendanceRoutes = {
         summary: "A worker's own attendance log",
         input: Period,
         reply: z.array(LogDay),
+    },
+    myAttendanceCsv: {
+        method: 'GET',
+        path: '/members/:membershipId/attendance/csv',
+        access: 'self',
+        summary: "A worker's own attendance log, for a spreadsheet",
+        input: Period,
+        reply: FileReply,
     },
     clockRecord: {
         method: 'GET',
@@ -175,6 +208,10 @@ export const attendanceRoutes = {
         path: '/records/:recordId/accept',
         access: 'owner',
         summary: 'Accept a record, or clear its mark',
+        input: z.object({
+            /** For a shared phone: this worker may use it from now on. */
+            allowPhone: z.boolean().optional(),
+        }),
         reply: Done,
     },
     rejectRecord: {
@@ -183,6 +220,14 @@ export const attendanceRoutes = {
         access: 'owner',
         summary: 'Reject a record; one that was never flagged takes a reason',
         input: z.object({ reason: orBlank(Reason) }),
+        reply: Done,
+    },
+    undoDecision: {
+        method: 'POST',
+        path: '/records/:recordId/undo',
+        access: 'owner',
+        summary:
+            'Take back the last change to a record, if it was to accept or reject it',
         reply: Done,
     },
     editRecord: {
@@ -226,7 +271,8 @@ export const attendanceRoutes = {
         method: 'POST',
         path: '/records/clear-marks',
         access: 'owner',
-        summary: 'Note that marked records have been seen',
+        summary:
+            'Clear those of the marks that are only for poor reception or a browser',
         input: RecordIds,
         reply: Done,
     },

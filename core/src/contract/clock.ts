@@ -15,6 +15,8 @@ export const FlagReason = z.enum([
     'no_clock_in',
     'forgot_clock_out',
     'overlong',
+    'shared_phone',
+    'location_withheld',
 ])
 export type FlagReason = z.infer<typeof FlagReason>
 
@@ -26,8 +28,17 @@ export const RejectReason = z.enum([
 ])
 export type RejectReason = z.infer<typeof RejectReason>
 
-export const Mark = z.enum(['poster_unconfirmed', 'browser'])
+export const Mark = z.enum([
+    'poster_unconfirmed',
+    'browser',
+    'new_phone',
+    'live_far',
+    'location_withheld',
+])
 export type Mark = z.infer<typeof Mark>
+
+/** Of one member, in 24 hours: presses that opened and closed no work. Each is kept for the owner. */
+export const MAX_STRAY_PRESSES_A_DAY = 100
 
 const orNull = <Field extends z.ZodType>(field: Field) =>
     field.nullable().default(null)
@@ -39,6 +50,10 @@ const Press = z
         accuracyM: orNull(z.number().min(0)),
         mock: orNull(z.boolean()),
         platform: orNull(ClockPlatform),
+        /** The worker did not let the app read the location. */
+        withheld: z.boolean().optional(),
+        /** Made at random when the app was installed. Only its hash is stored. */
+        phone: text(100).nullish(),
     })
     .refine(
         ({ lat, lng }) => lat !== null || lng === null,
@@ -68,6 +83,7 @@ export const clockRoutes = {
         method: 'POST',
         path: '/clock',
         access: 'self',
+        perMinute: 120,
         summary: 'Clock in or out with a location reading',
         input: Press.safeExtend({
             kind: ClockKind,
@@ -116,7 +132,9 @@ export const clockRoutes = {
         method: 'PUT',
         path: '/stores/:storeId/qr',
         access: 'owner',
-        summary: 'Turn QR on, or off, which ends both codes for good',
+        changes: 'store',
+        summary:
+            'Turn QR on, or off, which ends both codes and every display for good',
         input: z.object({ enabled: z.boolean() }),
         reply: Done,
     },
@@ -124,6 +142,7 @@ export const clockRoutes = {
         method: 'POST',
         path: '/stores/:storeId/qr/regenerate',
         access: 'owner',
+        changes: 'store',
         summary: 'End both codes and make new ones',
         reply: Done,
     },

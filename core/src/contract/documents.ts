@@ -5,6 +5,10 @@ import { Done, FileReply, type RouteTable } from './route'
 export const MAX_DOCUMENT_MB = 10
 export const MAX_DOCUMENT_BYTES = MAX_DOCUMENT_MB * 1024 * 1024
 export const MAX_DOCUMENTS_PER_MEMBER = 20
+/** What one person can upload in 24 hours. */
+export const MAX_UPLOAD_MB_A_DAY = 200
+/** What all the stores of one owner can keep. */
+export const MAX_DOCUMENT_MB_PER_OWNER = 5000
 
 export const DocumentType = z.enum(['contract', 'health_cert', 'other'])
 export type DocumentType = z.infer<typeof DocumentType>
@@ -25,8 +29,11 @@ export const StaffDocument = z.object({
     size: z.number(),
     expiresOn: z.string().nullable(),
     expired: z.boolean(),
+    /** An expired health certificate whose renewal is on file. */
+    renewed: z.boolean(),
+    filedByOwner: z.boolean(),
     uploadedAt: z.number(),
-    /** Whether the caller may delete it: an employee cannot delete what the owner filed. */
+    /** Whether the caller may delete it. */
     deletable: z.boolean(),
 })
 export type StaffDocument = z.infer<typeof StaffDocument>

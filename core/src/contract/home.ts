@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { RecordInContext, ShiftStatus, Whose } from './attendance'
+import { CorrectionRequest } from './correctionRequests'
 import { Id } from './fields'
 import { RequestType } from './requests'
 import type { RouteTable } from './route'
@@ -27,7 +28,7 @@ export const RosterEntry = Whose.extend({
 })
 export type RosterEntry = z.infer<typeof RosterEntry>
 
-/** The oldest records that wait, and how many wait in all. */
+/** The oldest records that wait, those that need a look of their own first, and how many wait in all. */
 const ReviewQueue = z.object({
     records: z.array(RecordInContext),
     total: z.number(),
@@ -35,6 +36,17 @@ const ReviewQueue = z.object({
 
 export const OwnerHome = z.object({
     roster: z.array(RosterEntry),
+    /** When the roster next changes with nobody doing anything. */
+    staleAt: z.number(),
+    correctionRequests: z.array(CorrectionRequest),
+    belowMinimum: z.array(
+        z.object({
+            storeId: Id,
+            year: z.number(),
+            minimum: z.number(),
+            names: z.array(z.string()),
+        }),
+    ),
     flagged: ReviewQueue,
     marked: ReviewQueue,
     requests: z.object({
@@ -57,17 +69,28 @@ export type OwnerHome = z.infer<typeof OwnerHome>
 
 export const OpenSession = z.object({
     storeId: Id,
+    inRecordId: Id,
     start: z.number(),
     flagged: z.boolean(),
     scheduledEnd: z.number().nullable(),
     /** After this, Home asks when they left. */
     overdueAt: z.number(),
+    /** From then on a press more likely means a new arrival than a clock-out. */
+    newArrivalFrom: z.number(),
 })
 export type OpenSession = z.infer<typeof OpenSession>
 
 export const EmployeeHome = z.object({
     openSession: OpenSession.nullable(),
-    /** The shift under way or next to come, at any store. */
+    /** The memberships under which the caller can clock in now. */
+    clockableIds: z.array(Id),
+    /** The clock-out of the last work of the past day. */
+    lastOut: z
+        .object({ recordId: Id, storeId: Id, time: z.number() })
+        .nullable(),
+    /** When this next changes with nobody doing anything. */
+    staleAt: z.number(),
+    /** The shift under way or next to come. */
     nextShift: Shift.nullable(),
     week: z.array(z.object({ shift: Shift, status: ShiftStatus })),
     announcement: z
@@ -93,8 +116,10 @@ export const homeRoutes = {
     employeeHome: {
         method: 'GET',
         path: '/home/employee',
-        access: 'signedIn',
-        summary: "The caller's open session, week and latest announcement",
+        access: 'self',
+        summary:
+            "The caller's open session and week, and the next shift and latest announcement at one store or any",
+        input: z.object({ storeId: Id.optional() }),
         reply: EmployeeHome,
     },
 } as const satisfies RouteTable

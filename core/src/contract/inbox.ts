@@ -52,7 +52,7 @@ export const inboxRoutes = {
         method: 'GET',
         path: '/inbox/unread',
         access: 'signedIn',
-        summary: 'The newest unread notices, for the app to poll',
+        summary: 'The newest unread notices, for the bell and a closed app',
         reply: z.array(Notice),
     },
     markInboxRead: {
@@ -61,6 +61,14 @@ export const inboxRoutes = {
         access: 'signedIn',
         summary: 'Mark notices as read, up to the newest one seen',
         input: z.object({ upTo: Id }),
+        reply: Done,
+    },
+    markNoticeRead: {
+        method: 'POST',
+        path: '/inbox/read-one',
+        access: 'signedIn',
+        summary: 'Mark one notice as read',
+        input: z.object({ notice: Id }),
         reply: Done,
     },
 } as const satisfies RouteTable

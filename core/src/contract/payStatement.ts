@@ -1,5 +1,6 @@
 // A sent stub is stored as this JSON for good, so a released field never changes its meaning.
 import { z } from 'zod'
+import { DeductionType, Grace, PayType } from './terms'
 
 export const BaseLineKind = z.enum([
     'basePay',
@@ -16,6 +17,10 @@ export const FindingKind = z.enum([
     'weeklyHolidayShortfall',
     'partTimeOvertime',
     'partMonth',
+    'weeklyHolidayExcess',
+    'restDayWork',
+    'shutdownPay',
+    'unpaidAbsence',
 ])
 export type FindingKind = z.infer<typeof FindingKind>
 
@@ -28,6 +33,8 @@ export const Part = z.discriminatedUnion('type', [
         won: z.number(),
         perHours: z.number(),
         premium: z.boolean(),
+        /** The share that is paid, when it is not the whole. */
+        percent: z.number().optional(),
     }),
     /** `count` paid days, each a fifth of a week that is `minutes` shared over `weeks`. */
     z.object({
@@ -35,6 +42,8 @@ export const Part = z.discriminatedUnion('type', [
         minutes: z.number(),
         weeks: z.number(),
         won: z.number(),
+        /** The hours that `won` pays for, when it is a salary. */
+        perHours: z.number().optional(),
         count: z.number(),
     }),
     /** `days` out of `monthDays` of a salary; `won` is negative when they are taken off. */
@@ -61,8 +70,13 @@ export const LineRow = z.object({
             'earlierMonth',
             'laterMonth',
             'salaried',
+            'under15Agreed',
+            'noWork',
+            'leftMidweek',
         ])
         .optional(),
+    /** A week, among a line's days. */
+    week: z.boolean().optional(),
     missedOn: z.string().optional(),
 })
 export type LineRow = z.infer<typeof LineRow>
@@ -71,12 +85,16 @@ export const Line = z.object({
     kind: z.enum([
         ...BaseLineKind.options,
         ...FindingKind.options,
+        'allowance',
+        'paidLeave',
         'minimumWage',
         'own',
     ]),
-    /** What the owner called a line of their own. */
+    /** A meal allowance, which is free of tax up to a limit. */
+    meal: z.boolean().optional(),
+    /** What the owner called an allowance, or a line of their own. */
     name: z.string().optional(),
-    /** The exact sum of the parts, rounded toward zero. */
+    /** The exact sum of the parts, rounded toward zero; for `weeklyHolidayExcess`, down. */
     amount: z.number(),
     parts: z.array(Part),
     rows: z.array(LineRow),
@@ -93,11 +111,42 @@ export const ItemisedKind = z.enum([
     'other',
 ])
 
+/** How an itemised deduction comes about. Each result is cut to 10 won. */
+export const DeductionFormula = z.discriminatedUnion('type', [
+    /** `base` × `times` ÷ `per`. `limit` is the lower or upper one that took the place of the base or the result. */
+    z.object({
+        type: z.literal('share'),
+        base: z.number(),
+        times: z.number(),
+        per: z.number(),
+        limit: z.enum(['base', 'result']).optional(),
+    }),
+    /** (The table's `tax` for `taxable` and `dependants`, less `forChildren`) × `percent`. */
+    z.object({
+        type: z.literal('table'),
+        taxable: z.number(),
+        dependants: z.number(),
+        tax: z.number(),
+        forChildren: z.number(),
+        percent: z.number(),
+    }),
+    z.object({ type: z.enum(['billed', 'notEmployedOnFirst', 'noPay']) }),
+])
+export type DeductionFormula = z.infer<typeof DeductionFormula>
+
 export const Deduction = z.object({
-    kind: z.enum(['withholding3_3', 'insurance', ...ItemisedKind.options]),
+    kind: z.enum([
+        'withholding3_3',
+        'insurance',
+        ...ItemisedKind.options,
+        'advance',
+    ]),
     name: z.string().optional(),
     /** The share of gross, for a flat deduction. */
     perMille: z.number().optional(),
+    /** The part of the 3.3% that is income tax; the rest is local income tax. */
+    incomeTax: z.number().optional(),
+    formula: DeductionFormula.optional(),
     amount: z.number(),
 })
 export type Deduction = z.infer<typeof Deduction>
@@ -107,13 +156,28 @@ export const StatementSession = z.object({
     start: z.number(),
     end: z.number(),
     breakMin: z.number(),
+    /** The minutes inside the store's grace. */
+    graceMin: z.number().optional(),
     workedMin: z.number(),
 })
 export type StatementSession = z.infer<typeof StatementSession>
 
+/** What the wage ledger records beside the amounts. */
+export const LedgerFacts = z.object({
+    payType: PayType,
+    /** An hour's or a month's. */
+    wage: z.number(),
+    deductionType: DeductionType,
+    overtimeMin: z.number(),
+    nightMin: z.number(),
+    holidayMin: z.number(),
+})
+export type LedgerFacts = z.infer<typeof LedgerFacts>
+
 /** What a Korean wage statement must show, and the working behind it. */
 export const Statement = z.object({
-    format: z.literal(1),
+    /** Format 1 has none of the optional fields below. */
+    format: z.literal([1, 2]),
     month: z.string(),
     payDate: z.string(),
     store: z.object({ name: z.string(), bizRegNo: z.string() }),
@@ -131,5 +195,12 @@ export const Statement = z.object({
     net: z.number(),
     /** The stub that this one corrects. */
     earlier: z.object({ net: z.number(), sentAt: z.number() }).nullable(),
+    /** For a correction: what had been paid for the month when it was sent. */
+    paidSoFar: z.number().optional(),
+    /** The meal allowances that were left out of taxable pay. */
+    taxFree: z.number().optional(),
+    /** The settings that held in the month, if the store had a grace. */
+    graces: z.array(Grace).optional(),
+    ledger: LedgerFacts.optional(),
 })
 export type Statement = z.infer<typeof Statement>

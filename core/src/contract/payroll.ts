@@ -1,20 +1,34 @@
 import { z } from 'zod'
-import { RecordInContext } from './attendance'
-import { clearable, DayField, Id, MonthField } from './fields'
+import { Reason, RecordInContext } from './attendance'
+import { CorrectionRequest } from './correctionRequests'
 import {
+    clearable,
+    DayField,
+    Id,
+    InstantField,
+    MonthField,
+    problem,
+    wholeNumber,
+} from './fields'
+import {
+    AskedSlot,
     Blocker,
     Choices,
+    ComparedWeek,
     DeductionsInput,
     DraftNote,
     Finding,
     FindingAnswer,
     LowWage,
     OwnLineInput,
+    SlotAnswer,
 } from './payDraft'
-import { FindingKind, Statement } from './payStatement'
+import { Deduction, FindingKind, Statement } from './payStatement'
+import { RateName } from './rates'
 import { Done, FileReply, type RouteTable } from './route'
-import { Shift } from './schedule'
+import { ReleaseCause, Shift } from './schedule'
 import { MAX_MEMBERS_PER_STORE } from './staff'
+import { PayTermsInput } from './terms'
 
 /** Twenty years of months, each corrected once. */
 export const MAX_LISTED_STUBS = 480
@@ -38,6 +52,8 @@ export const PayStub = z.object({
     payDate: z.string(),
     /** The net of the stub that this one corrects. */
     earlierNet: z.number().nullable(),
+    /** For a correction: what had been paid for the month before it. */
+    paidSoFar: z.number().nullable(),
     /** When a correction took its place. */
     supersededAt: z.number().nullable(),
 })
@@ -47,24 +63,30 @@ export const WholeStub = PayStub.extend({ statement: Statement })
 export type WholeStub = z.infer<typeof WholeStub>
 
 /** What only the owner is told of a stub. */
-const standing = {
+const status = {
     /** Names the figures, so that a send can say which the owner saw. */
     version: z.string(),
     waitsFor: z.array(Blocker),
     lowWage: LowWage.nullable(),
     /** For a sent stub whose result has changed since: the net now, less the net sent. */
     outOfDateBy: z.number().nullable(),
+    /** How much of that was already settled elsewhere. */
+    settled: z.number(),
+    /** It waits for nothing, and its month or its employment is over. */
+    ready: z.boolean(),
+    /** The worker cannot be notified. */
+    accountDeleted: z.boolean(),
 }
 
 export const ListedStub = PayStub.extend({
-    ...standing,
+    ...status,
     name: z.string(),
     findings: z.array(FindingAnswer),
 })
 export type ListedStub = z.infer<typeof ListedStub>
 
 export const StubReview = WholeStub.extend({
-    ...standing,
+    ...status,
     findings: z.array(Finding),
     notes: z.array(DraftNote),
     choices: Choices.pick({ ownLines: true, deductions: true }),
@@ -73,6 +95,23 @@ export const StubReview = WholeStub.extend({
     /** The ins of open sessions that hold the draft up. */
     openIns: z.array(RecordInContext),
     missedShifts: z.array(Shift.extend({ absent: z.boolean() })),
+    correctionRequests: z.array(CorrectionRequest),
+    emptyAgreedDays: z.array(AskedSlot),
+    earlyLeaves: z.array(AskedSlot.extend({ leftAt: z.number() })),
+    /** The weeks that were far from the agreed week, when there are enough to ask. */
+    outgrownWeeks: z.array(ComparedWeek),
+    otherStores: z.object({
+        names: z.array(z.string()),
+        weeks: z.array(ComparedWeek),
+    }),
+    /** The figures for which an earlier year's are used. */
+    missingRates: z.array(RateName),
+    /** On the flat insurance rate: the net with itemised deductions. */
+    itemisedNet: z.number().nullable(),
+    /** The pay terms have no agreed week, and do not say that it varies. */
+    lacksAgreedWeek: z.boolean(),
+    /** This is the last stub of someone with a year's service. */
+    hasSeverance: z.boolean(),
     /** The stub for the month before, when it is out of date. */
     staleEarlierStubId: Id.nullable(),
     /** For a sent stub: the draft or stub that corrects it. */
@@ -84,6 +123,7 @@ export type StubReview = z.infer<typeof StubReview>
 
 export const PayrollMonth = z.object({
     stubs: z.array(ListedStub),
+    /** These three count a sent stub until its correction is sent. */
     gross: z.number(),
     deductions: z.number(),
     net: z.number(),
@@ -94,6 +134,24 @@ const StoreMonth = z.object({ storeId: Id, month: MonthField })
 const Version = z.string().max(64)
 const changesDraft = { access: 'owner', reply: StubReview } as const
 
+const Starts = z.array(InstantField).min(1).max(MAX_SHIFTS_IN_MONTH)
+
+export const PaidSoFarInput = z.object({
+    paidSoFar: clearable(wholeNumber(0, 10_000_000_000)),
+})
+
+export const Estimate = z.object({
+    month: z.string(),
+    gross: z.number(),
+    net: z.number(),
+    earned: z.number(),
+    toCome: z.number(),
+    deductionItems: z.array(Deduction),
+    /** Work that is left out until the owner has reviewed it. */
+    awaitingMin: z.number(),
+})
+export type Estimate = z.infer<typeof Estimate>
+
 export const PayDateInput = z.object({ payDate: clearable(DayField) })
 
 export const payrollRoutes = {
@@ -103,15 +161,40 @@ export const payrollRoutes = {
         access: 'owner',
         summary:
             'Draft a month, or draft it again; a sent stub is listed as it was sent',
+        heavy: true,
+        changes: null,
         input: StoreMonth,
         reply: PayrollMonth,
+    },
+    addRaisingFindings: {
+        method: 'POST',
+        path: '/payroll/findings',
+        access: 'owner',
+        heavy: true,
+        summary:
+            'Add every open finding that raises pay, on those drafts of a month whose figures are still those of `versions`',
+        input: StoreMonth.extend({
+            versions: z.array(Version).max(MAX_MEMBERS_PER_STORE),
+        }),
+        reply: z.object({ added: z.number() }),
     },
     payrollCsv: {
         method: 'GET',
         path: '/payroll/csv',
         access: 'owner',
-        summary: "A month's stubs, for the accountant",
-        input: StoreMonth,
+        heavy: true,
+        summary: 'The wage ledger of a month, or the sent stubs of a year',
+        input: z
+            .object({
+                storeId: Id,
+                month: MonthField.optional(),
+                year: wholeNumber(1990, 2099).optional(),
+            })
+            .refine(
+                ({ month, year }) =>
+                    (month === undefined) !== (year === undefined),
+                problem('monthOrYear', 'month'),
+            ),
         reply: FileReply,
     },
     reviewStub: {
@@ -132,6 +215,11 @@ export const payrollRoutes = {
             answers: z.array(FindingAnswer).max(FindingKind.options.length),
             holidaysConfirmed: z.boolean(),
             minimumWageAdded: z.boolean(),
+            ...PaidSoFarInput.shape,
+            ratesConfirmed: z.boolean(),
+            agreedWeekConfirmed: z.boolean(),
+            /** `separate` holds for later months too. */
+            otherStores: z.enum(['separate', 'lineAdded']),
         }).partial(),
     },
     addStubLine: {
@@ -152,9 +240,16 @@ export const payrollRoutes = {
         ...changesDraft,
         method: 'PUT',
         path: '/payroll/:stubId/deductions',
-        summary:
-            'Replace the flat deduction with the real amounts, or bring it back',
+        summary: 'Enter the amounts that were billed, or take them back',
         input: DeductionsInput,
+    },
+    itemiseDeductions: {
+        ...changesDraft,
+        method: 'POST',
+        path: '/payroll/:stubId/itemise',
+        changes: 'store',
+        summary:
+            "Switch the member from the flat insurance rate to itemised deductions, from this stub's month",
     },
     confirmAbsences: {
         ...changesDraft,
@@ -164,6 +259,35 @@ export const payrollRoutes = {
         input: z.object({
             shiftIds: z.array(Id).min(1).max(MAX_SHIFTS_IN_MONTH),
         }),
+    },
+    answerSlots: {
+        ...changesDraft,
+        method: 'POST',
+        path: '/payroll/:stubId/answers',
+        summary:
+            'Say why shifts or agreed days, named by their starts, were not worked as planned; null takes an answer back',
+        input: z.object({ starts: Starts, answer: SlotAnswer.nullable() }),
+    },
+    releaseSlots: {
+        ...changesDraft,
+        method: 'POST',
+        path: '/payroll/:stubId/releases',
+        changes: 'schedule',
+        summary:
+            'Turn shifts or agreed days with no paid work into paid leave, or into days on which the store was closed',
+        input: z.object({
+            starts: Starts,
+            cause: ReleaseCause.extract(['paidLeave', 'closed']),
+        }),
+    },
+    addWorkAsPlanned: {
+        ...changesDraft,
+        method: 'POST',
+        path: '/payroll/:stubId/worked',
+        changes: 'attendance',
+        summary:
+            'Record shifts or agreed days with no paid work as worked to plan',
+        input: z.object({ starts: Starts, reason: Reason }),
     },
     sendStub: {
         method: 'POST',
@@ -178,6 +302,7 @@ export const payrollRoutes = {
         method: 'POST',
         path: '/payroll/send',
         access: 'owner',
+        heavy: true,
         summary: "Send those of a month's drafts that are ready",
         input: StoreMonth.extend({
             versions: z.array(Version).max(MAX_MEMBERS_PER_STORE).optional(),
@@ -225,20 +350,35 @@ export const payrollRoutes = {
         path: '/members/:membershipId/estimate',
         access: 'ownerOrSelf',
         summary: "This month's pay, if the remaining shifts are worked to plan",
-        reply: z.object({
-            month: z.string(),
-            gross: z.number(),
-            net: z.number(),
-            earned: z.number(),
-            toCome: z.number(),
-            /** Work that is left out until the owner has reviewed it. */
-            awaitingMin: z.number(),
+        reply: Estimate.extend({
+            /** Until its stub is sent. */
+            lastMonth: Estimate.nullable(),
         }),
+    },
+    previewPayTerms: {
+        method: 'POST',
+        path: '/members/:membershipId/terms/preview',
+        access: 'owner',
+        heavy: true,
+        changes: null,
+        summary:
+            'The sent stubs that new terms would change, and the change in net pay; nothing is saved',
+        input: PayTermsInput,
+        reply: z.array(z.object({ month: z.string(), difference: z.number() })),
+    },
+    previewShiftRemoval: {
+        method: 'GET',
+        path: '/shifts/:shiftId/pay',
+        access: 'owner',
+        summary:
+            "Whether a shift was worked, and what its holder's gross pay would change by without it",
+        reply: z.object({ worked: z.boolean(), difference: z.number() }),
     },
     monthTotals: {
         method: 'GET',
         path: '/month-totals',
         access: 'owner',
+        heavy: true,
         summary:
             "Wage cost and net sales so far this month, for a store or all the caller's",
         input: z.object({ storeId: Id.optional() }),

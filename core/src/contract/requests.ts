@@ -1,9 +1,13 @@
 import { z } from 'zod'
 import { Id, orBlank, text } from './fields'
 import type { RouteTable } from './route'
+import { confirmation } from './schedule'
 
 export const EARLIER_REQUESTS_PAGE = 20
 export const MAX_PENDING_LISTED = 100
+
+/** Of one member, in 24 hours. Each one notifies the owner. */
+export const MAX_REQUESTS_A_DAY = 60
 
 export const RequestType = z.enum(['day_off', 'substitute'])
 
@@ -13,9 +17,17 @@ export const RequestInput = z.object({
     /** Ignored for a day off. */
     substituteMembershipId: orBlank(Id),
     reason: text(200),
+    /** Only for a day off. */
+    paidLeave: z.boolean().default(false),
 })
 
-export const ApprovalInput = RequestInput.pick({ substituteMembershipId: true })
+export const ApprovalInput = RequestInput.pick({
+    substituteMembershipId: true,
+}).extend({
+    ...confirmation,
+    /** As it was asked, unless this says otherwise. */
+    paidLeave: z.boolean().optional(),
+})
 
 /** Carries its own copy of the shift, which approval removes or hands over. */
 export const ShiftRequest = z.object({
@@ -28,6 +40,9 @@ export const ShiftRequest = z.object({
     substituteName: z.string().nullable(),
     reason: z.string(),
     state: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
+    paidLeave: z.boolean(),
+    /** `schedule`: a change by the owner left nothing to ask for, or undid it. Null if that was not kept. */
+    cancelledBy: z.enum(['employee', 'schedule']).nullable(),
     shiftId: Id,
     shiftName: z.string(),
     date: z.string(),
@@ -57,6 +72,7 @@ export const requestRoutes = {
         access: 'self',
         summary: 'Ask for a day off or a substitute',
         input: RequestInput,
+        perMinute: 20,
         reply: ShiftRequest,
     },
     listRequests: {

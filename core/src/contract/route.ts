@@ -8,9 +8,33 @@ import { z } from 'zod'
  * - `self`: the present or former member whom the ids are about.
  * - `ownerOrSelf`: either of those.
  * - `staff`: the owner or an active member, for what a whole store may read.
+ * - `applicant`: someone who has asked to join, about their own request.
+ * - `display`: a paired counter display, which is no user.
  */
 export type Access =
-    'public' | 'signedIn' | 'owner' | 'self' | 'ownerOrSelf' | 'staff'
+    | 'public'
+    | 'signedIn'
+    | 'owner'
+    | 'self'
+    | 'ownerOrSelf'
+    | 'staff'
+    | 'applicant'
+    | 'display'
+
+/** What a write can change, as the change feed names it. `store` is anything at all. */
+export const Topic = z.enum([
+    'store',
+    'schedule',
+    'attendance',
+    'payroll',
+    'sales',
+    'announcements',
+    'documents',
+    'inbox',
+])
+export type Topic = z.infer<typeof Topic>
+
+export const CALLS_A_MINUTE = { read: 600, write: 300 }
 
 export interface Route {
     readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
@@ -23,11 +47,30 @@ export interface Route {
     readonly reply: z.ZodType
     /** Makes the body a file's raw bytes, at most this many. */
     readonly uploadLimit?: number
-    /** Calls a minute, counted by user, or by address when signed out. */
+    /** In place of `CALLS_A_MINUTE`. Counted by user, or by address when signed out. */
     readonly perMinute?: number
+    /** What open apps are told has changed: `store` unless this says less, and with null nothing. */
+    readonly changes?: Topic | null
+    /**
+     * Its work grows with the staff. Few such calls run at once, and they work in short steps,
+     * so a write among them opens its own transactions.
+     */
+    readonly heavy?: true
 }
 
 export type RouteTable = Readonly<Record<string, Route>>
+
+/** Gives a topic to each route of a table that names none of its own. */
+export const changing = <Table extends RouteTable>(
+    changes: Topic | null,
+    table: Table,
+): Table =>
+    Object.fromEntries(
+        Object.entries(table).map(([name, route]) => [
+            name,
+            { changes, ...route },
+        ]),
+    ) as unknown as Table
 
 export interface FileContent {
     readonly name: string
@@ -35,8 +78,15 @@ export interface FileContent {
     readonly bytes: Uint8Array
 }
 
+/** A file that the server reads only as fast as its caller does. */
+export interface StreamedFile extends Omit<FileContent, 'bytes'> {
+    readonly size: number
+    readonly chunks: AsyncIterable<Uint8Array>
+}
+
 /** The reply of a route that sends a download instead of JSON. */
-export const FileReply = z.custom<FileContent>()
+export const FileReply: z.ZodType<FileContent, FileContent | StreamedFile> =
+    z.custom<FileContent>()
 
 /** Every reply carries the server's clock here, since a phone's may be wrong. */
 export const SERVER_TIME_HEADER = 'server-time'
@@ -49,6 +99,8 @@ export const ErrorReply = z.object({
     /** Messages for the fields at fault, by dotted path. */
     fields: z.record(z.string(), z.string()).optional(),
     details: z.unknown().optional(),
+    /** The same call goes through once the user has read the message, and sends `confirmed: true`. */
+    confirmable: z.boolean().optional(),
 })
 export type ErrorReply = z.infer<typeof ErrorReply>
 

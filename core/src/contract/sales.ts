@@ -51,7 +51,11 @@ export const salesRoutes = {
         access: 'owner',
         summary:
             "Enter a store's sales for a date, replacing any earlier entry",
-        input: SalesInput.extend(entryKey),
+        input: SalesInput.extend({
+            ...entryKey,
+            /** The entry that the form began from, or null for none. If it has changed since, nothing is saved. */
+            seen: SalesInput.nullable().optional(),
+        }),
         reply: SalesEntry,
     },
     deleteSales: {

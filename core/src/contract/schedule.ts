@@ -1,16 +1,7 @@
 import { z } from 'zod'
-import { spanOn } from '../time/interval'
-import { MINUTE } from '../time/seoul'
-import {
-    DayField,
-    Id,
-    orBlank,
-    problem,
-    text,
-    TimeField,
-    wholeNumber,
-} from './fields'
+import { DayField, Id, nameField, orBlank, text } from './fields'
 import { Done, type RouteTable } from './route'
+import { ShiftTimesInput, StoredTimes } from './shiftTimes'
 
 export const MAX_SHIFT_TYPES = 50
 /** For one member. */
@@ -18,42 +9,39 @@ export const MAX_SHIFTS_PER_DAY = 12
 /** How far ahead a member's own list reaches, this week included. */
 export const UPCOMING_WEEKS = 26
 
-const ANY_DAY = '2000-01-01'
-
-/** An end that is not after the start falls on the next day. */
-const ShiftTimes = z
-    .object({
-        start: TimeField,
-        end: TimeField,
-        breakMin: wholeNumber(0, 1439).default(0),
-    })
-    .refine(
-        ({ start, end, breakMin }) => {
-            const span = spanOn(ANY_DAY, start, end)
-            return breakMin * MINUTE < span.end - span.start
-        },
-        {
-            ...problem('breakTooLong', 'breakMin'),
-            when: ({ issues }) => issues.length === 0,
-        },
-    )
-
-export const ShiftTypeInput = ShiftTimes.safeExtend({
-    name: text(20),
+export const ShiftTypeInput = ShiftTimesInput.safeExtend({
+    name: nameField(20),
     color: z.string().regex(/^#[\da-fA-F]{6}$/),
 })
 
+/** Lets a shift lie over an approved day off, which it then cancels. */
+export const confirmation = { confirmed: z.boolean().optional() }
+
 /** A published shift needs the reason; a draft does not. */
-export const RetimeInput = ShiftTimes.safeExtend({ reason: orBlank(text(200)) })
+export const RetimeInput = ShiftTimesInput.safeExtend({
+    ...confirmation,
+    reason: orBlank(text(200)),
+})
 
-export const ReassignInput = z.object({ membershipId: Id })
+export const ReassignInput = z.object({
+    ...confirmation,
+    membershipId: Id,
+    /** The holder is let off and the taker covers for them. Otherwise the plan changed. */
+    cover: z.boolean().default(false),
+})
 
-export const ShiftType = z.object({
+/** Why a member no longer works a shift that was theirs. */
+export const ReleaseCause = z.enum([
+    'dayOff',
+    'substitute',
+    'paidLeave',
+    'closed',
+])
+export type ReleaseCause = z.infer<typeof ReleaseCause>
+
+export const ShiftType = StoredTimes.extend({
     id: Id,
     name: z.string(),
-    start: z.string(),
-    end: z.string(),
-    breakMin: z.number(),
     color: z.string(),
 })
 export type ShiftType = z.infer<typeof ShiftType>
@@ -69,11 +57,26 @@ export const Shift = z.object({
     start: z.number(),
     end: z.number(),
     breakMin: z.number(),
+    breakStart: z.string().nullable(),
     published: z.boolean(),
+    /** Taken over from a colleague, and so no part of the holder's agreed hours. */
+    cover: z.boolean(),
     /** Why its times were last changed. Colleagues are not told. */
     changeReason: z.string().nullish(),
 })
 export type Shift = z.infer<typeof Shift>
+
+/** The copy of a shift that was taken away. Its minutes stay agreed. */
+export const ReleasedShift = Shift.pick({
+    id: true,
+    membershipId: true,
+    name: true,
+    date: true,
+    start: true,
+    end: true,
+    breakMin: true,
+}).extend({ cause: ReleaseCause })
+export type ReleasedShift = z.infer<typeof ReleasedShift>
 
 /** All that one employee learns of another. */
 export const Colleague = z.object({ id: Id, name: z.string() })
@@ -92,10 +95,23 @@ export const WeekSchedule = z.object({
     members: z.array(ScheduledMember),
     /** In order of their starts. */
     shifts: z.array(Shift),
+    /** An employee gets only their own of these two. */
+    released: z.array(ReleasedShift),
+    requestedShiftIds: z.array(Id),
 })
 export type WeekSchedule = z.infer<typeof WeekSchedule>
 
 const StoreWeek = z.object({ storeId: Id, week: DayField })
+
+const AddedDrafts = z.object({
+    copied: z.number(),
+    skipped: z.number(),
+    /** How many shifts each person got. */
+    byMember: z.array(z.object({ name: z.string(), count: z.number() })),
+    /** Names these drafts, to take them back. */
+    batch: Id,
+})
+export type AddedDrafts = z.infer<typeof AddedDrafts>
 
 export const scheduleRoutes = {
     listShiftTypes: {
@@ -155,7 +171,27 @@ export const scheduleRoutes = {
         summary:
             'Fill the week that holds a date with drafts of the one before',
         input: StoreWeek,
-        reply: z.object({ copied: z.number(), skipped: z.number() }),
+        perMinute: 30,
+        reply: AddedDrafts,
+    },
+    fillFromAgreedWeeks: {
+        method: 'POST',
+        path: '/schedule/fill',
+        access: 'owner',
+        summary:
+            "Fill the week that holds a date with drafts of everyone's agreed days",
+        input: StoreWeek,
+        perMinute: 30,
+        reply: AddedDrafts,
+    },
+    removeAddedDrafts: {
+        method: 'DELETE',
+        path: '/schedule/drafts',
+        access: 'owner',
+        summary:
+            'Take back what one copy or fill added, where it is still a draft',
+        input: StoreWeek.extend({ batch: Id }),
+        reply: z.object({ removed: z.number() }),
     },
     publishWeek: {
         method: 'POST',
@@ -170,7 +206,12 @@ export const scheduleRoutes = {
         path: '/shifts',
         access: 'owner',
         summary: 'Give a member a shift, as a draft',
-        input: z.object({ membershipId: Id, shiftTypeId: Id, date: DayField }),
+        input: z.object({
+            ...confirmation,
+            membershipId: Id,
+            shiftTypeId: Id,
+            date: DayField,
+        }),
         reply: Shift,
     },
     retimeShift: {
@@ -186,7 +227,12 @@ export const scheduleRoutes = {
         path: '/shifts/:shiftId/colleagues',
         access: 'ownerOrSelf',
         summary: "The other members employed on a shift's date, by name",
-        reply: z.array(Colleague),
+        reply: z.array(
+            Colleague.extend({
+                /** Has a shift or a day off at that time. */
+                busy: z.boolean(),
+            }),
+        ),
     },
     reassignShift: {
         method: 'POST',
@@ -196,11 +242,34 @@ export const scheduleRoutes = {
         input: ReassignInput,
         reply: Shift,
     },
+    setCover: {
+        method: 'PUT',
+        path: '/shifts/:shiftId/cover',
+        access: 'owner',
+        summary: 'Say whether a shift is cover for a colleague',
+        input: z.object({ cover: z.boolean() }),
+        reply: Shift,
+    },
     removeShift: {
         method: 'DELETE',
         path: '/shifts/:shiftId',
         access: 'owner',
-        summary: 'Remove a shift',
+        summary:
+            'Remove a shift. With a cause, a published one is kept as released; without, it leaves no trace',
+        input: z.object({
+            cause: ReleaseCause.exclude(['substitute']).optional(),
+        }),
+        reply: Done,
+    },
+    changeRelease: {
+        method: 'PUT',
+        path: '/released-shifts/:releaseId',
+        access: 'owner',
+        summary:
+            'Correct why a shift was released; with no cause, the plan changed and it leaves no trace',
+        input: z.object({
+            cause: ReleaseCause.exclude(['substitute']).nullable(),
+        }),
         reply: Done,
     },
 } as const satisfies RouteTable

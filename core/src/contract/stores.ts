@@ -1,6 +1,15 @@
 import { z } from 'zod'
-import { BizRegNo, Id, text, typedNumber, Weekday, wholeNumber } from './fields'
+import {
+    BizRegNo,
+    coordinate,
+    Id,
+    nameField,
+    text,
+    Weekday,
+    wholeNumber,
+} from './fields'
 import type { RouteTable } from './route'
+import { GraceInput } from './terms'
 
 export const MAX_STORES_PER_OWNER = 50
 export const RADIUS_M = { min: 50, max: 300, usual: 100 }
@@ -16,12 +25,12 @@ export const Industry = z.enum([
 ])
 
 const StoreDetails = z.object({
-    name: text(40),
+    name: nameField(40),
     bizRegNo: BizRegNo,
     industry: Industry,
     address: text(200),
-    lat: typedNumber(z.number().min(-90).max(90)),
-    lng: typedNumber(z.number().min(-180).max(180)),
+    lat: coordinate(0, 90),
+    lng: coordinate(1, 180),
     radiusM: wholeNumber(RADIUS_M.min, RADIUS_M.max),
     weekStartDay: Weekday,
     /** The day of the next month on which a month is paid; a short month pays on its last. */
@@ -33,6 +42,8 @@ export const NewStore = StoreDetails.extend({
     weekStartDay: Weekday.default(1),
     payday: StoreDetails.shape.payday.default(10),
     fivePlusStaff: z.boolean().default(false),
+    graceBeforeMin: GraceInput.shape.graceBeforeMin.default(0),
+    graceAfterMin: GraceInput.shape.graceAfterMin.default(0),
 })
 
 export const Store = z.object({

@@ -1,62 +1,79 @@
 // The one calculation behind the draft, the estimate and the wage cost.
-import type { BaseLineKind, FindingKind, Line } from '../contract/payStatement'
-import { isEmployedOn } from '../staff/employment'
-import type { Day } from '../time/seoul'
-import { sumOf } from '../utils/lists'
+import type { FindingKind, Line } from '../contract/payStatement'
+import { hasAgreedWeek, workdaysOf } from '../staff/agreedWeek'
+import { weekdayOf } from '../time/seoul'
 import { paidHoliday } from './findings/paidHoliday'
 import { partMonth } from './findings/partMonth'
 import { partTimeOvertime } from './findings/partTimeOvertime'
+import { restDayWork } from './findings/restDayWork'
 import { salaryExtraHours } from './findings/salaryExtraHours'
-import { weeklyHolidayShortfall } from './findings/weeklyHolidayShortfall'
+import { shutdownPay } from './findings/shutdownPay'
+import { unpaidAbsence } from './findings/unpaidAbsence'
+import { weeklyHolidayByLaw } from './findings/weeklyHolidayByLaw'
+import { totalOf, type LineOf } from './formula'
+import { isLabourDay } from './holidays'
+import { allowances } from './lines/allowances'
 import { basePay } from './lines/basePay'
 import { holidayPay } from './lines/holidayPay'
 import { nightPay } from './lines/nightPay'
 import { overtimePay } from './lines/overtimePay'
+import { paidLeave } from './lines/paidLeave'
 import { weeklyHolidayPay } from './lines/weeklyHolidayPay'
-import type { PayMonth } from './payMonth'
+import { closingTerms, type PayMonth } from './payMonth'
+import { hasPaidWork } from './timesheet'
 
 export interface Calculation {
+    /** The five that every stub has, then allowances and paid leave. */
     readonly lines: readonly Line[]
-    readonly findings: readonly (Line & { kind: FindingKind })[]
+    readonly findings: readonly LineOf<FindingKind>[]
 }
 
-export const totalOf = (
-    items: readonly { readonly amount: number }[],
-): number => sumOf(items, (item) => item.amount)
+export const amountIn = (lines: readonly Line[], kind: Line['kind']): number =>
+    totalOf(lines.filter((line) => line.kind === kind))
 
-export const amountIn = (lines: readonly Line[], kind: BaseLineKind): number =>
-    lines.find((line) => line.kind === kind)?.amount ?? 0
-
-export const calculateLines = (
-    month: PayMonth,
-    salaryDates?: readonly Day[],
-): Line[] => [
-    basePay(month, salaryDates),
-    weeklyHolidayPay(month),
-    overtimePay(month),
-    nightPay(month),
-    holidayPay(month),
-]
+const hasAmount = ({ amount }: Line): boolean => amount !== 0
 
 export function calculate(month: PayMonth): Calculation {
-    const lines = calculateLines(month)
-    const findings = [
-        salaryExtraHours(month),
-        paidHoliday(month),
-        weeklyHolidayShortfall(month, amountIn(lines, 'weeklyHolidayPay')),
-        partTimeOvertime(month),
-        partMonth(month),
-    ]
+    const weekly = weeklyHolidayPay(month)
+    const holidays = paidHoliday(month)
+    const extra = partTimeOvertime(month)
     return {
-        lines,
-        findings: findings.filter((finding) => finding.amount !== 0),
+        lines: [
+            basePay(month),
+            weekly,
+            overtimePay(month),
+            nightPay(month),
+            holidayPay(month),
+            ...[...allowances(month), paidLeave(month, holidays.rows)].filter(
+                hasAmount,
+            ),
+        ],
+        findings: [
+            salaryExtraHours(month),
+            holidays,
+            weeklyHolidayByLaw(month, weekly.amount),
+            extra,
+            restDayWork(month, extra.rows),
+            shutdownPay(month),
+            unpaidAbsence(month),
+            partMonth(month),
+        ].filter(hasAmount),
     }
 }
 
-/** Gross so far. A salary counts for the days employed up to today, so that it compares with sales to date. */
-export function earnedBy(month: PayMonth, today: Day): number {
-    const elapsed = month.calendar.dates.filter(
-        (date) => date <= today && isEmployedOn(month.conditions, date),
+/** The contract answers for what raises pay. It does not say whether 1 May is paid when it falls on a day off. */
+export const startsAsAdded = (
+    month: PayMonth,
+    { kind, amount, rows }: LineOf<FindingKind>,
+): boolean =>
+    amount > 0 &&
+    hasAgreedWeek(closingTerms(month)) &&
+    month.days.some(hasPaidWork) &&
+    !(
+        kind === 'paidHoliday' &&
+        rows.some(
+            ({ date }) =>
+                isLabourDay(date) &&
+                !workdaysOf(month.termsOn(date), []).includes(weekdayOf(date)),
+        )
     )
-    return totalOf(calculateLines(month, elapsed))
-}

@@ -1,31 +1,32 @@
 // The calculation and the owner's choices, put together.
-import type {
-    Choices,
-    Finding,
-    FindingAnswer,
-    LowWage,
-} from '../contract/payDraft'
+import type { Answer, Choices, Finding, LowWage } from '../contract/payDraft'
 import type { Deduction, FindingKind, Line } from '../contract/payStatement'
-import { isEmployedOn } from '../staff/employment'
+import type { PayTerms } from '../contract/terms'
+import { salaryHours } from '../staff/agreedWeek'
 import type { Day } from '../time/seoul'
-import { sumOf } from '../utils/lists'
-import { calculate, totalOf, type Calculation } from './calculate'
-import { flatDeductions } from './deductions'
-import { lineOf } from './formula'
-import { belowMinimumBy, minimumWageOn, raisedToMinimum } from './minimumWage'
-import { payMonthOf, type PayMonth } from './payMonth'
+import { calculate, startsAsAdded, type Calculation } from './calculate'
+import { deductionsOf, deductionTypeOf } from './deductions/forMonth'
+import { lineOf, totalOf, type LineOf } from './formula'
+import { belowMinimumBy, raisedToMinimum } from './minimumWage'
+import { closingTerms, payMonthOf, type PayMonth } from './payMonth'
+import { rateOn } from './rates'
+import { workedMinutes } from './timesheet'
 
 export const NO_CHOICES: Choices = {
     ownLines: [],
     answers: [],
     deductions: null,
     payDate: null,
-    absences: [],
+    paidSoFar: null,
+    ratesConfirmed: false,
+    agreedWeekConfirmed: false,
+    otherStoresConfirmed: false,
     holidaysConfirmed: false,
     minimumWageAdded: false,
 }
 
 export interface Draft {
+    readonly payDate: Day
     readonly workedMin: number
     readonly lines: Line[]
     readonly findings: Finding[]
@@ -38,35 +39,44 @@ export interface Draft {
     readonly overdrawn: number
 }
 
+export interface Drafting {
+    readonly choices: Choices
+    readonly payDate: Day
+    /** For a sent stub and its correction: a finding that was added stays so when its amount changes. */
+    readonly keepsAdded: boolean
+}
+
 /** The same lines and added findings at the minimum wage, less what they come to now. */
 function minimumWageLine(
     month: PayMonth,
+    minimum: number,
     calculation: Calculation,
-    added: readonly FindingKind[],
+    added: readonly Finding[],
 ): Line | null {
-    const { calendar, conditions, timesheet } = month
-    const isLow = (date: Day): boolean =>
-        belowMinimumBy(month.termsOn(date), date) > 0 &&
-        isEmployedOn(conditions, date)
+    const { calendar, facts, rates, timesheet } = month
+    const isLow = (terms: PayTerms): boolean =>
+        belowMinimumBy(terms, minimum) > 0
     if (
-        !conditions.terms.some(
-            (terms) => belowMinimumBy(terms, calendar.first) > 0,
-        ) ||
-        !calendar.dates.some(isLow)
+        !facts.terms.some(isLow) ||
+        !calendar.dates.some(
+            (date) => month.isEmployedOn(date) && isLow(month.termsOn(date)),
+        )
     )
         return null
-    const terms = conditions.terms.map((entry) =>
-        raisedToMinimum(entry, calendar.first),
-    )
+    const terms = facts.terms.map((entry) => raisedToMinimum(entry, minimum))
     const total = ({ lines, findings }: Calculation): number =>
         totalOf(lines) +
-        totalOf(findings.filter(({ kind }) => added.includes(kind)))
+        totalOf(
+            findings.filter((finding) =>
+                added.some(({ kind }) => kind === finding.kind),
+            ),
+        )
     return lineOf('minimumWage', [
         {
             type: 'sum',
             won: total(
                 calculate(
-                    payMonthOf(calendar, { ...conditions, terms }, timesheet),
+                    payMonthOf(calendar, { ...facts, terms }, rates, timesheet),
                 ),
             ),
         },
@@ -74,46 +84,67 @@ function minimumWageLine(
     ])
 }
 
-function draftFrom(
+/** An answer holds only for the amount that the owner saw. What they took off is asked again, and not added unseen. */
+function answerTo(
+    finding: LineOf<FindingKind>,
     month: PayMonth,
-    choices: Choices,
-    holds: (answer: FindingAnswer, amount: number) => boolean,
-): Draft {
-    const calculation = calculate(month)
-    const findings = calculation.findings.map((finding): Finding => {
-        const given = choices.answers.find(
-            (answer) =>
-                answer.kind === finding.kind && holds(answer, finding.amount),
-        )
-        return { ...finding, answer: given?.answer ?? 'open' }
-    })
-    const added = findings.filter(({ answer }) => answer === 'added')
-    const topUp = minimumWageLine(
-        month,
-        calculation,
-        added.map(({ kind }) => kind),
+    { choices, keepsAdded }: Drafting,
+): Answer {
+    const given = choices.answers.find(
+        ({ kind, answer }) => kind === finding.kind && answer !== 'open',
     )
+    if (
+        given &&
+        (given.amount === finding.amount ||
+            (keepsAdded && given.answer === 'added'))
+    )
+        return given.answer
+    return given?.answer !== 'dismissed' && startsAsAdded(month, finding)
+        ? 'added'
+        : 'open'
+}
+
+export function draftOf(month: PayMonth, drafting: Drafting): Draft {
+    const { choices, payDate } = drafting
+    const calculation = calculate(month)
+    const findings = calculation.findings.map((finding): Finding => ({
+        answer: answerTo(finding, month, drafting),
+        ...finding,
+    }))
+    const added = findings.filter(({ answer }) => answer === 'added')
+    const minimum = rateOn(month.rates.minimumWage, month.calendar.first).value
+    const topUp = minimumWageLine(month, minimum, calculation, added)
     const lines: Line[] = [
         ...calculation.lines,
         ...added,
         ...(choices.minimumWageAdded && topUp && topUp.amount > 0
             ? [topUp]
             : []),
-        ...choices.ownLines.map(({ name, amount }) => ({
-            ...lineOf('own', [{ type: 'sum', won: amount }]),
-            name,
-        })),
+        ...choices.ownLines
+            .filter(({ type }) => type !== 'advance')
+            .map(({ name, amount, type }) => ({
+                ...lineOf('own', [{ type: 'sum', won: amount }]),
+                name,
+                ...(type === 'meal' && { meal: true }),
+            })),
     ]
     const gross = totalOf(lines)
-    const deductionItems = choices.deductions ?? flatDeductions(month, gross)
+    const deductionItems = [
+        ...deductionsOf(month, lines, payDate, choices.deductions),
+        ...advancesIn(choices),
+    ]
     const deductions = totalOf(deductionItems)
+    const terms = closingTerms(month)
     return {
-        workedMin: sumOf(month.days, (day) => day.workedMin),
+        payDate,
+        workedMin: workedMinutes(month.days),
         lines,
         findings,
         lowWage: topUp && {
-            minimum: minimumWageOn(month.calendar.first),
+            minimum,
             shortfall: Math.max(0, topUp.amount),
+            salaryHours:
+                terms.payType === 'monthly' ? salaryHours(terms) : null,
             added: choices.minimumWageAdded,
         },
         deductionItems,
@@ -124,18 +155,31 @@ function draftFrom(
     }
 }
 
-/** A finding whose amount has changed since it was answered is open again. */
-export const draftOf = (month: PayMonth, choices: Choices): Draft =>
-    draftFrom(month, choices, (answer, amount) => answer.amount === amount)
+const advancesIn = ({ ownLines }: Choices): Deduction[] =>
+    ownLines
+        .filter(({ type }) => type === 'advance')
+        .map(({ name, amount }) => ({
+            kind: 'advance',
+            name,
+            amount: Math.abs(amount),
+        }))
 
-/** What a sent stub would come to now: the findings that it includes follow their amounts. */
-export const redraftOf = (month: PayMonth, choices: Choices): Draft =>
-    draftFrom(
+/** For a draft on the flat insurance rate: its net with itemised deductions. */
+export function itemisedNetOf(
+    month: PayMonth,
+    { lines, gross, payDate }: Draft,
+    choices: Choices,
+): number | null {
+    if (deductionTypeOf(month) !== 'insurance') return null
+    const items = deductionsOf(
         month,
-        choices,
-        (answer, amount) =>
-            answer.answer === 'added' || answer.amount === amount,
+        lines,
+        payDate,
+        choices.deductions,
+        'itemised',
     )
+    return Math.max(0, gross - totalOf([...items, ...advancesIn(choices)]))
+}
 
 /** Equal for two drafts exactly when their hours, amounts and open questions are. */
 export function fingerprintOf({

@@ -1,8 +1,7 @@
 // Amounts come only from their parts, so the formula on a stub is the calculation itself.
 import type { Line, LineRow, Part } from '../contract/payStatement'
-
-/** A paid day is a fifth of the week. */
-export const DAYS_IN_PAID_WEEK = 5
+import { DAYS_IN_PAID_WEEK } from '../staff/agreedWeek'
+import { sumOf } from '../utils/lists'
 
 type Fraction = readonly [numerator: bigint, denominator: bigint]
 
@@ -11,13 +10,15 @@ function valueOf(part: Part): Fraction {
     switch (part.type) {
         case 'work':
             return [
-                won * BigInt(part.minutes),
-                BigInt(60 * part.perHours * (part.premium ? 2 : 1)),
+                won * BigInt(part.minutes * (part.percent ?? 100)),
+                BigInt(60 * 100 * part.perHours * (part.premium ? 2 : 1)),
             ]
         case 'paidDay':
             return [
                 won * BigInt(part.minutes * part.count),
-                BigInt(60 * DAYS_IN_PAID_WEEK * part.weeks),
+                BigInt(
+                    60 * DAYS_IN_PAID_WEEK * part.weeks * (part.perHours ?? 1),
+                ),
             ]
         case 'salary':
             return [won * BigInt(part.days), BigInt(part.monthDays)]
@@ -27,7 +28,7 @@ function valueOf(part: Part): Fraction {
 }
 
 /** The exact sum, rounded toward zero once. */
-function amountOf(parts: readonly Part[]): number {
+export function amountOf(parts: readonly Part[]): number {
     if (parts.length === 0) return 0
     const [numerator, denominator] = parts
         .map(valueOf)
@@ -45,14 +46,16 @@ function absorb(earlier: Part, part: Part): boolean {
         earlier.type === 'work' &&
         part.type === 'work' &&
         earlier.perHours === part.perHours &&
-        earlier.premium === part.premium
+        earlier.premium === part.premium &&
+        earlier.percent === part.percent
     )
         earlier.minutes += part.minutes
     else if (
         earlier.type === 'paidDay' &&
         part.type === 'paidDay' &&
         earlier.minutes === part.minutes &&
-        earlier.weeks === part.weeks
+        earlier.weeks === part.weeks &&
+        earlier.perHours === part.perHours
     )
         earlier.count += part.count
     else if (earlier.type === 'salary' && part.type === 'salary')
@@ -69,11 +72,17 @@ function shortened(parts: readonly Part[]): Part[] {
     return result
 }
 
+export type LineOf<Kind extends Line['kind']> = Line & { kind: Kind }
+
+export const totalOf = (
+    items: readonly { readonly amount: number }[],
+): number => sumOf(items, (item) => item.amount)
+
 export function lineOf<Kind extends Line['kind']>(
     kind: Kind,
     parts: readonly Part[],
     rows: LineRow[] = [],
-): Line & { kind: Kind } {
+): LineOf<Kind> {
     const short = shortened(parts)
     return { kind, amount: amountOf(short), parts: short, rows }
 }

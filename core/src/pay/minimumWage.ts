@@ -1,39 +1,56 @@
 import type { PayTerms } from '../contract/terms'
+import { salaryHours, type Contract } from '../staff/agreedWeek'
+import { stateOn } from '../staff/employment'
+import { monthlyPay } from '../staff/payTerms'
 import { inForceOn } from '../time/dated'
-import type { Day } from '../time/seoul'
-import { HOURS_IN_SALARY } from './rates'
+import { laterOf, type Day } from '../time/seoul'
+import { rateOn, type Rate } from './rates'
 
-/** Won an hour. The last entry holds until the next year's is added; earlier years are not checked. */
-const MINIMUM_WAGES = [
-    { from: '1990-01-01', won: 0 },
-    { from: '2024-01-01', won: 9860 },
-    { from: '2025-01-01', won: 10_030 },
-    { from: '2026-01-01', won: 10_320 },
-    { from: '2027-01-01', won: 10_700 },
-]
+export type Pay = Pick<
+    PayTerms,
+    'payType' | 'hourlyWage' | 'monthlySalary' | 'allowances' | 'agreedWeek'
+>
 
-type Pay = Pick<PayTerms, 'payType' | 'hourlyWage' | 'monthlySalary'>
-
-export const minimumWageOn = (day: Day): number =>
-    inForceOn(MINIMUM_WAGES, day)?.won ?? 0
-
-/** How far the wage, or the salary taken as a full-timer's, lies below the minimum; 0 when it does not. */
-export function belowMinimumBy(
-    { payType, hourlyWage, monthlySalary }: Pay,
-    day: Day,
-): number {
-    const minimum = minimumWageOn(day)
-    return Math.max(
+/** How far the wage or the salary lies below a minimum hourly wage; 0 when it does not. */
+export const belowMinimumBy = (pay: Pay, minimum: number): number =>
+    Math.max(
         0,
-        payType === 'hourly'
-            ? minimum - hourlyWage
-            : minimum * HOURS_IN_SALARY - (monthlySalary ?? 0),
+        pay.payType === 'hourly'
+            ? minimum - pay.hourlyWage
+            : minimum * salaryHours(pay) - monthlyPay(pay),
     )
-}
 
-export function raisedToMinimum(terms: PayTerms, day: Day): PayTerms {
-    const gap = belowMinimumBy(terms, day)
+/** The same terms, if they meet it. */
+export function raisedToMinimum(terms: PayTerms, minimum: number): PayTerms {
+    const gap = belowMinimumBy(terms, minimum)
+    if (gap === 0) return terms
     return terms.payType === 'hourly'
         ? { ...terms, hourlyWage: terms.hourlyWage + gap }
         : { ...terms, monthlySalary: (terms.monthlySalary ?? 0) + gap }
+}
+
+/** Whether someone will be paid less than a year's minimum, from today or from its first day. */
+export function staysBelowMinimum(
+    contract: Contract,
+    minimumWages: readonly Rate[],
+    year: number,
+    today: Day,
+): boolean {
+    const from = laterOf(today, `${year}-01-01`)
+    const minimum = rateOn(minimumWages, from).value
+    const held = inForceOn(contract.terms, from)
+    return (
+        stateOn(contract, from) === 'active' &&
+        contract.terms.some(
+            (terms) =>
+                (terms === held || terms.from > from) &&
+                belowMinimumBy(terms, minimum) > 0,
+        )
+    )
+}
+
+/** This year, and in December the next one too. */
+export function yearsToCheck(today: Day): number[] {
+    const year = Number(today.slice(0, 4))
+    return today.slice(5, 7) === '12' ? [year, year + 1] : [year]
 }

@@ -2,36 +2,29 @@ import type { DraftNote } from '../contract/payDraft'
 import { minutesIn } from '../time/interval'
 import { addDays, startOfWeek, type Day } from '../time/seoul'
 import { sumOf } from '../utils/lists'
+import { finalPayDeadline } from './payday'
 import type { PayMonth } from './payMonth'
 
 const LONG_BY_MIN = 60
-/** Labor Standards Act, article 36. */
-const FINAL_PAY_DAYS = 14
-
-export interface Setting {
-    readonly today: Day
-    readonly weekStartDay: number
-    /** The day on which the store began to use the app. */
-    readonly firstDayInApp: Day
-}
 
 const longSessions = ({ days }: PayMonth): DraftNote[] =>
     days
         .flatMap((day) => day.sessions)
-        .filter(({ shifts }) => shifts.length > 0)
+        .filter(({ slots }) => slots.length > 0)
         .map((session) => ({
             kind: 'longSession' as const,
             date: session.day,
-            minutes: minutesIn(session) - sumOf(session.shifts, minutesIn),
+            minutes: minutesIn(session) - sumOf(session.slots, minutesIn),
         }))
         .filter(({ minutes }) => minutes >= LONG_BY_MIN)
 
 export function notesOn(
     month: PayMonth,
-    { today, weekStartDay, firstDayInApp }: Setting,
+    today: Day,
+    firstDayInApp: Day,
 ): DraftNote[] {
     const { first, last } = month.calendar
-    const { joinedAt, leftAt } = month.conditions
+    const { joinedAt, leftAt, weekStartDay } = month.facts
     const weekEnd = addDays(startOfWeek(last, weekStartDay), 6)
     const notes = longSessions(month)
     if (today <= last) notes.push({ kind: 'monthNotOver', date: last })
@@ -42,7 +35,7 @@ export function notesOn(
     if (leftAt !== null && month.has(leftAt))
         notes.push({
             kind: 'leaverDeadline',
-            date: addDays(leftAt, FINAL_PAY_DAYS),
+            date: finalPayDeadline(leftAt),
         })
     return notes
 }

@@ -1,7 +1,9 @@
 // One member's month as the rules see it: its days and weeks, and what holds on each day.
-import type { PayTerms, StoreSize } from '../contract/terms'
-import type { Employment } from '../staff/employment'
+import type { SlotAnswer } from '../contract/payDraft'
+import type { PayTerms } from '../contract/terms'
+import { isEmployedOn, lastEmployedBy } from '../staff/employment'
 import { inForceOn } from '../time/dated'
+import type { DayRange, Interval } from '../time/interval'
 import {
     eachDay,
     firstDayOf,
@@ -9,20 +11,18 @@ import {
     type Day,
     type Month,
 } from '../time/seoul'
-import type { Timesheet, Week, WorkDay } from './timesheet'
+import type { PayFacts } from './facts'
+import { isPublicHoliday } from './holidays'
+import type { Rates } from './rates'
+import {
+    timesheetOf,
+    type SheetDay,
+    type Timesheet,
+    type Week,
+} from './timesheet'
 
-export interface Conditions extends Employment {
-    readonly fixedWeekdays: readonly number[]
-    /** Oldest first. */
-    readonly terms: readonly PayTerms[]
-    readonly sizes: readonly StoreSize[]
-    readonly holidays: ReadonlySet<Day>
-}
-
-export interface Calendar {
+export interface Calendar extends DayRange {
     readonly month: Month
-    readonly first: Day
-    readonly last: Day
     readonly dates: readonly Day[]
 }
 
@@ -33,45 +33,68 @@ export function calendarOf(month: Month): Calendar {
 
 export interface PayMonth {
     readonly calendar: Calendar
-    readonly conditions: Conditions
+    readonly facts: PayFacts
+    readonly rates: Rates
     readonly timesheet: Timesheet
+    /** The days for which salary, leave and holidays are paid: all of the month's, unless it is cut short. */
+    readonly paidDates: readonly Day[]
     /** The weeks that touch the month, whole. */
     readonly weeks: readonly Week[]
-    /** The month's work days. */
-    readonly days: readonly WorkDay[]
+    /** Every day of the month. */
+    readonly days: readonly SheetDay[]
     readonly has: (day: Day) => boolean
     readonly termsOn: (day: Day) => PayTerms
+    readonly isEmployedOn: (day: Day) => boolean
     readonly isHourlyOn: (day: Day) => boolean
     readonly isFivePlusOn: (day: Day) => boolean
     readonly isHoliday: (day: Day) => boolean
+    readonly answerFor: (slot: Interval) => SlotAnswer | undefined
 }
 
 export function payMonthOf(
     calendar: Calendar,
-    conditions: Conditions,
-    timesheet: Timesheet,
+    facts: PayFacts,
+    rates: Rates,
+    timesheet = timesheetOf(facts),
 ): PayMonth {
-    const { first, last } = calendar
-    const has = (day: Day): boolean => first <= day && day <= last
-    const weeks = timesheet.weeks.filter(
-        (week) => week.first <= last && first <= week.last,
-    )
+    const days = calendar.dates.map(timesheet.dayOn)
+
     function termsOn(day: Day): PayTerms {
-        const terms = inForceOn(conditions.terms, day)
+        const terms = inForceOn(facts.terms, day)
         if (!terms) throw new Error('A member who was taken on has pay terms')
         return terms
     }
+
     return {
         calendar,
-        conditions,
+        facts,
+        rates,
         timesheet,
-        weeks,
-        days: weeks.flatMap((week) => week.days.filter((day) => has(day.date))),
-        has,
+        paidDates: calendar.dates,
+        weeks: [...new Set(days.map(({ week }) => week))],
+        days,
+        has: (day) => calendar.first <= day && day <= calendar.last,
         termsOn,
+        isEmployedOn: (day) => isEmployedOn(facts, day),
         isHourlyOn: (day) => termsOn(day).payType === 'hourly',
         isFivePlusOn: (day) =>
-            inForceOn(conditions.sizes, day)?.fivePlusStaff ?? false,
-        isHoliday: (day) => conditions.holidays.has(day),
+            inForceOn(facts.sizes, day)?.fivePlusStaff ?? false,
+        isHoliday: (day) => isPublicHoliday(day, facts.addedHolidays),
+        answerFor: ({ start }) =>
+            facts.answers.find((given) => given.start === start)?.answer,
     }
 }
+
+/** The terms of the month's last day employed. */
+export const closingTerms = ({
+    termsOn,
+    facts,
+    calendar,
+}: PayMonth): PayTerms => termsOn(lastEmployedBy(facts, calendar.last))
+
+/** Hourly staff in a store of five or more, on a day that is no public holiday. */
+export const isOrdinaryDayInLargeStore = (
+    month: PayMonth,
+    date: Day,
+): boolean =>
+    month.isFivePlusOn(date) && month.isHourlyOn(date) && !month.isHoliday(date)

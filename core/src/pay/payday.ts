@@ -1,8 +1,10 @@
 import type { Store } from '../contract/stores'
 import {
+    addDays,
     addMonths,
     dayOf,
     lastDayOf,
+    laterOf,
     monthOf,
     type Day,
     type Month,
@@ -29,3 +31,21 @@ export function monthToPay(
         ? before
         : monthOf(today)
 }
+
+/** A correction is paid on its stub's date while that is still to come, and otherwise on the next payday. */
+export function correctionPayDate(
+    sentPayDate: Day,
+    payday: number,
+    today: Day,
+): Day {
+    if (sentPayDate >= today) return sentPayDate
+    const thisMonth = payDateFor(addMonths(monthOf(today), -1), payday)
+    return thisMonth >= today ? thisMonth : payDateFor(monthOf(today), payday)
+}
+
+/** Pay is due every month, so anything later is a mistyped year. */
+export const latestPayDate = (month: Month, today: Day): Day =>
+    lastDayOf(addMonths(monthOf(laterOf(lastDayOf(month), today)), 3))
+
+/** Labor Standards Act, article 36. */
+export const finalPayDeadline = (leftAt: Day): Day => addDays(leftAt, 14)

@@ -6,12 +6,14 @@ import { formats } from '../i18n/format'
 import type { Language } from '../i18n/language'
 import { translatorFor } from '../i18n/translator'
 import { dayOf } from '../time/seoul'
+import { wordDeductions } from './deductionWording'
 import {
     detailsOf,
     differenceOf,
+    footnotesOf,
     particularsOf,
+    printedLines,
     titleOf,
-    wordDeduction,
     wordLine,
     type Detail,
     type WordedLine,
@@ -108,7 +110,7 @@ export function statementPage(
     language: Language,
 ): string {
     const [t, format] = [translatorFor(language), formats[language]]
-    const { lines, deductionItems, gross, deductions, net } = statement
+    const { deductionItems, gross, deductions, net } = statement
     const total = (name: string, amount: number): WordedLine => ({
         name,
         working: '',
@@ -125,13 +127,15 @@ export function statementPage(
         list('particulars', particularsOf(statement, language)),
         table(
             t('pay.statement.pay'),
-            lines.map((line) => wordLine(line, statement, language)),
+            printedLines(statement, language).map((line) =>
+                'kind' in line ? wordLine(line, statement, language) : line,
+            ),
             total(t('pay.statement.gross'), gross),
             language,
         ),
         table(
             t('pay.statement.deductions'),
-            deductionItems.map((item) => wordDeduction(item, gross, language)),
+            wordDeductions(deductionItems, gross, language),
             total(t('pay.statement.totalDeductions'), deductions),
             language,
         ),
@@ -140,7 +144,7 @@ export function statementPage(
             ...differenceOf(statement, language),
         ]),
         detailSections(statement, language),
-        `<p>${element('small', t('pay.statement.rounding'))}</p>`,
+        `<p>${element('small', footnotesOf(statement, language).join(' '))}</p>`,
     ]
     const title = element('title', statementFileName(statement, language))
     return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">${title}<style>${STYLE}</style></head><body>${body.join('')}</body></html>`

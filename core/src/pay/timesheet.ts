@@ -1,97 +1,69 @@
-// One member's work, laid out in whole weeks and work days. No money yet.
-import {
-    measureSessions,
-    scheduledMinutes,
-    type ScheduledShift,
-    type WorkedSession,
-} from '../attendance/workedTime'
-import { byStart, type Interval } from '../time/interval'
-import { addDays, startOfWeek, type Day } from '../time/seoul'
+// One member's work, laid out in whole weeks and their days. No money yet.
+import { measureSessions, type WorkedSession } from '../attendance/workedTime'
+import type { ReleaseCause } from '../contract/schedule'
+import { standInsAround } from '../schedule/standIns'
+import { FULL_DAY_MIN, FULL_WEEK_MIN } from '../staff/agreedWeek'
+import type { DayRange } from '../time/interval'
+import { addDays, eachDay, startOfWeek, type Day } from '../time/seoul'
+import { scheduledMinutes, type Slot } from '../time/shiftTimes'
 import { sumOf } from '../utils/lists'
+import type { PayFacts, PublishedSlot, ReleasedSlot } from './facts'
 
-export const FULL_DAY_MIN = 480
-export const FULL_WEEK_MIN = 2400
-/** A week of 15 hours earns paid holidays. */
-export const QUALIFYING_WEEK_MIN = 900
-
-export interface Work {
-    readonly weekStartDay: number
-    readonly shifts: readonly ScheduledShift[]
-    /** Paid sessions. */
-    readonly sessions: readonly Interval[]
-    /** Shifts given up through an approved day off or substitute. */
-    readonly released: readonly ScheduledShift[]
+export interface WeekShift {
+    readonly shift: PublishedSlot
+    readonly minutes: number
+    /** The paid sessions that overlap it. */
+    readonly sessions: readonly WorkedSession[]
 }
 
-export interface WorkDay {
+/** For findings, a shift or stand-in counts on the work day of the first session that overlaps it. */
+export interface SheetDay {
     readonly date: Day
     readonly week: Week
     readonly sessions: WorkedSession[]
+    readonly shifts: WeekShift[]
+    readonly standIns: Slot[]
+    readonly released: ReleasedSlot[]
     workedMin: number
     nightMin: number
     overtimeMin: number
 }
 
-export interface WeekShift {
-    readonly shift: ScheduledShift
-    readonly minutes: number
-    /** Whether a paid session overlaps it. */
-    readonly attended: boolean
-    /** For findings: the work day of the first session that overlaps it, else its own date. */
-    readonly countsOn: Day
-}
-
-/** Its lists are in time order. */
-export interface Week {
-    readonly first: Day
-    readonly last: Day
-    readonly days: WorkDay[]
-    /** The shifts dated in it. */
+export interface Week extends DayRange {
+    /** All seven. */
+    readonly days: SheetDay[]
+    /** The shifts dated in it, wherever they count, in time order. */
     readonly shifts: WeekShift[]
-    /** The shifts that findings count in it. */
-    readonly counted: WeekShift[]
-    readonly released: ScheduledShift[]
 }
 
 export interface Timesheet {
-    /** The weeks that hold anything, in order. */
-    readonly weeks: readonly Week[]
-    readonly weekOf: (day: Day) => Week | undefined
+    readonly weekOf: (date: Day) => Week
+    readonly dayOn: (date: Day) => SheetDay
 }
 
 export const minutesOf = (shifts: readonly WeekShift[]): number =>
     sumOf(shifts, (shift) => shift.minutes)
 
-/** With nothing scheduled or released, what was worked is what was agreed. */
-export function agreedMinutes(week: Week | undefined): number {
-    if (!week) return 0
-    return week.counted.length + week.released.length > 0
-        ? minutesOf(week.counted) + sumOf(week.released, scheduledMinutes)
-        : sumOf(week.days, (day) => day.workedMin)
-}
+export const hasPaidWork = (day: SheetDay): boolean => day.sessions.length > 0
 
-function addSession(week: Week, session: WorkedSession): void {
-    let day = week.days.find(({ date }) => date === session.day)
-    if (!day) {
-        day = {
-            date: session.day,
-            week,
-            sessions: [],
-            workedMin: 0,
-            nightMin: 0,
-            overtimeMin: 0,
-        }
-        week.days.push(day)
-    }
-    day.sessions.push(session)
-    day.workedMin += session.workedMin
-    day.nightMin += session.nightMin
-}
+export const hasShift = (day: SheetDay): boolean => day.shifts.length > 0
 
-const byDay = (a: Day, b: Day): number => (a < b ? -1 : Number(a > b))
+export const isPlanned = (day: SheetDay): boolean =>
+    hasShift(day) || day.released.length > 0
+
+export const workedMinutes = (days: readonly SheetDay[]): number =>
+    sumOf(days, (day) => day.workedMin)
+
+/** A day's released shifts of some causes, less their breaks. */
+export const releasedMinutes = (
+    day: SheetDay,
+    ...causes: ReleaseCause[]
+): number =>
+    sumOf(day.released, (slot) =>
+        causes.includes(slot.cause) ? scheduledMinutes(slot) : 0,
+    )
 
 function markOvertime({ days }: Week): void {
-    days.sort((a, b) => byDay(a.date, b.date))
     let room = FULL_WEEK_MIN
     for (const day of days) {
         const ordinary = Math.min(day.workedMin, FULL_DAY_MIN, room)
@@ -100,55 +72,71 @@ function markOvertime({ days }: Week): void {
     }
 }
 
-export function timesheetOf({
-    weekStartDay,
-    shifts,
-    sessions,
-    released,
-}: Work): Timesheet {
-    const weeks = new Map<Day, Week>()
-    let latest: Week | undefined
-    function weekFor(day: Day): Week {
-        if (latest && latest.first <= day && day <= latest.last) return latest
-        const first = startOfWeek(day, weekStartDay)
-        let week = weeks.get(first)
-        if (!week) {
-            week = {
-                first,
-                last: addDays(first, 6),
-                days: [],
-                shifts: [],
-                counted: [],
-                released: [],
-            }
-            weeks.set(first, week)
+export function timesheetOf(facts: PayFacts): Timesheet {
+    const days = new Map<Day, SheetDay>()
+    const weeks: Week[] = []
+
+    function dayOn(wanted: Day): SheetDay {
+        const known = days.get(wanted)
+        if (known) return known
+        const first = startOfWeek(wanted, facts.weekStartDay)
+        const week: Week = {
+            first,
+            last: addDays(first, 6),
+            days: [],
+            shifts: [],
         }
-        latest = week
-        return week
+        for (const date of eachDay(first, week.last)) {
+            const day: SheetDay = {
+                date,
+                week,
+                sessions: [],
+                shifts: [],
+                standIns: [],
+                released: [],
+                workedMin: 0,
+                nightMin: 0,
+                overtimeMin: 0,
+            }
+            week.days.push(day)
+            days.set(date, day)
+        }
+        weeks.push(week)
+        return dayOn(wanted)
     }
 
-    const workDayOf = new Map<ScheduledShift, Day>()
-    for (const session of measureSessions(sessions, shifts)) {
-        addSession(weekFor(session.day), session)
-        for (const shift of session.shifts)
-            if (!workDayOf.has(shift)) workDayOf.set(shift, session.day)
+    const standIns = standInsAround(
+        facts.sessions,
+        facts,
+        facts.shifts,
+        facts.released,
+    )
+    const overlapping = new Map<Slot, WorkedSession[]>()
+    for (const session of measureSessions(
+        facts.sessions,
+        [...facts.shifts, ...standIns],
+        facts.graces,
+    )) {
+        const day = dayOn(session.day)
+        day.sessions.push(session)
+        day.workedMin += session.workedMin
+        day.nightMin += session.nightMin
+        for (const slot of session.slots)
+            overlapping.set(slot, [...(overlapping.get(slot) ?? []), session])
     }
-    for (const shift of [...shifts].sort(byStart)) {
-        const workDay = workDayOf.get(shift)
+    const countsOn = (slot: Slot): SheetDay =>
+        dayOn(overlapping.get(slot)?.[0]?.day ?? slot.date)
+    for (const shift of facts.shifts) {
         const entry = {
             shift,
             minutes: scheduledMinutes(shift),
-            attended: workDay !== undefined,
-            countsOn: workDay ?? shift.date,
+            sessions: overlapping.get(shift) ?? [],
         }
-        weekFor(shift.date).shifts.push(entry)
-        weekFor(entry.countsOn).counted.push(entry)
+        dayOn(shift.date).week.shifts.push(entry)
+        countsOn(shift).shifts.push(entry)
     }
-    for (const shift of released) weekFor(shift.date).released.push(shift)
+    for (const slot of standIns) countsOn(slot).standIns.push(slot)
+    for (const slot of facts.released) dayOn(slot.date).released.push(slot)
     weeks.forEach(markOvertime)
-
-    return {
-        weeks: [...weeks.values()].sort((a, b) => byDay(a.first, b.first)),
-        weekOf: (day) => weeks.get(startOfWeek(day, weekStartDay)),
-    }
+    return { dayOn, weekOf: (date) => dayOn(date).week }
 }

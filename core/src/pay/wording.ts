@@ -1,6 +1,5 @@
 // Puts a statement's working into words, for the screen and the PDF alike.
 import type {
-    Deduction,
     Line,
     LineRow,
     Part,
@@ -10,8 +9,11 @@ import type {
 import { formats } from '../i18n/format'
 import type { Language } from '../i18n/language'
 import { translatorFor } from '../i18n/translator'
+import { DAYS_IN_PAID_WEEK } from '../staff/agreedWeek'
+import { groupBizRegNo } from '../stores/bizRegNo'
 import { dayOf } from '../time/seoul'
-import { DAYS_IN_PAID_WEEK } from './formula'
+import { sumOf } from '../utils/lists'
+import { stillToPay } from './paidSoFar'
 
 export interface Detail {
     readonly label: string
@@ -37,6 +39,7 @@ function product(part: Part, language: Language): string {
                 `${format.minutes(part.minutes)} × ${won}`,
                 part.perHours > 1 && `÷ ${part.perHours}`,
                 part.premium && '× 0.5',
+                part.percent !== undefined && `× ${part.percent}%`,
             ]
                 .filter(Boolean)
                 .join(' ')
@@ -45,6 +48,7 @@ function product(part: Part, language: Language): string {
                 format.minutes(part.minutes),
                 part.weeks > 1 && `÷ ${t('pay.weeks', { weeks: part.weeks })}`,
                 `÷ ${DAYS_IN_PAID_WEEK} × ${won}`,
+                part.perHours !== undefined && `÷ ${part.perHours}`,
                 part.count > 1 && `× ${t('pay.times', { times: part.count })}`,
             ]
                 .filter(Boolean)
@@ -93,29 +97,48 @@ export function wordLine(
     }
 }
 
-export function wordDeduction(
-    { kind, name, perMille, amount }: Deduction,
-    gross: number,
+const isWeeklyByLaw = ({ kind }: Line): boolean =>
+    kind === 'weeklyHolidayShortfall' || kind === 'weeklyHolidayExcess'
+
+/** The lines as they are printed: the law's weekly holiday pay stands directly under that line, with their sum. */
+export function printedLines(
+    { lines, format }: Statement,
     language: Language,
-): WordedLine {
-    const format = formats[language]
-    return {
-        name: name ?? translatorFor(language)(`pay.deductions.${kind}`),
-        working:
-            perMille === undefined
-                ? ''
-                : `${format.won(gross)} × ${perMille / 10}%`,
-        amount: format.won(amount),
-    }
+): (Line | WordedLine)[] {
+    const byLaw = format === 1 ? undefined : lines.find(isWeeklyByLaw)
+    if (!byLaw) return lines
+    return lines.flatMap((line): (Line | WordedLine)[] => {
+        if (line.kind !== 'weeklyHolidayPay')
+            return line === byLaw ? [] : [line]
+        const sum = formats[language].won(line.amount + byLaw.amount)
+        // In the middle column, so that the amounts still add up to gross.
+        return [
+            line,
+            byLaw,
+            {
+                name: translatorFor(language)('pay.statement.weeklySum'),
+                working: sum,
+                amount: '',
+            },
+        ]
+    })
 }
 
 function sessionDetail(session: StatementSession, language: Language): Detail {
     const format = formats[language]
+    const { graceMin = 0 } = session
+    const grace =
+        graceMin > 0 &&
+        translatorFor(language)('pay.lessGrace', { minutes: graceMin })
     const rest =
         session.breakMin > 0 &&
         translatorFor(language)('pay.lessBreak', { minutes: session.breakMin })
     return {
-        label: [`${format.day(session.day)} ${format.span(session)}`, rest]
+        label: [
+            `${format.day(session.day)} ${format.span(session)}`,
+            rest,
+            grace,
+        ]
             .filter(Boolean)
             .join(' · '),
         value: format.minutes(session.workedMin),
@@ -124,7 +147,7 @@ function sessionDetail(session: StatementSession, language: Language): Detail {
 
 function rowDetail(
     kind: Line['kind'],
-    { date, minutes, unpaid, missedOn = date }: LineRow,
+    { date, minutes, unpaid, missedOn = date, week = false }: LineRow,
     language: Language,
 ): Detail {
     const [t, format] = [translatorFor(language), formats[language]]
@@ -133,7 +156,7 @@ function rowDetail(
             label: format.day(date),
             value: t('pay.usualWeek', { minutes }),
         }
-    if (kind !== 'weeklyHolidayPay' && kind !== 'weeklyHolidayShortfall')
+    if (!week && !kind.startsWith('weeklyHoliday'))
         return { label: format.day(date), value: format.minutes(minutes) }
     const label = format.week(date)
     const why = unpaid && t(`pay.unpaid.${unpaid}`, { missedOn })
@@ -188,7 +211,7 @@ export function particularsOf(
         { label: t('pay.statement.store'), value: store.name },
         {
             label: t('pay.statement.bizRegNo'),
-            value: store.bizRegNo.replace(/^(\d{3})(\d{2})/, '$1-$2-'),
+            value: groupBizRegNo(store.bizRegNo),
         },
         {
             label: t('pay.statement.payDate'),
@@ -201,13 +224,14 @@ export function particularsOf(
     ]
 }
 
-/** For a correction: the earlier net, and the difference. */
+/** For a correction: the earlier net, what had been paid, and what is left to pay. */
 export function differenceOf(
-    { earlier, net }: Statement,
+    { earlier, net, paidSoFar }: Statement,
     language: Language,
 ): Detail[] {
     if (!earlier) return []
     const [t, format] = [translatorFor(language), formats[language]]
+    const toPay = stillToPay({ net, paidSoFar: paidSoFar ?? earlier.net })
     return [
         {
             label: t('pay.statement.earlierNet', {
@@ -215,13 +239,42 @@ export function differenceOf(
             }),
             value: format.won(earlier.net),
         },
+        ...(paidSoFar === undefined
+            ? []
+            : [
+                  {
+                      label: t('pay.statement.paidSoFar'),
+                      value: format.won(paidSoFar),
+                  },
+              ]),
         {
             label: t(
-                net < earlier.net
-                    ? 'pay.statement.overpaid'
-                    : 'pay.statement.toPay',
+                toPay < 0 ? 'pay.statement.overpaid' : 'pay.statement.toPay',
             ),
-            value: format.won(Math.abs(net - earlier.net)),
+            value: format.won(Math.abs(toPay)),
         },
     ]
+}
+
+/** The small print: the store's grace with the minutes that it left out, tax-free pay, and the rounding. */
+export function footnotesOf(
+    { graces = [], sessions, taxFree = 0, deductionItems }: Statement,
+    language: Language,
+): string[] {
+    const t = translatorFor(language)
+    return [
+        ...graces.map((grace, index) =>
+            t(
+                index === 0 ? 'pay.statement.grace' : 'pay.statement.graceFrom',
+                grace,
+            ),
+        ),
+        graces.length > 0 &&
+            t('pay.statement.graceTotal', {
+                minutes: sumOf(sessions, ({ graceMin = 0 }) => graceMin),
+            }),
+        taxFree > 0 && t('pay.statement.taxFree', { taxFree }),
+        t('pay.statement.rounding'),
+        deductionItems.some(({ formula }) => formula) && t('pay.statement.cut'),
+    ].filter((note) => note !== false)
 }

@@ -9,3 +9,6 @@ export function hasValidCheckDigit(bizRegNo: string): boolean {
     )
     return sum > 0 && (10 - (sum % 10)) % 10 === digit(9)
 }
+
+export const groupBizRegNo = (digits: string): string =>
+    digits.replace(/^(\d{3})(\d{2})/, '$1-$2-')

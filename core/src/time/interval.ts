@@ -1,6 +1,7 @@
 import {
     DAY,
     dropSeconds,
+    HOUR,
     instantAt,
     MINUTE,
     startOfDay,
@@ -49,3 +50,7 @@ export const spanOfDays = (first: Day, last: Day): Interval => ({
     start: startOfDay(first),
     end: startOfDay(last) + DAY,
 })
+
+/** Longer is far more often a slip, such as 6:00 for 18:00, so the forms ask. */
+export const isUnusuallyLong = ({ start, end }: Interval): boolean =>
+    end - start > 12 * HOUR

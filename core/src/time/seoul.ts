@@ -84,3 +84,13 @@ export const firstDayOf = (month: Month): Day => `${month}-01`
 
 export const lastDayOf = (month: Month): Day =>
     addDays(firstDayOf(addMonths(month, 1)), -1)
+
+/** The same day of another month. A day that it lacks becomes the first of the month after. */
+export function sameDayIn(month: Month, day: Day): Day {
+    const date = month + day.slice(7)
+    return date <= lastDayOf(month) ? date : firstDayOf(addMonths(month, 1))
+}
+
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b)
+
+export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b)

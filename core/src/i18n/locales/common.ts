@@ -17,6 +17,12 @@ export const en = {
         unavailable:
             'The server cannot reach or write to its database. Try again shortly.',
         unexpected: 'Something went wrong on the server. Try again.',
+        tooManyToday:
+            'The limit of {{limit, number}} in 24 hours has been reached. Try again later.',
+        tooManyAtOnce:
+            'Several large requests of yours are still under way. Try again in a moment.',
+        serverFull:
+            'The server is too busy. Clocking in and out still works. Try again shortly.',
     },
     problems: {
         required: 'Fill this in.',
@@ -41,6 +47,13 @@ export const en = {
         bizRegNo: 'A business registration number has 10 digits.',
         phone: 'Enter a phone number, such as 010-1234-5678.',
         inviteCode: 'A store code has 8 letters and digits.',
+        ambiguousDot:
+            'A dot can mean thousands or decimals. Leave it out, or use a comma: 12,000.',
+        oneLine: 'Keep this to one line.',
+        invisible: 'This holds only invisible characters.',
+        breakOutside: 'The break must lie within the shift.',
+        weekdayTwice: 'Give each weekday once.',
+        monthOrYear: 'Give either a month or a year.',
     },
 }
 
@@ -61,6 +74,12 @@ export const ko: typeof en = {
         unavailable:
             '서버가 데이터베이스를 사용할 수 없어요. 잠시 후 다시 시도해 주세요.',
         unexpected: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
+        tooManyToday:
+            '24시간에 {{limit, number}}번까지만 할 수 있어요. 나중에 다시 해 주세요.',
+        tooManyAtOnce:
+            '앞서 보낸 큰 요청을 아직 처리하고 있어요. 잠시 후 다시 해 주세요.',
+        serverFull:
+            '서버에 접속이 몰리고 있어요. 출퇴근은 그대로 할 수 있어요. 잠시 후 다시 시도해 주세요.',
     },
     problems: {
         required: '입력해 주세요.',
@@ -85,5 +104,12 @@ export const ko: typeof en = {
         bizRegNo: '사업자등록번호는 숫자 10자리예요.',
         phone: '010-1234-5678처럼 전화번호를 입력해 주세요.',
         inviteCode: '매장 코드는 영문과 숫자 8자리예요.',
+        ambiguousDot:
+            '점은 천 단위인지 소수점인지 알 수 없어요. 12,000처럼 쉼표를 쓰거나 숫자만 입력해 주세요.',
+        oneLine: '줄바꿈 없이 한 줄로 입력해 주세요.',
+        invisible: '보이지 않는 문자만 들어 있어요.',
+        breakOutside: '휴게 시간은 근무 시간 안에 있어야 해요.',
+        weekdayTwice: '요일마다 한 번만 입력해 주세요.',
+        monthOrYear: '달이나 연도 중 하나만 지정해 주세요.',
     },
 }

@@ -31,6 +31,7 @@ const wordsIn = (language: 'en' | 'ko') => ({
     problems: common[language].problems,
     clock: clock[language].words,
     payroll: payroll[language].words,
+    schedule: schedule[language].words,
     signIn: signIn[language].words,
     pay: pay[language],
 })

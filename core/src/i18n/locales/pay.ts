@@ -12,6 +12,12 @@ export const en = {
         partMonth: 'Days not employed',
         minimumWage: 'Top-up to the minimum wage',
         own: 'Adjustment',
+        weeklyHolidayExcess: 'Weekly holiday pay beyond the law',
+        restDayWork: 'Work on the weekly rest day',
+        shutdownPay: 'Shutdown pay',
+        unpaidAbsence: 'Unpaid absence',
+        allowance: 'Allowances',
+        paidLeave: 'Paid leave',
     },
     rules: {
         basePay:
@@ -24,18 +30,29 @@ export const en = {
         holidayPay:
             'Half the rate again for work that starts on a public holiday.',
         salaryExtraHours:
-            'A salary covers ordinary hours. Overtime and holiday hours are owed on top, unless the contract already pays for them. Labor Standards Act, articles 43 and 56.',
+            'A salary covers the agreed week, or else ordinary hours. Hours beyond that and on a holiday are owed on top, unless the contract already pays for them. Labor Standards Act, articles 43 and 56.',
         paidHoliday:
             'A day’s pay, a fifth of the usual week, is owed whether or not it was worked: on 1 May in any store, and on a public holiday that is a usual workday in a store of five or more. Labor Standards Act, article 55(2); Labour Day Act.',
         weeklyHolidayShortfall:
-            'The law goes by the average agreed week, approved leave included. This is that amount, less the weekly holiday pay already on the stub. Labor Standards Act, articles 18(3) and 55(1).',
+            'The law goes by the agreed week, not the schedule: a fifth of it for each attended week of 15 hours or more. This is that amount, less the weekly holiday pay already on the stub. Labor Standards Act, articles 18(3) and 55(1).',
         partTimeOvertime:
-            'A part-timer earns half the rate again beyond the day’s schedule, even under 8 hours. Fixed-term and Part-time Employees Act, article 6.',
+            'A part-timer earns half the rate again beyond the day’s shifts or the agreed week, even under 8 hours. Fixed-term and Part-time Employees Act, article 6.',
         partMonth:
             'The salary for the calendar days before joining or after leaving. No article sets a method, so follow the contract.',
         minimumWage:
             'This stub’s pay at the minimum wage, less the same pay at the agreed wage. Minimum Wage Act, article 6.',
         own: 'Entered by the owner.',
+        weeklyHolidayExcess:
+            'The weekly holiday pay above goes by the schedule. The law leaves out cover, extra shifts, time beyond 8 hours a day and a week that the employment did not outlast. This is the law’s amount, rounded down, less that line. Labor Standards Act, articles 18(3) and 55(1).',
+        restDayWork:
+            'With work on all seven days, the seventh is the weekly rest day. It earns half the rate again where no other premium does, and again beyond 8 hours. Labor Standards Act, articles 55(1) and 56(2).',
+        shutdownPay:
+            '70% of the wage for time lost because the store was closed or sent the worker home. Labor Standards Act, article 46.',
+        unpaidAbsence:
+            'The salary for absences and unpaid days off that other work in the week did not make good, and the weekly holiday that an absence forfeits. Follow the contract.',
+        allowance: 'A fixed monthly amount, by calendar days if it changed.',
+        paidLeave:
+            'The shift less its break, 8 hours a day at most, at the wage.',
     },
     nothing: {
         inSalary: 'Included in the salary',
@@ -50,6 +67,9 @@ export const en = {
         earlierMonth: 'Counts in the month before',
         laterMonth: 'Counts in the next month',
         salaried: 'Included in the salary',
+        under15Agreed: 'Under 15 hours',
+        noWork: 'No work that week',
+        leftMidweek: 'Left before the week ended',
     },
     deductions: {
         withholding3_3: 'Withholding tax',
@@ -61,6 +81,8 @@ export const en = {
         incomeTax: 'Income tax',
         localIncomeTax: 'Local income tax',
         other: 'Other deduction',
+        businessIncomeTax: 'Income tax',
+        advance: 'Taken from net',
     },
     weeks: '{{weeks}} weeks',
     days: '{{days}} days',
@@ -91,12 +113,30 @@ export const en = {
         totalDeductions: 'Total deductions',
         net: 'Net pay',
         earlierNet: 'Net pay on the stub of {{date, fullDay}}',
-        toPay: 'Difference to pay',
-        overpaid: 'Difference overpaid',
+        toPay: 'Still to pay',
+        overpaid: 'Overpaid',
         work: 'Work',
         rounding:
             'Each line is summed exactly, then its fraction of a won is dropped.',
+        weeklySum: 'Weekly holiday pay in all',
+        paidSoFar: 'Paid so far',
+        grace: 'Up to {{graceBeforeMin}} min before a shift and {{graceAfterMin}} min after it are not counted.',
+        graceFrom:
+            'From {{from, shortDay}}: {{graceBeforeMin}} min before and {{graceAfterMin}} min after.',
+        graceTotal: 'That left out {{minutes, minutes}} this month.',
+        taxFree: '{{taxFree, won}} of meal allowance is free of tax.',
+        cut: 'Insurance and tax are cut to 10 won, the pension’s base to 1,000, and income tax under 1,000 won is not withheld.',
     },
+    formula: {
+        baseAtLimit: '{{product}} (the base is at its legal limit)',
+        resultAtLimit: '{{product}}, held to the legal limit',
+        table: 'Withholding table for {{taxable, won}}, household of {{dependants}}: {{tax, won}}',
+        children: '− {{forChildren, won}} for children',
+        billed: 'As billed',
+        notEmployedOnFirst: 'Not due: not employed on the month’s first day',
+        noPay: 'Not due: no pay',
+    },
+    lessGrace: '{{minutes, minutes}} not counted',
 }
 
 export const ko: typeof en = {
@@ -106,13 +146,19 @@ export const ko: typeof en = {
         overtimePay: '연장근로 가산수당',
         nightPay: '야간근로 가산수당',
         holidayPay: '휴일근로 가산수당',
-        salaryExtraHours: '월급 외 근로 임금',
+        salaryExtraHours: '연장·휴일근로 기본분',
         paidHoliday: '유급휴일수당',
         weeklyHolidayShortfall: '주휴수당 추가분',
         partTimeOvertime: '단시간 초과근로수당',
         partMonth: '입·퇴사 일할 차감',
         minimumWage: '최저임금 보전',
         own: '조정',
+        weeklyHolidayExcess: '주휴수당 초과분',
+        restDayWork: '주휴일 근로 가산수당',
+        shutdownPay: '휴업수당',
+        unpaidAbsence: '결근·무급 휴무 차감',
+        allowance: '고정 수당',
+        paidLeave: '유급휴가수당',
     },
     rules: {
         basePay:
@@ -124,18 +170,30 @@ export const ko: typeof en = {
         nightPay: '22:00부터 06:00까지 일한 시간에 시급의 50%를 더해요.',
         holidayPay: '공휴일에 시작한 근무에 시급의 50%를 더해요.',
         salaryExtraHours:
-            '월급은 소정근로의 대가예요. 계약에 포함되어 있지 않다면 연장·휴일근로 시간의 임금은 따로 줘야 해요. 근로기준법 제43조, 제56조.',
+            '월급은 계약한 시간의 대가예요. 계약에 포함되어 있지 않다면 그 시간을 넘긴 근로와 휴일근로의 임금은 따로 줘야 해요. 근로기준법 제43조, 제56조.',
         paidHoliday:
             '일하지 않아도 하루치(평소 한 주의 5분의 1)를 줘야 해요. 5월 1일은 모든 매장에, 평소 근무일인 공휴일은 5인 이상 매장에 적용돼요. 근로기준법 제55조 제2항, 노동절 제정에 관한 법률.',
         weeklyHolidayShortfall:
-            '법은 승인된 휴무를 포함한 평균 소정근로시간을 기준으로 해요. 그 금액에서 이미 넣은 주휴수당을 뺀 차액이에요. 근로기준법 제18조 제3항, 제55조 제1항.',
+            '법은 근무표가 아니라 계약한 시간을 기준으로, 15시간 이상이고 개근한 주마다 그 5분의 1을 주도록 해요. 그 금액에서 이미 넣은 주휴수당을 뺀 차액이에요. 근로기준법 제18조 제3항, 제55조 제1항.',
         partTimeOvertime:
-            '단시간 근로자는 8시간 이내라도 그날 일정을 넘긴 시간에 시급의 50%를 더 받아요. 기간제법 제6조.',
+            '단시간 근로자는 8시간 이내라도 그날 근무나 계약한 주 시간을 넘긴 시간에 시급의 50%를 더 받아요. 기간제법 제6조.',
         partMonth:
             '입사 전이나 퇴사 후 날짜 수만큼의 월급이에요. 법에 정해진 방법은 없으니 근로계약을 따라 주세요.',
         minimumWage:
             '최저임금으로 계산한 금액에서 약정한 임금으로 계산한 금액을 뺀 차액이에요. 최저임금법 제6조.',
         own: '사장님이 직접 입력한 항목이에요.',
+        weeklyHolidayExcess:
+            '위의 주휴수당은 근무표 기준이에요. 법은 대타, 추가 근무, 하루 8시간을 넘는 시간, 도중에 퇴사한 주를 빼고 계산해요. 법정 금액(1원 미만 버림)에서 위 주휴수당을 뺀 차액이에요. 근로기준법 제18조 제3항, 제55조 제1항.',
+        restDayWork:
+            '7일 내내 일하면 7일째는 주휴일 근로예요. 다른 가산이 붙지 않은 시간과 8시간을 넘긴 시간에 시급의 50%를 더해요. 근로기준법 제55조 제1항, 제56조 제2항.',
+        shutdownPay:
+            '매장이 쉬었거나 일찍 퇴근시켜서 일하지 못한 시간에 시급의 70%를 줘요. 근로기준법 제46조.',
+        unpaidAbsence:
+            '결근과 무급 휴무 가운데 그 주의 다른 근무로 채우지 못한 시간, 그리고 결근한 주의 주휴분만큼의 월급이에요. 근로계약을 따라 주세요.',
+        allowance:
+            '매달 정해진 금액이에요. 중간에 바뀌었다면 날짜 수로 나눠요.',
+        paidLeave:
+            '휴게 시간을 뺀 그날 근무 시간(하루 최대 8시간)에 시급을 곱해요.',
     },
     nothing: {
         inSalary: '월급에 포함',
@@ -150,9 +208,12 @@ export const ko: typeof en = {
         earlierMonth: '지난달에 계산',
         laterMonth: '다음 달에 계산',
         salaried: '월급에 포함',
+        under15Agreed: '15시간 미만',
+        noWork: '그 주 근무 없음',
+        leftMidweek: '주 도중 퇴사',
     },
     deductions: {
-        withholding3_3: '원천징수',
+        withholding3_3: '사업소득세',
         insurance: '4대 보험',
         pension: '국민연금',
         health: '건강보험',
@@ -161,12 +222,14 @@ export const ko: typeof en = {
         incomeTax: '소득세',
         localIncomeTax: '지방소득세',
         other: '기타 공제',
+        businessIncomeTax: '사업소득세',
+        advance: '가불 등 차감',
     },
     weeks: '{{weeks}}주',
     days: '{{days}}일',
     times: '{{times}}회',
     usualWeek: '평소 주 {{minutes, minutes}}',
-    agreedWeek: '소정 {{minutes, minutes}}',
+    agreedWeek: '계약 {{minutes, minutes}}',
     scheduledWeek: '일정 {{minutes, minutes}}',
     lessBreak: '휴게 {{minutes, minutes}}',
     statement: {
@@ -185,15 +248,33 @@ export const ko: typeof en = {
         pay: '지급 내역',
         working: '계산 방법',
         amount: '금액',
-        gross: '지급 합계',
+        gross: '지급 총액(세전)',
         deductions: '공제 내역',
         noDeductions: '공제 없음',
         totalDeductions: '공제 합계',
         net: '실수령액',
         earlierNet: '{{date, fullDay}} 명세서의 실수령액',
-        toPay: '추가로 지급할 차액',
-        overpaid: '초과 지급된 차액',
+        toPay: '남은 지급액',
+        overpaid: '초과 지급된 금액',
         work: '근무 내역',
         rounding: '항목마다 정확히 합산한 뒤 1원 미만은 버려요.',
+        weeklySum: '주휴수당 합계',
+        paidSoFar: '이미 지급한 금액',
+        grace: '근무 시작 전 {{graceBeforeMin}}분, 종료 후 {{graceAfterMin}}분까지는 근무 시간에 넣지 않아요.',
+        graceFrom:
+            '{{from, shortDay}}부터는 시작 전 {{graceBeforeMin}}분, 종료 후 {{graceAfterMin}}분이에요.',
+        graceTotal: '이 달에는 {{minutes, minutes}}이 빠졌어요.',
+        taxFree: '식대 {{taxFree, won}}은 비과세예요.',
+        cut: '보험료와 세금은 10원 미만을, 국민연금 기준소득월액은 1,000원 미만을 버려요. 1,000원 미만의 소득세는 떼지 않아요.',
     },
+    formula: {
+        baseAtLimit: '{{product}} (기준소득월액 상·하한 적용)',
+        resultAtLimit: '{{product}}, 보험료 상·하한 적용',
+        table: '간이세액표(과세 {{taxable, won}}, 가족 {{dependants}}명) {{tax, won}}',
+        children: '− 자녀 공제 {{forChildren, won}}',
+        billed: '고지된 금액',
+        notEmployedOnFirst: '1일에 재직하지 않아 해당 없음',
+        noPay: '보수가 없어 해당 없음',
+    },
+    lessGrace: '미산입 {{minutes, minutes}}',
 }

@@ -14,10 +14,18 @@ export const en = {
             '{{name}} is not an active member on that day. Choose someone else.',
         substituteNeeded: 'Choose who takes the shift.',
         shiftClockedIn:
-            'This shift already has a clock-in, so a request cannot change it.',
+            'This shift already has a clock-in, so nobody can be let off it.',
         alreadyRequested:
             'A request for this shift is already waiting. Cancel it first.',
         requestClosed: 'This request has already been decided or cancelled.',
+        shiftsOverlapElsewhere:
+            '{{name}} already has {{shiftName}} at {{storeName}} on {{date, day}}, {{start, time}}–{{end, time}}, which overlaps this shift.',
+        overDayOff:
+            '{{name}} has an approved day off on {{date, day}}. A shift over all of it cancels the day off.',
+        accountDeleted:
+            '{{name}} deleted their account, and so cannot see a shift or clock in. Set their last day in Staff.',
+        colleagueBusy:
+            '{{name}} is not free at that time. Choose someone else.',
     },
     notices: {
         schedulePublished: {
@@ -44,6 +52,21 @@ export const en = {
             title: 'Your request was rejected',
             body: `${SHIFT} stays on your schedule.`,
         },
+        requestCancelled: {
+            title: '{{name}} cancelled their request',
+            body: `${SHIFT} stays on their schedule.`,
+        },
+        paidLeaveApproved: {
+            title: 'Your paid leave was approved',
+            body: `${SHIFT} is paid as leave.`,
+        },
+        dayOffUndone: {
+            title: 'Your day off was cancelled',
+            body: `You are scheduled again: ${SHIFT}`,
+        },
+    },
+    words: {
+        agreedShift: 'Regular',
     },
 }
 
@@ -61,10 +84,19 @@ export const ko: typeof en = {
         colleagueInactive:
             '{{name}} 님은 그날 재직 중인 직원이 아니에요. 다른 사람을 골라 주세요.',
         substituteNeeded: '대신 근무할 사람을 골라 주세요.',
-        shiftClockedIn: '이미 출근 기록이 있는 근무는 요청으로 바꿀 수 없어요.',
+        shiftClockedIn:
+            '이미 출근 기록이 있는 근무는 휴무나 대타로 바꿀 수 없어요.',
         alreadyRequested:
             '이 근무에는 대기 중인 요청이 있어요. 먼저 취소해 주세요.',
         requestClosed: '이미 처리되었거나 취소된 요청이에요.',
+        shiftsOverlapElsewhere:
+            '{{name}} 님의 {{storeName}} 근무와 겹쳐요: {{shiftName}}, {{date, day}} {{start, time}}–{{end, time}}',
+        overDayOff:
+            '{{name}} 님은 {{date, day}}에 승인된 휴무가 있어요. 그 시간 전체에 근무를 넣으면 휴무가 취소돼요.',
+        accountDeleted:
+            '{{name}} 님은 계정을 삭제해서 근무를 보거나 출근할 수 없어요. 직원 화면에서 퇴사 처리해 주세요.',
+        colleagueBusy:
+            '{{name}} 님은 그 시간에 근무할 수 없어요. 다른 사람을 골라 주세요.',
     },
     notices: {
         schedulePublished: {
@@ -94,5 +126,20 @@ export const ko: typeof en = {
             title: '요청이 거절되었어요',
             body: `${SHIFT} 일정은 그대로예요.`,
         },
+        requestCancelled: {
+            title: '{{name}} 님이 요청을 취소했어요',
+            body: `${SHIFT} 근무는 그대로예요.`,
+        },
+        paidLeaveApproved: {
+            title: '유급휴가가 승인되었어요',
+            body: `${SHIFT} 근무는 유급휴가로 처리돼요.`,
+        },
+        dayOffUndone: {
+            title: '승인된 휴무가 취소되었어요',
+            body: `다시 근무가 잡혔어요: ${SHIFT}`,
+        },
+    },
+    words: {
+        agreedShift: '고정',
     },
 }

@@ -8,6 +8,8 @@ export const en = {
             'This sign-in has expired or was already used. Start again from the app.',
         staffStillEmployed:
             'People still work at {{storeName}}. Set their last day in Staff and send their last pay stubs, then delete your account.',
+        stubsNotSent:
+            '{{name}} has work at {{storeName}} in {{month, month}} that is on no sent stub. Send that stub or its correction, then delete your account.',
     },
     notices: {
         accountDeleted: {
@@ -42,6 +44,8 @@ export const ko: typeof en = {
             '만료되었거나 이미 사용한 로그인이에요. 앱에서 다시 시작해 주세요.',
         staffStillEmployed:
             '{{storeName}}에 아직 재직 중인 직원이 있어요. 직원 화면에서 마지막 근무일을 정하고 마지막 급여명세서를 보낸 뒤에 탈퇴해 주세요.',
+        stubsNotSent:
+            '{{storeName}}의 {{name}} 님에게 {{month, month}} 근무분 급여명세서를 아직 보내지 않았어요. 명세서(또는 정정 명세서)를 보낸 뒤에 탈퇴해 주세요.',
     },
     notices: {
         accountDeleted: {

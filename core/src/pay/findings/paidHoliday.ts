@@ -1,55 +1,70 @@
-import type { Line, LineRow, Part } from '../../contract/payStatement'
-import { isEmployedOn } from '../../staff/employment'
+import type { LineRow, Part } from '../../contract/payStatement'
+import {
+    agreedWeekMinutes,
+    hasAgreedWeek,
+    QUALIFYING_WEEK_MIN,
+    workdaysOf,
+} from '../../staff/agreedWeek'
 import { addDays, weekdayOf, type Day } from '../../time/seoul'
 import { sumOf } from '../../utils/lists'
-import { lineOf } from '../formula'
+import { agreedMinutes, hasOwnShift, isWhole } from '../agreedTime'
+import { lineOf, type LineOf } from '../formula'
+import { isLabourDay } from '../holidays'
+import { paidDayPart, type MeanWeek } from '../parts'
 import type { PayMonth } from '../payMonth'
-import { paidDayPart, type MeanWeek } from '../rates'
-import { agreedMinutes, QUALIFYING_WEEK_MIN } from '../timesheet'
+import type { Week } from '../timesheet'
 
 export const USUAL_WEEKS = 4
 
-export const isLabourDay = (day: Day): boolean => day.endsWith('-05-01')
-
-function usualWeek({ timesheet }: PayMonth, holiday: Day): MeanWeek {
-    const agreed = (weeksBack: number): number =>
-        agreedMinutes(timesheet.weekOf(addDays(holiday, -7 * weeksBack)))
+/** The mean of the whole weeks that had any agreed time, among the four before a day's own; else its own. */
+export function recentWeek(month: PayMonth, date: Day): MeanWeek {
+    const weekBack = (count: number): Week =>
+        month.timesheet.weekOf(addDays(date, -7 * count))
     const before = Array.from({ length: USUAL_WEEKS }, (_, index) =>
-        agreed(index + 1),
-    ).filter((minutes) => minutes > 0)
+        weekBack(index + 1),
+    )
+        .filter((week) => isWhole(month, week))
+        .map((week) => agreedMinutes(month, week.days))
+        .filter((minutes) => minutes > 0)
     return before.length > 0
         ? { minutes: sumOf(before, Number), weeks: before.length }
-        : { minutes: agreed(0), weeks: 1 }
+        : { minutes: agreedMinutes(month, weekBack(0).days), weeks: 1 }
 }
 
-const isUsualWorkday = (
-    { conditions, timesheet }: PayMonth,
-    date: Day,
-): boolean =>
-    conditions.fixedWeekdays.includes(weekdayOf(date)) ||
-    (timesheet.weekOf(date)?.counted.some((shift) => shift.countsOn === date) ??
-        false)
+export function usualWeek(month: PayMonth, date: Day): MeanWeek {
+    const terms = month.termsOn(date)
+    return hasAgreedWeek(terms)
+        ? { minutes: agreedWeekMinutes(terms), weeks: 1 }
+        : recentWeek(month, date)
+}
+
+function isUsualWorkday(month: PayMonth, date: Day): boolean {
+    const day = month.timesheet.dayOn(date)
+    return (
+        hasOwnShift(day) ||
+        day.released.length > 0 ||
+        workdaysOf(month.termsOn(date), month.facts.fixedWeekdays).includes(
+            weekdayOf(date),
+        )
+    )
+}
 
 /** A paid day off for hourly staff, worked or not: 1 May for all, other public holidays from five staff. */
-export function paidHoliday(month: PayMonth): Line & { kind: 'paidHoliday' } {
+export function paidHoliday(month: PayMonth): LineOf<'paidHoliday'> {
     const parts: Part[] = []
     const rows: LineRow[] = []
-    for (const date of month.calendar.dates) {
+    for (const date of month.paidDates) {
         const mayBePaid =
             isLabourDay(date) ||
             (month.isHoliday(date) &&
                 month.isFivePlusOn(date) &&
                 isUsualWorkday(month, date))
-        if (
-            !mayBePaid ||
-            !month.isHourlyOn(date) ||
-            !isEmployedOn(month.conditions, date)
-        )
+        if (!mayBePaid || !month.isHourlyOn(date) || !month.isEmployedOn(date))
             continue
         const usual = usualWeek(month, date)
         if (
-            !isLabourDay(date) &&
-            usual.minutes < QUALIFYING_WEEK_MIN * usual.weeks
+            usual.minutes <
+            (isLabourDay(date) ? 1 : QUALIFYING_WEEK_MIN * usual.weeks)
         )
             continue
         parts.push(paidDayPart(usual, month.termsOn(date)))

@@ -1,13 +1,15 @@
-import type { Line } from '../../contract/payStatement'
-import { isEmployedOn } from '../../staff/employment'
+import { monthlyPay } from '../../staff/payTerms'
+import type { Day } from '../../time/seoul'
+import { lineOf, type LineOf } from '../formula'
+import { negated, salaryParts } from '../parts'
 import type { PayMonth } from '../payMonth'
-import { salaryParts } from '../rates'
-import { lineOf } from '../formula'
+
+export const daysNotEmployed = (month: PayMonth): Day[] =>
+    month.paidDates.filter((date) => !month.isEmployedOn(date))
 
 /** Negative: the salary for the calendar days before joining and after leaving. */
-export function partMonth(month: PayMonth): Line & { kind: 'partMonth' } {
-    const outside = month.calendar.dates.filter(
-        (date) => !isEmployedOn(month.conditions, date),
+export const partMonth = (month: PayMonth): LineOf<'partMonth'> =>
+    lineOf(
+        'partMonth',
+        negated(salaryParts(month, daysNotEmployed(month), monthlyPay)),
     )
-    return lineOf('partMonth', salaryParts(month, outside, -1))
-}

@@ -1,6 +1,6 @@
 import type { Line } from '../../contract/payStatement'
 import type { PayMonth } from '../payMonth'
-import { dailyLine } from '../rates'
+import { dailyLine } from '../parts'
 
 /** Half the rate for a work day that is a public holiday. */
 export const holidayPay = (month: PayMonth): Line =>

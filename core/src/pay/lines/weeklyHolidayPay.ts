@@ -1,8 +1,9 @@
 import type { Line, LineRow, Part } from '../../contract/payStatement'
-import type { PayMonth } from '../payMonth'
-import { paidDayPart } from '../rates'
-import { minutesOf, QUALIFYING_WEEK_MIN, type Week } from '../timesheet'
+import { QUALIFYING_WEEK_MIN } from '../../staff/agreedWeek'
 import { lineOf } from '../formula'
+import { paidDayPart } from '../parts'
+import type { PayMonth } from '../payMonth'
+import { hasPaidWork, isPlanned, minutesOf, type Week } from '../timesheet'
 
 type Verdict = Pick<LineRow, 'unpaid' | 'missedOn'> & { readonly part?: Part }
 
@@ -14,7 +15,7 @@ function judge(month: PayMonth, { shifts }: Week): Verdict {
     if (!month.isHourlyOn(lastDate)) return { unpaid: 'salaried' }
     const minutes = minutesOf(shifts)
     if (minutes < QUALIFYING_WEEK_MIN) return { unpaid: 'under15Hours' }
-    const missed = shifts.find((shift) => !shift.attended)
+    const missed = shifts.find((shift) => shift.sessions.length === 0)
     if (missed) return { unpaid: 'missedShift', missedOn: missed.shift.date }
     return { part: paidDayPart({ minutes, weeks: 1 }, month.termsOn(lastDate)) }
 }
@@ -24,7 +25,12 @@ export function weeklyHolidayPay(month: PayMonth): Line {
     const parts: Part[] = []
     const rows: LineRow[] = []
     if (month.calendar.dates.some(month.isHourlyOn)) {
-        for (const week of month.weeks) {
+        const weeks = month.weeks.filter(
+            ({ shifts, days }) =>
+                shifts.length > 0 ||
+                days.some((day) => hasPaidWork(day) || isPlanned(day)),
+        )
+        for (const week of weeks) {
             const { part, unpaid, missedOn } = judge(month, week)
             if (part) parts.push(part)
             rows.push({

@@ -1,263 +1,472 @@
-// A second, slow calculation of the pay rules. It lists every minute, and shares no pay code with the first.
+// A second, slow calculation of the pay rules. It counts minutes one by one, and shares no pay code with the first.
 import type { PayTerms } from '../../contract/terms'
 import { inForceOn } from '../../time/dated'
+import { spanOn } from '../../time/interval'
 import {
     addDays,
-    dayOf,
     eachDay,
     firstDayOf,
-    HOUR,
     lastDayOf,
-    MINUTE,
     startOfWeek,
     weekdayOf,
     type Day,
     type Month,
 } from '../../time/seoul'
+import type { Slot } from '../../time/shiftTimes'
+import { groupBy } from '../../utils/lists'
+import { isPublicHoliday } from '../holidays'
+import {
+    agreedOn,
+    isEmployed,
+    lengthOf,
+    listMinutes,
+    sum,
+    termsOn,
+    type Minute,
+    type Plan,
+} from './listMinutes'
 import type { Spell } from './randomWork'
 
-const sum = (values: readonly number[]): number =>
-    values.reduce((a, b) => a + b, 0)
-const minutesFrom = (start: number, end: number): number[] =>
-    Array.from({ length: end - start }, (_, index) => start + index)
-const isNight = (minute: number): boolean =>
-    (new Date(minute * MINUTE + 9 * HOUR).getUTCHours() + 2) % 24 < 8
+/** An exact sum of fractions. */
+class Total {
+    top = 0n
+    bottom = 1n
 
-function walk({ work }: Spell) {
-    const toMinutes = ({ start, end }: { start: number; end: number }) => ({
-        from: Math.floor(start / MINUTE),
-        to: Math.floor(end / MINUTE),
-    })
-    const plans = work.shifts.map((shift) => ({
-        ...shift,
-        ...toMinutes(shift),
-    }))
-    const meet = (
-        a: { from: number; to: number },
-        b: { from: number; to: number },
-    ): boolean => a.from < b.to && b.from < a.to
-    const sessions = work.sessions
-        .map(toMinutes)
-        .filter(({ from, to }) => from < to)
-        .map((session) => ({
-            ...session,
-            day:
-                plans.find((shift) => meet(shift, session))?.date ??
-                dayOf(session.from * MINUTE),
-        }))
-    const clocked = new Map(
-        sessions.flatMap(({ from, to, day }) =>
-            minutesFrom(from, to).map((minute) => [minute, day] as const),
-        ),
-    )
-    const shifts = plans.map((shift) => {
-        const { from, to, breakMin, date } = shift
-        const present = minutesFrom(from, to).filter((minute) =>
-            clocked.has(minute),
-        )
-        const taken =
-            present.length === 0
-                ? 0
-                : Math.max(...present) -
-                  Math.min(...present) +
-                  1 -
-                  present.length
-        const opens = from + Math.floor((to - from - breakMin) / 2)
-        const rest = present
-            .filter((minute) => minute >= opens && minute < opens + breakMin)
-            .slice(0, Math.max(0, breakMin - taken))
-        for (const minute of rest) clocked.delete(minute)
-        const first = sessions.find((session) => meet(session, shift))
-        return {
-            date,
-            length: to - from - breakMin,
-            attended: first !== undefined,
-            countsOn: first?.day ?? date,
-        }
-    })
-    const counters = new Map<string, number>()
-    const count = (key: string): number =>
-        counters.set(key, (counters.get(key) ?? 0) + 1).get(key) ?? 0
-    const minutes = [...clocked].map(([minute, day]) => ({
-        day,
-        night: isNight(minute),
-        overtime:
-            count(day) > 480 ||
-            count(`week ${startOfWeek(day, work.weekStartDay)}`) > 2400,
-    }))
-    return { shifts, minutes, workDays: sessions.map(({ day }) => day) }
+    add(numerator: number, divisor: number): void {
+        if (numerator === 0) return
+        this.top = this.top * BigInt(divisor) + BigInt(numerator) * this.bottom
+        this.bottom *= BigInt(divisor)
+    }
+
+    get won(): number {
+        return Number(this.top / this.bottom)
+    }
 }
 
-/** Each line and finding that is not 0. */
+const capped = (days: readonly number[]): number =>
+    Math.min(2400, sum(days.map((minutes) => Math.min(480, minutes))))
+
+const contractDays = (terms: PayTerms): number[] =>
+    (terms.agreedWeek ?? []).map((day) =>
+        lengthOf({
+            ...day,
+            date: '',
+            ...spanOn('2027-01-01', day.start, day.end),
+        }),
+    )
+
+const monthlyOf = (terms: PayTerms): number =>
+    Number(terms.monthlySalary) +
+    sum(terms.allowances.map(({ amount }) => amount))
+
+/** Won, and the hours that they pay for. */
+function rateOf(terms: PayTerms): [number, number] {
+    const days = contractDays(terms)
+    const hours =
+        days.length === 0
+            ? 209
+            : Math.round(
+                  (((sum(days) + (capped(days) >= 900 ? capped(days) / 5 : 0)) /
+                      60) *
+                      365) /
+                      84,
+              )
+    return [Math.max(terms.hourlyWage * hours, monthlyOf(terms)), hours]
+}
+
+/** What holds on each day of a spell, and what was done on it. */
+function readSpell(spell: Spell) {
+    const { plans, minutes, workDays } = listMinutes(spell)
+    const byDay = groupBy(minutes, ({ day }) => day)
+    const weekOf = (day: Day): Day[] =>
+        eachDay(
+            startOfWeek(day, spell.weekStartDay),
+            addDays(startOfWeek(day, spell.weekStartDay), 6),
+        )
+    const shiftsOn = (day: Day): Plan[] =>
+        plans.filter((plan) => !plan.isStandIn && plan.countsOn === day)
+    const releasedOn = (day: Day, ...causes: string[]): number[] =>
+        spell.released
+            .filter(
+                ({ date, cause }) =>
+                    date === day &&
+                    (causes.length === 0 || causes.includes(cause)),
+            )
+            .map(lengthOf)
+    const worked = (day: Day): Minute[] => byDay.get(day) ?? []
+    const hasContract = (day: Day): boolean =>
+        contractDays(termsOn(spell, day)).length > 0
+    const isHoliday = (day: Day): boolean =>
+        isPublicHoliday(day, spell.addedHolidays)
+    const ownShifts = (day: Day): number[] =>
+        shiftsOn(day)
+            .filter(({ cover }) => !cover)
+            .map(lengthOf)
+    const answered = (slot: Slot | undefined, answer: string): boolean =>
+        spell.answers.some(
+            (given) => given.start === slot?.start && given.answer === answer,
+        )
+
+    function agreed(day: Day): number {
+        const slot = agreedOn(spell, day)
+        if (!isEmployed(spell, day) || hasContract(day))
+            return slot ? lengthOf(slot) : 0
+        return weekOf(day).some(
+            (each) => shiftsOn(each).length + releasedOn(each).length > 0,
+        )
+            ? sum([...ownShifts(day), ...releasedOn(day)])
+            : worked(day).length
+    }
+
+    const isMissed = (day: Day): boolean =>
+        !workDays.has(day) && !isHoliday(day)
+    const isConfirmed = (day: Day): boolean =>
+        isMissed(day) &&
+        shiftsOn(day).some((shift) => answered(shift, 'absent'))
+    return {
+        plans,
+        workDays,
+        weekOf,
+        shiftsOn,
+        releasedOn,
+        worked,
+        hasContract,
+        isHoliday,
+        ownShifts,
+        answered,
+        agreed,
+        isConfirmed,
+        isHourly: (day: Day) => termsOn(spell, day).payType === 'hourly',
+        isLarge: (day: Day) =>
+            inForceOn(spell.sizes, day)?.fivePlusStaff === true,
+        agreedIn: (days: Day[]) => capped(days.map(agreed)),
+        isWhole: (week: Day[]) => week.every((day) => isEmployed(spell, day)),
+        isAttended: (days: Day[]) =>
+            days.some((day) => workDays.has(day)) &&
+            !days.some(
+                (day) =>
+                    isConfirmed(day) ||
+                    (isMissed(day) && ownShifts(day).length > 0),
+            ),
+    }
+}
+
+type Reading = ReturnType<typeof readSpell>
+
+/** The minutes of a week's days that count as a part-timer's extra. */
+function extraMinutes(
+    spell: Spell,
+    read: Reading,
+    week: Day[],
+): Map<Day, number> {
+    const days = week.filter((day) => !read.isHoliday(day))
+    const hasShift = week.some((day) => read.shiftsOn(day).length > 0)
+    let walked = 0
+    return new Map(
+        days.map((day) => {
+            const planned = sum(
+                read.plans
+                    .filter((plan) => plan.countsOn === day)
+                    .map(lengthOf),
+            )
+            const all = read.worked(day)
+            const kinds = all
+                .filter(({ overtime }) => !overtime)
+                .map((_, index) => {
+                    if (hasShift && index >= planned) return 'day'
+                    return ++walked > read.agreedIn(days) ? 'week' : 'within'
+                })
+            const beyondWeek = kinds.filter((kind) => kind === 'week').length
+            const size = read.hasContract(day)
+                ? capped(contractDays(termsOn(spell, day)))
+                : Number(hasShift) * read.agreedIn(week)
+            const counts =
+                read.isLarge(day) &&
+                read.isHourly(day) &&
+                size >= 1 &&
+                size <= 2399 &&
+                Number(hasShift) * Math.max(0, all.length - planned) +
+                    beyondWeek >=
+                    30
+            return [
+                day,
+                counts ? kinds.filter((kind) => kind !== 'within').length : 0,
+            ]
+        }),
+    )
+}
+
+function salaryExtraMinutes(read: Reading, day: Day): number {
+    const isRest = (each: Day): boolean =>
+        each.endsWith('05-01') || (read.isLarge(each) && read.isHoliday(each))
+    if (isRest(day)) return read.worked(day).length
+    if (!read.hasContract(day))
+        return read.worked(day).filter(({ overtime }) => overtime).length
+    const others = read.weekOf(day).filter((each) => !isRest(each))
+    const covered = sum(
+        others.map(
+            (each) =>
+                read.agreed(each) - sum(read.releasedOn(each, 'paidLeave')),
+        ),
+    )
+    return others
+        .flatMap(read.worked)
+        .filter((minute, index) => minute.day === day && index >= covered)
+        .length
+}
+
+function unpaidMinutes(read: Reading, day: Day): number {
+    const days = read.weekOf(day).filter((each) => !read.isHoliday(each))
+    const missed = days
+        .filter((each) => !read.isHourly(each))
+        .flatMap((each) => {
+            const length = sum([
+                ...(read.isConfirmed(each)
+                    ? read.shiftsOn(each).map(lengthOf)
+                    : []),
+                ...read.releasedOn(each, 'dayOff', 'substitute'),
+            ])
+            return Array.from({ length: Math.min(480, length) }, () => each)
+        })
+    const spare = days
+        .filter((each) => read.agreed(each) === 0)
+        .flatMap(read.worked).length
+    return missed.slice(spare).filter((each) => each === day).length
+}
+
+function shutdownMinutes(read: Reading, day: Day): number {
+    const shifts = read.shiftsOn(day)
+    const beyond = Math.max(
+        0,
+        read.worked(day).length - sum(shifts.map(lengthOf)),
+    )
+    const sentHome = shifts
+        .filter((shift) => read.answered(shift, 'sentHome'))
+        .map(
+            ({ leftAt, to, breakMinutes }) =>
+                Math.max(0, to - (leftAt ?? to)) -
+                breakMinutes.filter((minute) => minute >= (leftAt ?? to))
+                    .length,
+        )
+    return (
+        Math.max(0, sum(read.releasedOn(day, 'closed')) - beyond) +
+        sum(sentHome)
+    )
+}
+
+/** The weeks that a paid holiday is the mean of; none if the day is not one. */
+function usualWeeks(spell: Spell, read: Reading, day: Day): number[] {
+    const terms = termsOn(spell, day)
+    const before = [1, 2, 3, 4]
+        .map((back) => read.weekOf(addDays(day, -7 * back)))
+        .filter(read.isWhole)
+        .map(read.agreedIn)
+        .filter(Boolean)
+    const recent =
+        before.length > 0 ? before : [read.agreedIn(read.weekOf(day))]
+    const usual = read.hasContract(day) ? [capped(contractDays(terms))] : recent
+    const weekdays = read.hasContract(day)
+        ? (terms.agreedWeek ?? []).map(({ weekday }) => weekday)
+        : spell.fixedWeekdays
+    const isWorkday =
+        weekdays.includes(weekdayOf(day)) ||
+        read.ownShifts(day).length + read.releasedOn(day).length > 0
+    const isPaid = day.endsWith('05-01')
+        ? sum(usual) > 0
+        : read.isLarge(day) &&
+          read.isHoliday(day) &&
+          isWorkday &&
+          sum(usual) / usual.length >= 900
+    return isPaid && isEmployed(spell, day) ? usual : []
+}
+
+function leaversWeek({ joinedAt, leftAt }: Spell, read: Reading): Day[] {
+    if (joinedAt === null || leftAt === null) return []
+    const joining = read.weekOf(joinedAt).filter((day) => day >= joinedAt)
+    const leaving = read.weekOf(leftAt).filter((day) => day <= leftAt)
+    const counts =
+        joining.length < 7 &&
+        leaving.length < 7 &&
+        joining.length + leaving.length >= 7 &&
+        !joining.includes(leftAt) &&
+        read.weekOf(joinedAt).some((day) => read.workDays.has(day)) &&
+        read.agreedIn(joining) < 900
+    return counts ? eachDay(addDays(leftAt, -6), leftAt) : []
+}
+
+/** Each line and finding that is not 0. Allowances are named. */
 export function byTheMinute(
     spell: Spell,
     month: Month,
 ): Record<string, number> {
-    const { conditions, work } = spell
-    const { shifts, minutes, workDays } = walk(spell)
+    const read = readSpell(spell)
     const dates = eachDay(firstDayOf(month), lastDayOf(month))
-    const weekOf = (day: Day): Day => startOfWeek(day, work.weekStartDay)
-    const terms = (day: Day) => inForceOn(conditions.terms, day) as PayTerms
-    const isHourly = (day: Day): boolean => terms(day).payType === 'hourly'
-    const isLarge = (day: Day): boolean =>
-        inForceOn(conditions.sizes, day)?.fivePlusStaff === true
-    const isHoliday = (day: Day): boolean => conditions.holidays.has(day)
-    const isEmployed = (day: Day): boolean =>
-        String(conditions.joinedAt) <= day && day <= (conditions.leftAt ?? day)
-    const countedIn = (week: Day) =>
-        shifts.filter((shift) => weekOf(shift.countsOn) === week)
-    const lengthOf = (some: typeof shifts): number =>
-        sum(some.map((shift) => shift.length))
-    function agreed(week: Day): number {
-        const released = work.released.filter(
-            (shift) => weekOf(shift.date) === week,
-        )
-        const planned =
-            lengthOf(countedIn(week)) +
-            sum(
-                released.map(
-                    (shift) =>
-                        (shift.end - shift.start) / MINUTE - shift.breakMin,
-                ),
-            )
-        return (
-            planned || minutes.filter(({ day }) => weekOf(day) === week).length
-        )
-    }
-
-    // Every divisor of the rules divides this.
-    const ONE = BigInt(60 * 209 * 2 * 5 * 60 * dates.length)
-    const totals = new Map<string, bigint>()
-    const add = (name: string, numerator: number, divisor: number): void => {
-        totals.set(
-            name,
-            (totals.get(name) ?? 0n) +
-                (BigInt(numerator) * ONE) / BigInt(divisor),
-        )
-    }
+    const totals = new Map<string, Total>()
+    const total = (name: string): Total =>
+        totals.set(name, totals.get(name) ?? new Total()).get(name) as Total
     const addTime = (
         name: string,
         day: Day,
         count: number,
-        share: 1 | 2,
+        [times, per] = [1, 1],
     ): void => {
-        add(
-            name,
-            count *
-                Math.max(
-                    terms(day).hourlyWage * 209,
-                    terms(day).monthlySalary ?? 0,
-                ),
-            60 * 209 * share,
-        )
+        const [won, hours] = rateOf(termsOn(spell, day))
+        total(name).add(count * won * times, 60 * hours * per)
     }
     const addPaidDay = (
         name: string,
         day: Day,
         weeks: readonly number[],
+        sign = 1,
     ): void => {
-        add(
-            name,
-            Math.min(sum(weeks), 2400 * weeks.length) * terms(day).hourlyWage,
-            60 * 5 * weeks.length,
-        )
+        addTime(name, day, sign * sum(weeks), [1, 5 * weeks.length])
     }
 
-    function addPremiums(
-        day: Day,
-        own: typeof minutes,
-        overtime: number,
-    ): void {
-        addTime('overtimePay', day, overtime, 2)
-        addTime('nightPay', day, own.filter((minute) => minute.night).length, 2)
-        if (isHoliday(day)) addTime('holidayPay', day, own.length, 2)
-        const planned = lengthOf(countedIn(weekOf(day)))
-        const excess =
-            own.length -
-            lengthOf(shifts.filter((shift) => shift.countsOn === day))
-        if (
-            isHourly(day) &&
-            !isHoliday(day) &&
-            planned >= 1 &&
-            planned <= 2399 &&
-            excess >= 30
+    function addPremiums(day: Day): void {
+        const own = read.worked(day)
+        addTime(
+            'overtimePay',
+            day,
+            own.filter(({ overtime }) => overtime).length,
+            [1, 2],
         )
-            addTime('partTimeOvertime', day, Math.max(0, excess - overtime), 2)
-    }
-    function addHoliday(day: Day): void {
-        const before = [1, 2, 3, 4]
-            .map((back) => agreed(addDays(weekOf(day), -7 * back)))
-            .filter(Boolean)
-        const usual = before.length > 0 ? before : [agreed(weekOf(day))]
-        const isWorkday =
-            conditions.fixedWeekdays.includes(weekdayOf(day)) ||
-            shifts.some((shift) => shift.countsOn === day)
-        if (
-            day.endsWith('05-01') ||
-            (isLarge(day) &&
-                isHoliday(day) &&
-                isWorkday &&
-                sum(usual) / usual.length >= 900)
+        addTime(
+            'nightPay',
+            day,
+            own.filter(({ night }) => night).length,
+            [1, 2],
         )
-            addPaidDay('paidHoliday', day, usual)
-    }
-    function addSalary(day: Day, extraMinutes: number): void {
-        const salary = Number(terms(day).monthlySalary)
-        add('basePay', salary, dates.length)
-        if (!isEmployed(day)) add('partMonth', -salary, dates.length)
-        addTime('salaryExtraHours', day, extraMinutes, 1)
-    }
-    dates.forEach((day) => {
-        const own = minutes.filter((minute) => minute.day === day)
-        const overtime = own.filter((minute) => minute.overtime).length
-        add('workedMin', own.length, 1)
-        if (isLarge(day)) addPremiums(day, own, overtime)
-        if (isHourly(day)) addTime('basePay', day, own.length, 1)
-        else
-            addSalary(
+        if (read.isHoliday(day)) addTime('holidayPay', day, own.length, [1, 2])
+        if (read.isHoliday(day) || !read.isHourly(day)) return
+        const week = read.weekOf(day)
+        const extra = extraMinutes(spell, read, week).get(day) ?? 0
+        addTime('partTimeOvertime', day, extra, [1, 2])
+        addTime('shutdownPay', day, shutdownMinutes(read, day), [7, 10])
+        if (
+            day === week[6] &&
+            week.every((each) => read.workDays.has(each)) &&
+            read.agreedIn(week) >= 900
+        )
+            addTime(
+                'restDayWork',
                 day,
-                isLarge(day) && isHoliday(day) ? own.length : overtime,
+                own.filter(({ overtime }) => !overtime).length -
+                    extra +
+                    own.slice(480).length,
+                [1, 2],
             )
-        if (isHourly(day) && isEmployed(day)) addHoliday(day)
-    })
-
-    const isOurs = (day: Day | undefined): day is Day =>
-        day?.startsWith(month) === true && isHourly(day)
-    const ourWeeks = [...new Set(dates.map(weekOf))].flatMap((week) => {
-        const own = shifts.filter((shift) => weekOf(shift.date) === week)
-        const last = own.at(-1)?.date
-        if (
-            isOurs(last) &&
-            lengthOf(own) >= 900 &&
-            own.every((shift) => shift.attended)
-        )
-            addPaidDay('weeklyHolidayPay', last, [lengthOf(own)])
-        const worked = workDays.filter((day) => weekOf(day) === week)
-        const day =
-            own.findLast((shift) => weekOf(shift.countsOn) === week)?.date ??
-            worked.at(-1)
-        const attended =
-            worked.length > 0 &&
-            countedIn(week).every(
-                ({ countsOn }) =>
-                    isHoliday(countsOn) || worked.includes(countsOn),
-            )
-        return isOurs(day) ? [{ day, attended, agreed: agreed(week) }] : []
-    })
-    const agreedWeeks = ourWeeks.map((week) => week.agreed)
-    if (sum(agreedWeeks) / agreedWeeks.length >= 900) {
-        for (const { day } of ourWeeks.filter((week) => week.attended))
-            addPaidDay('weeklyHolidayShortfall', day, agreedWeeks)
-        add(
-            'weeklyHolidayShortfall',
-            -Number((totals.get('weeklyHolidayPay') ?? 0n) / ONE),
-            1,
-        )
     }
-    const amounts = [...totals].map(
-        ([name, total]) => [name, Number(total / ONE)] as const,
-    )
+
+    function addHourly(day: Day): void {
+        addTime('basePay', day, read.worked(day).length)
+        const usual = usualWeeks(spell, read, day)
+        if (usual.length > 0) addPaidDay('paidHoliday', day, usual)
+        else
+            addTime(
+                'paidLeave',
+                day,
+                Math.min(480, sum(read.releasedOn(day, 'paidLeave'))),
+            )
+    }
+
+    function addSalary(day: Day): void {
+        const terms = termsOn(spell, day)
+        total('basePay').add(Number(terms.monthlySalary), dates.length)
+        for (const { name, amount } of terms.allowances)
+            total(name).add(amount, dates.length)
+        total(isEmployed(spell, day) ? 'mostUnpaid' : 'partMonth').add(
+            -monthlyOf(terms),
+            dates.length,
+        )
+        addTime('salaryExtraHours', day, salaryExtraMinutes(read, day))
+        addTime('unpaidAbsence', day, -unpaidMinutes(read, day))
+    }
+
+    for (const day of dates) {
+        total('workedMin').add(read.worked(day).length, 1)
+        if (read.isLarge(day)) addPremiums(day)
+        ;(read.isHourly(day) ? addHourly : addSalary)(day)
+    }
+
+    const ourWeeks = [
+        ...new Set(dates.map((day) => startOfWeek(day, spell.weekStartDay))),
+    ]
+        .map(read.weekOf)
+        .flatMap((days) => {
+            const own = read.plans.filter(
+                (plan) => !plan.isStandIn && days.includes(plan.date),
+            )
+            const last = own.at(-1)?.date
+            if (
+                last?.startsWith(month) &&
+                read.isHourly(last) &&
+                sum(own.map(lengthOf)) >= 900 &&
+                own.every(({ leftAt }) => leftAt)
+            )
+                addPaidDay('weeklyHolidayPay', last, [
+                    Math.min(2400, sum(own.map(lengthOf))),
+                ])
+            const day =
+                own.findLast((plan) => days.includes(plan.countsOn))?.date ??
+                days.findLast((each) => read.workDays.has(each)) ??
+                days.findLast((each) => agreedOn(spell, each))
+            return day?.startsWith(month)
+                ? [
+                      {
+                          day,
+                          days,
+                          isAveraged:
+                              read.isWhole(days) && !read.hasContract(day),
+                      },
+                  ]
+                : []
+        })
+    for (const { day, days } of ourWeeks)
+        if (
+            !read.isHourly(day) &&
+            read.agreedIn(days) >= 900 &&
+            days.some(read.isConfirmed)
+        )
+            addPaidDay('unpaidAbsence', day, [read.agreedIn(days)], -1)
+
+    const extra = leaversWeek(spell, read)
+    const hourlyWeeks = [
+        ...ourWeeks,
+        ...extra
+            .slice(6)
+            .filter((day) => day.startsWith(month))
+            .map((day) => ({ day, days: extra, isAveraged: false })),
+    ].filter(({ day }) => read.isHourly(day))
+    const averaged = hourlyWeeks
+        .filter(({ isAveraged }) => isAveraged)
+        .map(({ days }) => read.agreedIn(days))
+    hourlyWeeks
+        .filter(
+            ({ days }) =>
+                read.isAttended(days) &&
+                String(days[6]) <= (spell.leftAt ?? '9999'),
+        )
+        .forEach(({ day, days, isAveraged }) => {
+            const own = [read.agreedIn(days)]
+            for (const [name, weeks] of [
+                ['plainLaw', own],
+                ['meanLaw', isAveraged ? averaged : own],
+            ] as const)
+                if (sum(weeks) / weeks.length >= 900)
+                    addPaidDay(name, day, weeks)
+        })
+
+    const {
+        plainLaw = 0,
+        meanLaw = 0,
+        mostUnpaid = 0,
+        ...amounts
+    } = Object.fromEntries([...totals].map(([name, { won }]) => [name, won]))
+    const byLaw = Math.max(plainLaw, meanLaw) - (amounts.weeklyHolidayPay ?? 0)
+    amounts[byLaw > 0 ? 'weeklyHolidayShortfall' : 'weeklyHolidayExcess'] =
+        byLaw
+    amounts.unpaidAbsence = Math.max(amounts.unpaidAbsence ?? 0, mostUnpaid)
     return Object.fromEntries(
-        amounts.filter(([name, amount]) => amount > 0 || name === 'partMonth'),
+        Object.entries(amounts).filter(([, amount]) => amount !== 0),
     )
 }
