@@ -28,6 +28,12 @@ export interface Settings {
     readonly publicUrl?: string
     /** The proxies whose X-Forwarded-For is believed. */
     readonly trustProxy?: string[]
+    /** Multiplies every limit on calls a minute. */
+    readonly rateLimitFactor?: number
+    /** Past this many open apps, a new one is not kept up to date until another closes. */
+    readonly maxOpenApps?: number
+    /** Once requests wait this long for their turn, only presses are served. Unset, all are. */
+    readonly maxWaitMs?: number
     readonly kakao?: KakaoSettings
     readonly naver?: NaverSettings
     readonly android?: {
@@ -77,6 +83,9 @@ const Variables = z
     .object({
         PUBLIC_URL: Origin,
         TRUST_PROXY: listOf(Address),
+        RATE_LIMIT_FACTOR: z.coerce
+            .number({ error: 'must be a number above 0' })
+            .positive('must be a number above 0'),
         KAKAO_APP_ID: like(/^\d+$/, '123456'),
         KAKAO_REST_API_KEY: Key,
         KAKAO_CLIENT_SECRET: Key,
@@ -175,6 +184,7 @@ export function readSettings(
         ...base,
         publicUrl: variables.PUBLIC_URL,
         trustProxy: variables.TRUST_PROXY,
+        rateLimitFactor: variables.RATE_LIMIT_FACTOR,
         kakao: kakao && {
             appId: kakao.KAKAO_APP_ID,
             clientId: kakao.KAKAO_REST_API_KEY,

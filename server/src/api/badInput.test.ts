@@ -7,8 +7,7 @@ import {
 import { routeNames, routes } from '@staff/core/contract/routes'
 import fc from 'fast-check'
 import { z } from 'zod'
-import { prepareCall } from '../test/sampleCall'
-import { testServer } from '../test/testServer'
+import { prepareCall, sharedServer } from '../test/sampleCall'
 
 type JsonSchema = z.core.JSONSchema.BaseSchema
 
@@ -131,11 +130,13 @@ const BROKEN_BODIES = [
     '['.repeat(30_000) + ']'.repeat(30_000),
 ]
 
+const serverOf = sharedServer()
+
 test.each(routeNames)(
     '%s gives no 5xx for malformed or oversized input',
     async (name) => {
         const route: Route = routes[name]
-        const server = await testServer()
+        const server = serverOf()
         const call = await prepareCall(server, name, 'Sample')
         const { method, url } = toHttpRequest(route, call.input)
         const send = (payload: string | Buffer, type = 'application/json') =>
@@ -144,7 +145,7 @@ test.each(routeNames)(
                 url,
                 payload,
                 headers: {
-                    authorization: `Bearer ${call.caller.token}`,
+                    authorization: `Bearer ${call.token}`,
                     'content-type': type,
                 },
             })
@@ -160,7 +161,11 @@ test.each(routeNames)(
 
         await fc.assert(
             fc.asyncProperty(
-                inputsFor(route, { ...call.input }),
+                // With a cursor that is up to date, the feed would wait.
+                inputsFor(route, { ...call.input }).filter(
+                    (input) =>
+                        !(name === 'changes' && Number(input.after) > 1e12),
+                ),
                 async (input) => {
                     const { status, error } = await call.attemptAs(
                         call.caller,

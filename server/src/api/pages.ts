@@ -1,9 +1,10 @@
 import type { FastifyInstance } from 'fastify'
-import type { Services } from '../http/services'
+import { registerDisplayPage } from '../features/displays/page'
 import { registerAppLinks } from '../features/invitations/appLinks'
 import { registerLandingPage } from '../features/invitations/landingPage'
 import { registerCallbacks } from '../features/signIn/browserFlow'
 import { registerUpdates } from '../features/updates/protocol'
+import type { Services } from '../http/services'
 
 /** What the server answers outside the route table, for browsers and phones' systems. */
 export function registerPages(
@@ -14,5 +15,6 @@ export function registerPages(
     registerLandingPage(pages, services)
     registerAppLinks(pages, services.settings)
     registerUpdates(pages, services)
+    registerDisplayPage(pages)
     return Promise.resolve()
 }

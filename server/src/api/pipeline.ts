@@ -1,21 +1,33 @@
 // The way of every API call: sign-in, validation, access, locks, idempotency, handler, reply.
 import {
+    CALLS_A_MINUTE,
     FileReply,
     SERVER_TIME_HEADER,
     type FileContent,
     type Route,
+    type StreamedFile,
+    type Topic,
 } from '@staff/core/contract/route'
-import { routeNames, routes } from '@staff/core/contract/routes'
-import { dayOf, MINUTE } from '@staff/core/time/seoul'
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import { routeNames, routes, type RouteName } from '@staff/core/contract/routes'
+import { dayOf, type Instant } from '@staff/core/time/seoul'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
 import type { Db } from '../db/database'
 import { isPostgres, lock } from '../db/postgres'
 import { authorize } from '../http/access'
-import type { Caller, Context, PublicContext } from '../http/context'
+import { ownerOf, staffOf, type Change } from '../http/changeFeed'
+import {
+    transact,
+    type Caller,
+    type Context,
+    type PublicContext,
+} from '../http/context'
 import { languageOf } from '../http/errors'
-import { withIdempotency } from '../http/idempotency'
+import { limitHeavyCalls, type HeavyCalls } from '../http/heavyCalls'
+import { storeKey, withIdempotency } from '../http/idempotency'
 import { inputReader } from '../http/input'
+import { callsAMinute } from '../http/rateLimit'
 import { Refusal } from '../http/refusal'
+import { sendFile, toJson, toJsonInSteps } from '../http/replies'
 import type { Services } from '../http/services'
 import { identifyCaller } from '../http/signIns'
 import { handlers } from './handlers'
@@ -31,55 +43,77 @@ interface Call {
     readonly handler: AnyHandler
     readonly input: object
     readonly request: FastifyRequest
+    readonly services: Services
 }
+
+/** What the whole staff sees. Other topics concern only the owner and the workers in question. */
+const STORE_WIDE: readonly Topic[] = ['store', 'schedule', 'announcements']
 
 const callerOf = (request: FastifyRequest): Caller =>
     request.getDecorator<Caller>('caller')
 
-const toJson = (route: Route, result: unknown): string =>
-    JSON.stringify(route.reply.parse(result))
+const hasCaller = ({ access }: Route): boolean =>
+    access !== 'public' && access !== 'display'
 
-function contextOf(
-    { request }: Call,
+async function contextOf(
+    call: Call,
     db: Db,
-    { clock, settings }: Services,
-): Omit<Context, 'scope'> {
-    const now = clock()
+    now: Instant,
+    changed: Change[],
+): Promise<Context> {
+    const { route, input, request, services } = call
+    const caller = callerOf(request)
     return {
         db,
         now,
-        today: dayOf(now),
-        caller: callerOf(request),
-        language: languageOf(request),
-        settings,
+        changed,
+        caller,
         request,
+        today: dayOf(now),
+        scope: await authorize({ db, now }, caller.id, route.access, input),
+        language: languageOf(request),
+        settings: services.settings,
+        feed: services.feed,
+        write: (work) => locked(call, (...args) => run(call, work, ...args)),
     }
 }
 
-async function handle(
+function noteChanges(
+    { changes: topic = 'store' }: Route,
+    { changed, caller, scope }: Context,
+): void {
+    if (topic === null) return
+    changed.push([caller.id, topic])
+    if (!scope) return
+    changed.push([ownerOf(scope.storeId), topic])
+    if (STORE_WIDE.includes(topic))
+        changed.push([staffOf(scope.storeId), topic])
+    for (const userId of scope.userIds) changed.push([userId, topic])
+}
+
+async function run<Result>(
     call: Call,
-    context: Omit<Context, 'scope'>,
-): Promise<unknown> {
-    const scope = await authorize(
-        context,
-        context.caller.id,
-        call.route.access,
-        call.input,
-    )
-    return call.handler(call.input, { scope, ...context })
+    work: (context: Context) => Promise<Result>,
+    db: Db,
+    now: Instant,
+    changed: Change[],
+): Promise<Result> {
+    const context = await contextOf(call, db, now, changed)
+    const result = await work(context)
+    noteChanges(call.route, context)
+    return result
 }
 
 /** An owner's write locks the store; any write locks its caller and the workers whom it is about. */
 async function takeLocks(
-    { route, input, request }: Call,
+    { route, input, request, services }: Call,
     db: Db,
-    { clock }: Services,
 ): Promise<void> {
     if (!isPostgres(db)) return
     const userId = callerOf(request).id
-    // A refusal waits for `handle`, since a retry of a deletion must get its first reply.
+    // A refusal waits for `run`, since a retry of a deletion must get its first reply.
     const scope = await authorize(
-        { db, now: clock() },
+        { db, now: services.clock() },
         userId,
         route.access,
         input,
@@ -93,100 +127,148 @@ async function takeLocks(
     await lock(db, scope?.isOwner ? [scope.storeId, ...users] : users)
 }
 
-const write = (call: Call, services: Services): Promise<string> =>
-    services.database.write(async (db) => {
-        await takeLocks(call, db, services)
+const locked = <Result>(
+    call: Call,
+    work: (db: Db, now: Instant, changed: Change[]) => Promise<Result>,
+): Promise<Result> =>
+    transact(call.services, async (db, changed) => {
+        await takeLocks(call, db)
         // The clock is read under the locks, so that records are in the order of their times.
-        const context = contextOf(call, db, services)
-        return withIdempotency(context, call.name, call.input, async () =>
-            toJson(call.route, await handle(call, context)),
-        )
+        return work(db, call.services.clock(), changed)
     })
 
-function sendFile(
-    reply: FastifyReply,
-    { name, type, bytes }: FileContent,
-): FastifyReply {
-    const encoded = encodeURIComponent(name).replace(/['()*]/g, '_')
-    return reply
-        .type(type)
-        .header(
-            'content-disposition',
-            `attachment; filename*=UTF-8''${encoded}`,
-        )
-        .send(bytes)
+function write(call: Call): Promise<string> {
+    const { name, route, handler, input, request } = call
+    return locked(call, (db, now, changed) =>
+        withIdempotency(
+            { db, now, request, caller: callerOf(request) },
+            name,
+            input,
+            async () =>
+                toJson(
+                    route,
+                    await run(
+                        call,
+                        (context) => handler(input, context),
+                        db,
+                        now,
+                        changed,
+                    ),
+                ),
+        ),
+    )
+}
+
+async function read(call: Call): Promise<unknown> {
+    const { database, clock } = call.services
+    return call.handler(
+        call.input,
+        await contextOf(call, database.read, clock(), []),
+    )
+}
+
+/** Its steps commit one by one. Each can be repeated safely, so its key is stored after the last. */
+function writeInSteps(call: Call): Promise<string> {
+    const {
+        name,
+        route,
+        input,
+        request,
+        services: { database, clock },
+    } = call
+    return withIdempotency(
+        { db: database.read, now: clock(), request, caller: callerOf(request) },
+        name,
+        input,
+        async () => toJson(route, await read(call)),
+        (row) => database.write((db) => storeKey(db, row)),
+    )
 }
 
 async function answer(
     call: Call,
-    reply: FastifyReply,
-    services: Services,
-): Promise<FastifyReply> {
-    const { route, handler, input, request } = call
-    const sendJson = (json: string): FastifyReply =>
-        reply.type('application/json').send(json)
-    void reply.headers({
-        'cache-control': 'no-store',
-        'x-content-type-options': 'nosniff',
-        [SERVER_TIME_HEADER]: services.clock(),
-    })
-    if (route.access === 'public') {
-        return sendJson(
-            toJson(
-                route,
-                await handler(input, {
-                    ...services,
-                    language: languageOf(request),
-                }),
-            ),
+): Promise<string | FileContent | StreamedFile> {
+    const { route, handler, input, request, services } = call
+    if (!hasCaller(route))
+        return toJson(
+            route,
+            await handler(input, {
+                ...services,
+                request,
+                language: languageOf(request),
+            }),
         )
-    }
-    if (route.method !== 'GET') return sendJson(await write(call, services))
-    const result = await handle(
-        call,
-        contextOf(call, services.database.read, services),
-    )
-    return route.reply === FileReply
-        ? sendFile(reply, result as FileContent)
-        : sendJson(toJson(route, result))
+    if (route.method !== 'GET')
+        return route.heavy ? writeInSteps(call) : write(call)
+    const result = await read(call)
+    if (route.reply === FileReply) return result as FileContent | StreamedFile
+    return route.heavy ? toJsonInSteps(route, result) : toJson(route, result)
 }
+
+/** These go through when all else is turned away. */
+const PRESSES: readonly RouteName[] = ['clock', 'clockByQr', 'reportClockOut']
 
 function register(
     api: FastifyInstance,
-    name: keyof typeof routes,
+    name: RouteName,
     services: Services,
+    heavyCalls: HeavyCalls,
 ): void {
     const route: Route = routes[name]
     const handler = handlers[name] as AnyHandler
     const readInput = inputReader(route)
-    const isPublic = route.access === 'public'
+    const isPress = PRESSES.includes(name)
+    const calls =
+        route.perMinute ??
+        CALLS_A_MINUTE[route.method === 'GET' ? 'read' : 'write']
     api.route({
         method: route.method,
         url: route.path,
         bodyLimit: route.uploadLimit,
+        ...(isPress && { compress: false }),
         config: {
-            rateLimit: route.perMinute && {
-                max: route.perMinute,
-                timeWindow: MINUTE,
+            isPress,
+            rateLimit: {
+                ...callsAMinute(calls, services.settings),
                 hook: 'preParsing',
-                keyGenerator: (request: FastifyRequest) =>
-                    isPublic ? request.ip : callerOf(request).id,
+                ...(hasCaller(route) && {
+                    keyGenerator: (request: FastifyRequest) =>
+                        callerOf(request).id,
+                }),
             },
         },
         // Before the body is read, so that a signed-out caller learns nothing from validation.
         onRequest: async (request) => {
-            if (isPublic) return
-            request.setDecorator(
-                'caller',
-                await identifyCaller(services, request.headers.authorization),
-            )
+            if (hasCaller(route))
+                request.setDecorator(
+                    'caller',
+                    await identifyCaller(
+                        services,
+                        request.headers.authorization,
+                    ),
+                )
         },
-        handler: (request, reply) =>
-            answer(
-                { name, route, handler, request, input: readInput(request) },
-                reply,
+        handler: async (request, reply) => {
+            const call = {
+                name,
+                route,
+                handler,
+                request,
                 services,
-            ),
+                input: readInput(request),
+            }
+            const body = await (route.heavy
+                ? heavyCalls(callerOf(request).id, () => answer(call))
+                : answer(call))
+            void reply.headers({
+                'cache-control': 'no-store',
+                'x-content-type-options': 'nosniff',
+                [SERVER_TIME_HEADER]: services.clock(),
+            })
+            return typeof body === 'string'
+                ? reply.type('application/json').send(body)
+                : sendFile(reply, body)
+        },
     })
 }
 
@@ -195,9 +277,10 @@ export async function registerApi(
     services: Services,
 ): Promise<void> {
     app.decorateRequest('caller', null)
+    const heavyCalls = limitHeavyCalls()
     const isUpload = (route: Route): boolean => route.uploadLimit !== undefined
     for (const name of routeNames)
-        if (!isUpload(routes[name])) register(app, name, services)
+        if (!isUpload(routes[name])) register(app, name, services, heavyCalls)
     await app.register((uploads, _options, done) => {
         uploads.removeAllContentTypeParsers()
         uploads.addContentTypeParser(
@@ -208,7 +291,8 @@ export async function registerApi(
             },
         )
         for (const name of routeNames)
-            if (isUpload(routes[name])) register(uploads, name, services)
+            if (isUpload(routes[name]))
+                register(uploads, name, services, heavyCalls)
         done()
     })
 }

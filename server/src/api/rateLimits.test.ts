@@ -1,8 +1,11 @@
 import { expect, test } from '@jest/globals'
+import { MAX_STRAY_PRESSES_A_DAY } from '@staff/core/contract/clock'
 import { routes } from '@staff/core/contract/routes'
 import { readingFrom } from '../harness/clockSetUp'
 import { hire } from '../harness/setUp'
 import { testServer, testStore } from '../test/testServer'
+
+const USUAL_RATES = { rateLimitFactor: 1 }
 
 async function statusesOf(
     count: number,
@@ -15,7 +18,7 @@ async function statusesOf(
 }
 
 test('twenty staff on one address sign in, look up the code, join and scan within a minute', async () => {
-    const place = await testStore()
+    const place = await testStore(undefined, USUAL_RATES)
     const { server, owner, store, storeId } = place
     await owner.call('setQrEnabled', { storeId, enabled: true })
     const { live: code } = await owner.call('qrCodes', { storeId })
@@ -31,7 +34,7 @@ test('twenty staff on one address sign in, look up the code, join and scan withi
 })
 
 test('guessing store codes stops the guesser, and nobody beside them', async () => {
-    const { owner, worker, store } = await testStore()
+    const { owner, worker, store } = await testStore(undefined, USUAL_RATES)
     const limit = routes.findInvitation.perMinute
     const statuses = await statusesOf(limit + 1, () =>
         worker.attempt('findInvitation', { code: 'AAAAAAAA' }),
@@ -44,8 +47,8 @@ test('guessing store codes stops the guesser, and nobody beside them', async () 
 })
 
 test('guessing QR codes is stopped, and the button still works', async () => {
-    const { worker, storeId } = await testStore()
-    const limit = routes.clockByQr.perMinute
+    const { worker, storeId } = await testStore(undefined, USUAL_RATES)
+    const limit = MAX_STRAY_PRESSES_A_DAY
     const statuses = await statusesOf(limit + 1, () =>
         worker.attempt('clockByQr', { storeId, code: 'P.guess' }),
     )
@@ -56,7 +59,7 @@ test('guessing QR codes is stopped, and the button still works', async () => {
 })
 
 test('a flood of sign-ins is told to wait', async () => {
-    const { signedOut } = await testServer()
+    const { signedOut } = await testServer(undefined, USUAL_RATES)
     const signIn = () =>
         signedOut.attempt('signInWithKakao', { token: 'Sample' })
     expect(

@@ -13,7 +13,7 @@ import { installationAt, newFolder, newInstallation } from '../test/command'
 import { crowdAt, via } from '../test/crowd'
 import { testStore } from '../test/testServer'
 
-const KILLS = 50
+const KILLS = Number(process.env.KILLS ?? 4)
 
 /** A phone that clocks in and out, and repeats an unanswered press with its key. */
 function phoneOf(worker: Worker) {

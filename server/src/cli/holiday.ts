@@ -1,39 +1,12 @@
 import { DayField, text } from '@staff/core/contract/fields'
-import { InvalidArgumentError, type Command } from 'commander'
-import type { ZodType } from 'zod'
-import type { Db } from '../db/database'
-import { openDatabase } from '../storage/open'
-import { databaseLocation, dataOption } from './options'
-
-interface HolidayOptions {
-    readonly data: string
-}
-
-const reader =
-    (rule: ZodType<string>, advice: string) =>
-    (typed: string): string => {
-        const result = rule.safeParse(typed)
-        if (!result.success) throw new InvalidArgumentError(advice)
-        return result.data
-    }
+import type { Command } from 'commander'
+import { dataOption, printResult, reader, type DataOption } from './options'
 
 const readDate = reader(
     DayField,
     'Give a date that exists, such as 2027-10-01.',
 )
 const readName = reader(text(40), 'Give a name of 1 to 40 characters.')
-
-async function printResult(
-    { data }: HolidayOptions,
-    work: (db: Db) => Promise<string>,
-): Promise<void> {
-    const database = await openDatabase(databaseLocation(data))
-    try {
-        console.log(await database.write(work))
-    } finally {
-        await database.close()
-    }
-}
 
 export function addHolidayCommand(program: Command): void {
     const holiday = program
@@ -47,7 +20,7 @@ export function addHolidayCommand(program: Command): void {
         .argument('<date>', 'YYYY-MM-DD', readDate)
         .argument('<name>', 'what the holiday is called', readName)
         .addOption(dataOption())
-        .action((date: string, name: string, options: HolidayOptions) =>
+        .action((date: string, name: string, options: DataOption) =>
             printResult(options, async (db) => {
                 await db
                     .insertInto('extraHolidays')
@@ -64,7 +37,7 @@ export function addHolidayCommand(program: Command): void {
         .description('take back a date that was added')
         .argument('<date>', 'YYYY-MM-DD', readDate)
         .addOption(dataOption())
-        .action((date: string, options: HolidayOptions) =>
+        .action((date: string, options: DataOption) =>
             printResult(options, async (db) => {
                 const removed = await db
                     .deleteFrom('extraHolidays')
@@ -82,7 +55,7 @@ export function addHolidayCommand(program: Command): void {
         .command('list')
         .description('print the dates that were added')
         .addOption(dataOption())
-        .action((options: HolidayOptions) =>
+        .action((options: DataOption) =>
             printResult(options, async (db) => {
                 const rows = await db
                     .selectFrom('extraHolidays')

@@ -1,13 +1,28 @@
 import { fileURLToPath } from 'node:url'
 import { createApp } from '../api/app'
-import type { Services } from '../http/services'
 import { startTimers } from '../api/timers'
+import type { Database } from '../db/database'
+import { ChangeFeed } from '../http/changeFeed'
+import type { Services } from '../http/services'
+import type { Settings } from '../settings'
 
 /** The build puts the web app beside the bundled command. */
 export const webFolder = fileURLToPath(new URL('web', import.meta.url))
 
+const MAX_WAIT_MS = 250
+
 /** Serves until SIGINT or SIGTERM, then finishes what is under way. */
-export async function listen(services: Services, port: number): Promise<void> {
+export async function listen(
+    database: Database,
+    settings: Settings,
+    port: number,
+): Promise<void> {
+    const services: Services = {
+        database,
+        feed: new ChangeFeed(database),
+        clock: Date.now,
+        settings: { maxWaitMs: MAX_WAIT_MS, ...settings },
+    }
     // At this level no request is logged, so no token or coordinate is.
     const app = await createApp(services, {
         logger: { level: 'warn', stream: process.stderr },

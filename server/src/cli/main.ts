@@ -2,10 +2,11 @@
 import { program } from 'commander'
 import { version } from '../../../package.json'
 import { addBackupCommand } from './backup'
-import { addMoveToPostgresCommand } from './moveToPostgres'
-import { addPublishUpdateCommand } from './publishUpdate'
 import { addDemoCommand } from './demo'
 import { addHolidayCommand } from './holiday'
+import { addMoveToPostgresCommand } from './moveToPostgres'
+import { addPublishUpdateCommand } from './publishUpdate'
+import { addRateCommand } from './rate'
 import { addServeCommand } from './serve'
 
 program
@@ -15,6 +16,7 @@ program
 addServeCommand(program)
 addDemoCommand(program)
 addHolidayCommand(program)
+addRateCommand(program)
 addBackupCommand(program)
 addMoveToPostgresCommand(program)
 addPublishUpdateCommand(program)

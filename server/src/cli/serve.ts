@@ -34,6 +34,6 @@ export function addServeCommand(program: Command): void {
                 )
             }
             const database = await openDatabase(databaseLocation(data))
-            await listen({ database, clock: Date.now, settings }, port)
+            await listen(database, settings, port)
         })
 }

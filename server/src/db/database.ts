@@ -13,5 +13,12 @@ export interface Database {
     readonly write: <Result>(
         work: (db: Db) => Promise<Result>,
     ) => Promise<Result>
+    /** Sends a short text to every process on this database, this one included. All hear the texts in one order. */
+    readonly broadcast: (text: string) => Promise<void>
+    /** Resolves once broadcasts are heard. After `onLost`, none is until this is called again. */
+    readonly listen: (
+        onText: (text: string) => void,
+        onLost: () => void,
+    ) => Promise<void>
     readonly close: () => Promise<void>
 }

@@ -5,6 +5,7 @@ import type { Tables } from './tables/index'
 
 const DEADLOCK = '40P01'
 const MAX_ATTEMPTS = 3
+const CONNECT_TIMEOUT = 5000
 
 export function postgresDatabase(connectionString: string): Database {
     const types = new pg.TypeOverrides()
@@ -14,7 +15,7 @@ export function postgresDatabase(connectionString: string): Database {
     const pool = new pg.Pool({
         connectionString,
         types,
-        connectionTimeoutMillis: 5000,
+        connectionTimeoutMillis: CONNECT_TIMEOUT,
     })
     // Unheard, a dropped connection ends the process. The query on it fails by itself.
     const ignore = (): void => undefined
@@ -37,7 +38,49 @@ export function postgresDatabase(connectionString: string): Database {
         }
     }
 
-    return { read, write, close: () => read.destroy() }
+    let listening: pg.Client | undefined
+    // A channel belongs to the database, which several installations can share by schema.
+    const channel = "'staff_' || md5(current_schema())"
+
+    async function listen(
+        onText: (text: string) => void,
+        onLost: () => void,
+    ): Promise<void> {
+        const client = new pg.Client({
+            connectionString,
+            connectionTimeoutMillis: CONNECT_TIMEOUT,
+            keepAlive: true,
+        })
+        listening = client
+        client
+            .on('error', ignore)
+            .on('end', onLost)
+            .on('notification', ({ payload = '' }) => {
+                onText(payload)
+            })
+        await client.connect()
+        const { rows } = await client.query<{ name: string }>(
+            `select ${channel} as name`,
+        )
+        await client.query(
+            `listen ${client.escapeIdentifier(rows[0]?.name ?? '')}`,
+        )
+    }
+
+    return {
+        read,
+        write,
+        listen,
+        broadcast: async (text) => {
+            await sql`select pg_notify(${sql.raw(channel)}, ${text})`.execute(
+                read,
+            )
+        },
+        close: async () => {
+            await listening?.end()
+            await read.destroy()
+        },
+    }
 }
 
 export const isPostgres = (db: Db): boolean =>

@@ -2,13 +2,8 @@ import type { Compilable, CompiledQuery } from 'kysely'
 import type { Db } from './database'
 import { isPostgres } from './postgres'
 
-const SLOT = '\0slot:'
-
-/** Stands in for the arguments while a query is built: each reads as a marker of its own name. */
-const slots = new Proxy({}, { get: (_, name) => SLOT + String(name) })
-
-const isSlot = (value: unknown): value is string =>
-    typeof value === 'string' && value.startsWith(SLOT)
+/** Stands in for the arguments while a query is built. Each reads as a symbol, on which arithmetic throws. */
+const slots = new Proxy({}, { get: (_, name) => Symbol(String(name)) })
 
 interface Plan<Args, Row> {
     readonly compiled: CompiledQuery<Row>
@@ -19,15 +14,15 @@ interface Plan<Args, Row> {
 const planOf = <Args, Row>(compiled: CompiledQuery<Row>): Plan<Args, Row> => ({
     compiled,
     readers: compiled.parameters.map((value) => {
-        if (!isSlot(value)) return () => value
-        const name = value.slice(SLOT.length) as keyof Args
+        if (typeof value !== 'symbol') return () => value
+        const name = value.description as keyof Args
         return (args) => args[name]
     }),
 })
 
 /**
  * A query that is built once for each dialect. Building costs Kysely more than
- * running costs SQLite, which matters on the path of every request and press.
+ * running costs SQLite, which matters in signing in and clocking, and nowhere else.
  * `build` may only hand its arguments on as values: no arithmetic, branching or spreading.
  */
 export function precompiled<Args extends object, Row>(

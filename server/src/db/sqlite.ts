@@ -51,8 +51,18 @@ export function sqliteDatabase(connection: Sqlite.Database): Database {
         }),
     })
 
+    // One process serves a SQLite file.
+    let listener: ((text: string) => void) | undefined
     return {
         read,
+        broadcast: (text) => {
+            listener?.(text)
+            return Promise.resolve()
+        },
+        listen: (onText) => {
+            listener = onText
+            return Promise.resolve()
+        },
         write: groupCommit(read, {
             run: (sql) => prepare(sql).run(),
             inTransaction: () => connection.inTransaction,

@@ -5,7 +5,7 @@ import type { InputOf, ReplyOf } from '@staff/core/contract/routes'
 import { fromWallTime } from '@staff/core/time/seoul'
 import type { NoticeKind } from '../features/inbox/notify'
 import type { Client } from './client'
-import { northOfStore, type Worker, type Workplace } from './setUp'
+import { northOfStore, type Worker } from './setUp'
 
 export interface SampleReading {
     /** Due north of the sample store; null is no fix. */
@@ -34,7 +34,7 @@ export const press = (
 
 /** Adds a paid session that is already over, between two Seoul wall times. */
 export const addWorkedSession = (
-    { owner }: Pick<Workplace, 'owner'>,
+    { owner }: { readonly owner: Client },
     { membershipId }: Pick<Worker, 'membershipId'>,
     start: string,
     end: string,

@@ -8,28 +8,28 @@ export async function closeMonth(
     month: Month,
 ): Promise<void> {
     const { stubs } = await owner.call('draftPayroll', { storeId, month })
-    for (const { id: stubId, findings, waitsFor } of stubs) {
-        if (waitsFor.includes('missedShift')) {
-            const { missedShifts } = await owner.call('reviewStub', { stubId })
+    for (const { id: stubId } of stubs.filter(
+        ({ waitsFor }) => waitsFor.length > 0,
+    )) {
+        const { missedShifts } = await owner.call('reviewStub', { stubId })
+        if (missedShifts.length > 0)
             await owner.call('confirmAbsences', {
                 stubId,
                 shiftIds: missedShifts.map(({ id }) => id),
             })
-        }
-        if (
-            waitsFor.includes('unansweredFinding') ||
-            waitsFor.includes('holidaysUnknown')
-        ) {
-            const answers = findings.map((finding) => ({
-                ...finding,
+        const { findings } = await owner.call('reviewStub', { stubId })
+        await owner.call('adjustDraft', {
+            stubId,
+            answers: findings.map(({ kind, amount }) => ({
+                kind,
+                amount,
                 answer: 'added' as const,
-            }))
-            await owner.call('adjustDraft', {
-                stubId,
-                answers,
-                holidaysConfirmed: true,
-            })
-        }
+            })),
+            holidaysConfirmed: true,
+            ratesConfirmed: true,
+            agreedWeekConfirmed: true,
+            otherStores: 'separate',
+        })
     }
     const { waiting } = await owner.call('sendReadyStubs', { storeId, month })
     if (waiting > 0)

@@ -1,10 +1,11 @@
 import { fromWallTime, type Instant } from '@staff/core/time/seoul'
 import type { FastifyInstance } from 'fastify'
-import type { Database } from '../db/database'
 import { createApp } from '../api/app'
+import { runTimers } from '../api/timers'
+import type { Database } from '../db/database'
+import { ChangeFeed } from '../http/changeFeed'
 import type { Services } from '../http/services'
 import type { Settings } from '../settings'
-import { runTimers } from '../api/timers'
 import {
     createClient,
     inProcess,
@@ -34,8 +35,15 @@ export async function createHarness(
     let now = toInstant(start)
     const services: Services = {
         database,
+        feed: new ChangeFeed(database),
         clock: () => now,
-        settings: { local: true, host: '127.0.0.1', ...settings },
+        // Its clock runs through months in a second of real time, by which the rates are counted.
+        settings: {
+            local: true,
+            host: '127.0.0.1',
+            rateLimitFactor: 1000,
+            ...settings,
+        },
     }
     const app = await createApp(services, {
         logger: { level: 'error', stream: process.stderr },

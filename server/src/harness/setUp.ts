@@ -2,7 +2,8 @@
 import type { InputOf } from '@staff/core/contract/routes'
 import type { Shift } from '@staff/core/contract/schedule'
 import type { Store } from '@staff/core/contract/stores'
-import type { Day, TimeOfDay } from '@staff/core/time/seoul'
+import type { Day } from '@staff/core/time/seoul'
+import type { ShiftTimes } from '@staff/core/time/shiftTimes'
 import type { Person } from './client'
 
 export const SAMPLE_STORE = {
@@ -61,10 +62,8 @@ export async function hire(
     return { ...person, membershipId }
 }
 
-export interface PlannedShift {
+export interface PlannedShift extends Omit<ShiftTimes, 'breakMin'> {
     readonly date: Day
-    readonly start: TimeOfDay
-    readonly end: TimeOfDay
     readonly breakMin?: number
 }
 
@@ -72,18 +71,22 @@ export interface PlannedShift {
 export async function publishShift(
     { owner, storeId }: Workplace,
     { membershipId }: Pick<Worker, 'membershipId'>,
-    { date, ...times }: PlannedShift,
+    { date, start, end, breakMin, breakStart }: PlannedShift,
 ): Promise<Shift> {
     const type = await owner.call('createShiftType', {
         storeId,
         name: 'Sample',
         color: '#3f7fbf',
-        ...times,
+        start,
+        end,
+        breakMin,
+        breakStart,
     })
     const shift = await owner.call('assignShift', {
         membershipId,
         shiftTypeId: type.id,
         date,
+        confirmed: true,
     })
     await owner.call('deleteShiftType', { shiftTypeId: type.id })
     await owner.call('publishWeek', { storeId, week: date })

@@ -3,7 +3,7 @@ import type { Access } from '@staff/core/contract/route'
 import { stateOn, type MembershipState } from '@staff/core/staff/employment'
 import { dayOf } from '@staff/core/time/seoul'
 import { precompiled } from '../db/precompiled'
-import type { Scope, TxContext } from './context'
+import type { ReadContext, Scope } from './context'
 import { notFound, Refusal } from './refusal'
 import {
     findResourceOwner,
@@ -28,10 +28,12 @@ const admitted: Readonly<Record<Access, readonly MembershipState[]>> = {
     self: ['active', 'left'],
     ownerOrSelf: ['active', 'left'],
     staff: ['active'],
+    applicant: ['pending'],
+    display: [],
 }
 
 async function resourceOwnersOf(
-    { db }: TxContext,
+    { db }: ReadContext,
     input: object,
 ): Promise<ResourceOwner[]> {
     const resources: ResourceOwner[] = []
@@ -49,7 +51,7 @@ async function resourceOwnersOf(
  * With no ids there is nothing to check: the handler reads only the caller's own.
  */
 export async function authorize(
-    context: TxContext,
+    context: ReadContext,
     userId: string,
     access: Access,
     input: object,
@@ -62,7 +64,8 @@ export async function authorize(
 
     const userIds = resources.flatMap((resource) => resource.userId ?? [])
     const scope = { storeId, isOwner: ownerId === userId, userIds }
-    if (scope.isOwner && access !== 'self') return scope
+    if (scope.isOwner && access !== 'self' && access !== 'applicant')
+        return scope
 
     const employments = await findEmployments(context.db, { userId, storeId })
     const isKnown =

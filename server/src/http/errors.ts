@@ -56,6 +56,12 @@ export function replyWithError(
     const beside =
         extras.field === undefined ? undefined : { [extras.field]: message }
     const fields = refusal instanceof InvalidInput ? refusal.fields : beside
-    const body: ErrorReply = { code, message, fields, details: extras.details }
+    const body: ErrorReply = {
+        code,
+        message,
+        fields,
+        details: extras.details,
+        confirmable: extras.confirmable,
+    }
     void reply.status(refusal.status).type('application/json').send(body)
 }

@@ -1,8 +1,7 @@
 // The frame of the few pages that the server writes itself.
 import { translatorFor } from '@staff/core/i18n/translator'
-import { MINUTE } from '@staff/core/time/seoul'
 import escapeHtml from 'escape-html'
-import type { FastifyReply, RouteShorthandOptions } from 'fastify'
+import type { FastifyReply } from 'fastify'
 import { languageOf } from './errors'
 import type { ErrorCode } from './refusal'
 
@@ -23,11 +22,6 @@ a { padding: 12px 16px; border: 1px solid; border-radius: 24px; color: var(--mai
 a:active { opacity: 0.7 }
 a.main { border-color: var(--main); background: var(--main); color: var(--on-main) }
 a.quiet { border-color: transparent }`
-
-/** Limits a page's calls from one address. */
-export const perMinute = (max: number): RouteShorthandOptions => ({
-    config: { rateLimit: { max, timeWindow: MINUTE } },
-})
 
 /** The title is text. The body is HTML, in which the caller has escaped all text. */
 export function sendPage(

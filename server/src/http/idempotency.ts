@@ -18,7 +18,7 @@ const findKey = precompiled(
             .where('key', '=', args.key),
 )
 
-const storeKey = precompiled(
+export const storeKey = precompiled(
     (
         db,
         { userId, route, key, inputHash, reply, createdAt }: IdempotencyKeyRow,
@@ -33,10 +33,18 @@ const storeKey = precompiled(
  * transaction, under the caller's lock, so a write and its key stand or fall together.
  */
 export async function withIdempotency(
-    { db, now, caller, request }: Omit<Context, 'scope'>,
+    {
+        db,
+        now,
+        caller,
+        request,
+    }: Pick<Context, 'db' | 'now' | 'caller' | 'request'>,
     route: string,
     input: object,
     write: () => Promise<string>,
+    /** For a heavy write, which has no one transaction. */
+    keep: (row: IdempotencyKeyRow) => Promise<unknown> = (row) =>
+        storeKey(db, row),
 ): Promise<string> {
     const key = request.headers['idempotency-key']
     if (key === undefined) return write()
@@ -51,7 +59,7 @@ export async function withIdempotency(
         return earlier.reply
     }
     const reply = await write()
-    await storeKey(db, {
+    await keep({
         userId: caller.id,
         route,
         key,

@@ -8,6 +8,8 @@ interface Extras {
     readonly field?: string
     /** Data that the app can act on. It is not filtered, so give only what the caller may read. */
     readonly details?: unknown
+    /** The call goes through when it is sent again with `confirmed: true`. */
+    readonly confirmable?: true
 }
 
 /** An expected failure. Throwing one rolls the write back and answers `{code, message}`. */

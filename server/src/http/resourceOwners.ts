@@ -2,6 +2,7 @@
 import { sql } from 'kysely'
 import type { Db } from '../db/database'
 import { precompiled } from '../db/precompiled'
+import type { Tables } from '../db/tables'
 import type { Flag } from '../db/values'
 
 export interface ResourceOwner {
@@ -18,42 +19,34 @@ type Finder = (db: Db, args: { id: string }) => Promise<ResourceOwner[]>
 const hiddenWhen = (condition: string) =>
     sql<Flag>`case when ${sql.raw(condition)} then 1 else 0 end`.as('hidden')
 
-const ofStore = (
-    table: 'stores' | 'shiftTypes' | 'announcements' | 'memberships',
-): Finder =>
-    precompiled((db, args) =>
-        db
-            .selectFrom(sql.table(table).as('item'))
-            .innerJoin('stores', (join) =>
-                join.on(
-                    'stores.id',
-                    '=',
-                    sql.ref<string>(
-                        table === 'stores' ? 'item.id' : 'item.storeId',
-                    ),
+const selectOfStore = (db: Db, table: keyof Tables, id: string) =>
+    db
+        .selectFrom(sql.table(table).as('item'))
+        .innerJoin('stores', (join) =>
+            join.on(
+                'stores.id',
+                '=',
+                sql.ref<string>(
+                    table === 'stores' ? 'item.id' : 'item.storeId',
                 ),
-            )
-            .select([
-                'stores.id as storeId',
-                'stores.ownerId',
-                sql<null>`null`.as('userId'),
-                hiddenWhen('false'),
-            ])
-            .where(sql.ref('item.id'), '=', args.id),
-    )
+            ),
+        )
+        .select([
+            'stores.id as storeId',
+            'stores.ownerId',
+            sql<null>`null`.as('userId'),
+            hiddenWhen('false'),
+        ])
+        .where(sql.ref('item.id'), '=', id)
 
-const ofMember = (
-    table:
-        | 'memberships'
-        | 'shifts'
-        | 'requests'
-        | 'clockRecords'
-        | 'workSessions'
-        | 'payStubs'
-        | 'documents',
-    isDraft = 'false',
-): Finder =>
-    precompiled((db, args) =>
+const ofStore =
+    (table: keyof Tables): Finder =>
+    (db, { id }) =>
+        selectOfStore(db, table, id).execute()
+
+const ofMember =
+    (table: keyof Tables, isDraft = 'false'): Finder =>
+    (db, { id }) =>
         db
             .selectFrom(sql.table(table).as('item'))
             .innerJoin('memberships', (join) =>
@@ -74,20 +67,23 @@ const ofMember = (
                 'memberships.userId',
                 hiddenWhen(isDraft),
             ])
-            .where(sql.ref('item.id'), '=', args.id),
-    )
+            .where(sql.ref('item.id'), '=', id)
+            .execute()
 
 const finders: Readonly<Record<string, Finder>> = {
-    storeId: ofStore('stores'),
+    // A press names its store.
+    storeId: precompiled((db, { id }) => selectOfStore(db, 'stores', id)),
     shiftTypeId: ofStore('shiftTypes'),
     announcementId: ofStore('announcements'),
+    displayId: ofStore('displays'),
     // Any colleague may be named, so this id only has to be of the same store.
     substituteMembershipId: ofStore('memberships'),
     membershipId: ofMember('memberships'),
     shiftId: ofMember('shifts', 'item."publishedAt" is null'),
+    releaseId: ofMember('releasedShifts'),
     requestId: ofMember('requests'),
     recordId: ofMember('clockRecords'),
-    sessionId: ofMember('workSessions'),
+    correctionRequestId: ofMember('correctionRequests'),
     stubId: ofMember('payStubs', 'item."sentAt" is null'),
     documentId: ofMember('documents'),
 }

@@ -1,10 +1,12 @@
 import type { Instant } from '@staff/core/time/seoul'
 import type { Database } from '../db/database'
 import type { Settings } from '../settings'
+import type { ChangeFeed } from './changeFeed'
 
 /** All that the server takes from outside, so that tests can set each part. */
 export interface Services {
     readonly database: Database
+    readonly feed: ChangeFeed
     readonly clock: () => Instant
     readonly settings: Settings
 }

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@staff/core/time/seoul'
 import { precompiled } from '../db/precompiled'
-import type { Caller, TxContext } from './context'
+import type { Caller, ReadContext } from './context'
 import { Refusal } from './refusal'
 import type { Services } from './services'
 
@@ -11,10 +11,13 @@ export const STAND_IN_PREFIX = 'local:'
 export const digest = (text: string | Uint8Array): string =>
     hash('sha256', text, 'base64url')
 
+export const tokenHashIn = (authorization: string | undefined): string =>
+    digest(authorization?.replace(/^Bearer /i, '') ?? '')
+
 export const newSecret = (): string => randomBytes(32).toString('base64url')
 
 export async function startSignIn(
-    { db, now }: TxContext,
+    { db, now }: ReadContext,
     userId: string,
 ): Promise<string> {
     const token = newSecret()
@@ -37,7 +40,7 @@ export async function identifyCaller(
     { database, clock, settings }: Services,
     authorization: string | undefined,
 ): Promise<Caller> {
-    const tokenHash = digest(authorization?.replace(/^Bearer /i, '') ?? '')
+    const tokenHash = tokenHashIn(authorization)
     const [signIn] = await findSignIn(database.read, { tokenHash })
     const now = clock()
     if (

@@ -1,28 +1,49 @@
-import type { Member, MemberDetail } from '@staff/core/contract/staff'
-import { stateOn } from '@staff/core/staff/employment'
-import type { Day } from '@staff/core/time/seoul'
+import type { MyMembership } from '@staff/core/contract/account'
+import type { PayTerms } from '@staff/core/contract/terms'
+import { workdaysOf } from '@staff/core/staff/agreedWeek'
+import { lastEmployedBy, stateOn } from '@staff/core/staff/employment'
+import { inForceOn } from '@staff/core/time/dated'
+import { laterOf, type Day } from '@staff/core/time/seoul'
+import { groupBy } from '@staff/core/utils/lists'
 import type { Db } from '../db/database'
-import { precompiled } from '../db/precompiled'
 import type { MembershipRow } from '../db/tables/staff'
-import type { Context } from '../http/context'
 import { notFound, Refusal } from '../http/refusal'
-import { payTermsOf } from './terms'
 
-type MemberRow = MembershipRow & { phone: string | null }
+export type MemberRow = MembershipRow & {
+    phone: string | null
+    accountDeleted: boolean
+}
 
-const selectMembers = (db: Db) =>
-    db
+export const DELETED_PREFIX = 'deleted:'
+
+/** In the order in which they asked to join. */
+async function membersWhere(
+    db: Db,
+    column: 'id' | 'storeId' | 'userId',
+    ids: readonly string[],
+): Promise<MemberRow[]> {
+    const rows = await db
         .selectFrom('memberships')
         .innerJoin('users', 'users.id', 'memberships.userId')
         .selectAll('memberships')
-        .select('phone')
+        .select(['phone', 'identity'])
+        .where(`memberships.${column}`, 'in', ids)
+        .orderBy('memberships.id')
+        .execute()
+    return rows.map((row) =>
+        Object.assign(row, {
+            accountDeleted: row.identity.startsWith(DELETED_PREFIX),
+        }),
+    )
+}
 
-const findMember = precompiled((db, args: { id: string }) =>
-    selectMembers(db).where('memberships.id', '=', args.id),
-)
+export const membersByIds = (
+    db: Db,
+    ids: readonly string[],
+): Promise<MemberRow[]> => membersWhere(db, 'id', ids)
 
 export async function memberById(db: Db, id: string): Promise<MemberRow> {
-    const [member] = await findMember(db, { id })
+    const [member] = await membersByIds(db, [id])
     if (!member) throw notFound()
     return member
 }
@@ -30,35 +51,65 @@ export async function memberById(db: Db, id: string): Promise<MemberRow> {
 export async function activatedMember(
     db: Db,
     id: string,
-): Promise<MembershipRow & { joinedAt: Day }> {
+): Promise<MemberRow & { joinedAt: Day }> {
     const { joinedAt, ...member } = await memberById(db, id)
     if (joinedAt === null) throw new Refusal(409, 'notActivated')
     return { ...member, joinedAt }
 }
 
-const findMembers = precompiled((db, args: { storeId: string }) =>
-    selectMembers(db)
-        .where('storeId', '=', args.storeId)
-        .orderBy('memberships.id'),
-)
-
-/** Pending, active and former, in the order in which they asked to join. */
+/** Pending, active and former. */
 export const membersOf = (db: Db, storeId: string): Promise<MemberRow[]> =>
-    findMembers(db, { storeId })
+    membersWhere(db, 'storeId', [storeId])
 
-export const presentMembership = <Row extends MembershipRow>(
-    row: Row,
+export const membershipsOfUser = (
+    db: Db,
+    userId: string,
+): Promise<MemberRow[]> => membersWhere(db, 'userId', [userId])
+
+/** Everyone to notify of something that concerns the whole staff. Someone can be in their notice period and already taken on again. */
+export const activeUsersOf = async (
+    db: Db,
+    storeId: string,
     today: Day,
-): Omit<Row, 'fixedWeekdays'> & Pick<Member, 'state' | 'fixedWeekdays'> => ({
-    ...row,
-    state: stateOn(row, today),
-    fixedWeekdays: JSON.parse(row.fixedWeekdays) as number[],
-})
+): Promise<Set<string>> =>
+    new Set(
+        (await membersOf(db, storeId))
+            .filter((member) => stateOn(member, today) === 'active')
+            .map(({ userId }) => userId),
+    )
 
-export const memberDetail = async (
-    { db, today }: Context,
+export const fixedWeekdaysOf = (row: MembershipRow): number[] =>
+    JSON.parse(row.fixedWeekdays) as number[]
+
+/** With the agreed week that holds today, or on the last day employed. */
+export function presentMembership<Row extends MembershipRow>(
+    row: Row,
+    terms: readonly PayTerms[],
+    today: Day,
+): Omit<Row, 'fixedWeekdays'> &
+    Pick<MyMembership, 'state' | 'fixedWeekdays' | 'agreedWeek'> {
+    const held = inForceOn(
+        terms,
+        laterOf(lastEmployedBy(row, today), row.joinedAt ?? today),
+    )
+    return {
+        ...row,
+        state: stateOn(row, today),
+        fixedWeekdays: workdaysOf(held, fixedWeekdaysOf(row)),
+        agreedWeek: held?.agreedWeek ?? [],
+    }
+}
+
+export const changeMember = (
+    db: Db,
     id: string,
-): Promise<MemberDetail> => ({
-    ...presentMembership(await memberById(db, id), today),
-    terms: await payTermsOf(db, id),
-})
+    changes: Partial<MembershipRow>,
+): Promise<unknown> =>
+    db.updateTable('memberships').set(changes).where('id', '=', id).execute()
+
+export const idsOf = (rows: readonly { readonly id: string }[]): string[] =>
+    rows.map(({ id }) => id)
+
+export const byMember = <Row extends { readonly membershipId: string }>(
+    rows: readonly Row[],
+): Map<string, Row[]> => groupBy(rows, (row) => row.membershipId)

@@ -1,4 +1,4 @@
-// Reads and writes of single records and sessions. A press uses these, so all are precompiled.
+// Reads and writes of single records and sessions. Those that a press uses are precompiled.
 import type { RecordStatus } from '@staff/core/contract/attendance'
 import { sql } from 'kysely'
 import type { Db } from '../db/database'
@@ -20,6 +20,9 @@ export const BLANK_RECORD = {
     mark: null,
     editedBy: null,
     editReason: null,
+    statedBy: null,
+    sharedPhone: null,
+    sharedWithId: null,
     awaitsReview: 0,
 } as const
 
@@ -45,6 +48,9 @@ export const insertRecord = precompiled((db, row: ClockRecordRow) =>
         mark: row.mark,
         editedBy: row.editedBy,
         editReason: row.editReason,
+        statedBy: row.statedBy,
+        sharedPhone: row.sharedPhone,
+        sharedWithId: row.sharedWithId,
         awaitsReview: row.awaitsReview,
     }),
 )
@@ -60,14 +66,27 @@ export const insertSession = precompiled((db, row: WorkSessionRow) =>
         start: row.start,
         end: row.end,
         state: row.state,
+        startStatedBy: row.startStatedBy,
+        endStatedBy: row.endStatedBy,
     }),
 )
 
 export const updateSession = precompiled(
-    (db, { id, outRecordId, start, end, state }: WorkSessionRow) =>
+    (
+        db,
+        {
+            id,
+            outRecordId,
+            start,
+            end,
+            state,
+            startStatedBy,
+            endStatedBy,
+        }: WorkSessionRow,
+    ) =>
         db
             .updateTable('workSessions')
-            .set({ outRecordId, start, end, state })
+            .set({ outRecordId, start, end, state, startStatedBy, endStatedBy })
             .where('id', '=', id),
 )
 
@@ -93,12 +112,12 @@ export const openSessionOf = async (
 ): Promise<OpenSessionRow | undefined> =>
     (await findOpenSession(db, { userId }))[0]
 
-const findRecord = precompiled((db, args: { id: string }) =>
-    db.selectFrom('clockRecords').selectAll().where('id', '=', args.id),
-)
-
 export async function recordById(db: Db, id: string): Promise<ClockRecordRow> {
-    const [record] = await findRecord(db, { id })
+    const record = await db
+        .selectFrom('clockRecords')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirst()
     if (!record) throw notFound()
     return record
 }

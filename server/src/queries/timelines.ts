@@ -1,90 +1,24 @@
 // Loads the shifts and sessions that the attendance rules work on.
-import { BLOCK_LOOKUP } from '@staff/core/attendance/shiftBlock'
 import type { WorkSession } from '@staff/core/attendance/sessions'
-import type { Shift } from '@staff/core/contract/schedule'
-import type { Interval } from '@staff/core/time/interval'
-import type { Instant } from '@staff/core/time/seoul'
-import { sql, type Expression } from 'kysely'
+import { BLOCK_LOOKUP } from '@staff/core/attendance/shiftBlock'
+import type { Timeline } from '@staff/core/attendance/shiftStatus'
+import { standInsAround } from '@staff/core/schedule/standIns'
+import { hasAgreedWeek } from '@staff/core/staff/agreedWeek'
+import type { Employment } from '@staff/core/staff/employment'
+import { byStart, type Interval } from '@staff/core/time/interval'
+import { DAY, type Instant } from '@staff/core/time/seoul'
+import { sql } from 'kysely'
 import type { Db } from '../db/database'
-import { precompiled } from '../db/precompiled'
 import type { WorkSessionRow } from '../db/tables/attendance'
-import { presentShift } from './shifts'
+import { byMember, idsOf } from './members'
+import { publishedShiftsIn, releasesIn, type PresentedShift } from './shifts'
+import { withTerms } from './terms'
 
-/** One member, a store's members, or all of a user's memberships. */
-export interface MemberFilter {
-    readonly by: 'id' | 'storeId' | 'userId'
-    readonly id: string
-}
-
-export const oneMember = (id: string): MemberFilter => ({ by: 'id', id })
-
-export type PublishedShift = Shift & { publishedAt: Instant | null }
 export type LoadedSession = WorkSessionRow & WorkSession
 
-export interface MemberTimeline {
-    readonly shifts: PublishedShift[]
-    readonly sessions: LoadedSession[]
-}
+export type MemberTimeline = Timeline<PresentedShift, LoadedSession>
 
-type Query<Row> = (db: Db, args: Interval & { id: string }) => Promise<Row[]>
-
-/** Precompiles a query once for each kind of filter. */
-export function forFilter<Row>(
-    build: (by: MemberFilter['by']) => Query<Row>,
-): (db: Db, filter: MemberFilter, span: Interval) => Promise<Row[]> {
-    const queries = {
-        id: build('id'),
-        storeId: build('storeId'),
-        userId: build('userId'),
-    }
-    return (db, { by, id }, { start, end }) =>
-        queries[by](db, { id, start, end })
-}
-
-export const filteredIds = (
-    db: Db,
-    by: MemberFilter['by'],
-    id: string,
-): Expression<string> =>
-    db.selectFrom('memberships').select('id').where(by, '=', id).$asScalar()
-
-const SHIFT_COLUMNS = { id: 'membershipId', storeId: 'storeId' } as const
-
-const findShifts = forFilter((by) =>
-    precompiled((db, args) =>
-        db
-            .selectFrom('shifts')
-            .selectAll()
-            .where((row) =>
-                by === 'userId'
-                    ? row('membershipId', 'in', filteredIds(db, by, args.id))
-                    : row(SHIFT_COLUMNS[by], '=', args.id),
-            )
-            .where('start', '>=', args.start)
-            .where('start', '<=', args.end)
-            .where('publishedAt', 'is not', null)
-            .orderBy('start'),
-    ),
-)
-
-/** The published shifts that start within a span, both ends included, in start order. */
-export const shiftsStarting = async (
-    db: Db,
-    filter: MemberFilter,
-    span: Interval,
-): Promise<PublishedShift[]> =>
-    (await findShifts(db, filter, span)).map(presentShift)
-
-/** All that can decide the link and the run of an in. */
-export const shiftsAround = (
-    db: Db,
-    membershipId: string,
-    time: Instant,
-): Promise<PublishedShift[]> =>
-    shiftsStarting(db, oneMember(membershipId), {
-        start: time - BLOCK_LOOKUP.before,
-        end: time + BLOCK_LOOKUP.after,
-    })
+type Employed = Employment & { readonly id: string }
 
 const selectSessions = (db: Db) =>
     db
@@ -93,96 +27,141 @@ const selectSessions = (db: Db) =>
         .selectAll('workSessions')
         .select('status as outStatus')
 
-const findStarting = forFilter((by) =>
-    precompiled((db, args) =>
-        selectSessions(db)
-            .where(
-                'workSessions.membershipId',
-                'in',
-                filteredIds(db, by, args.id),
-            )
-            .where('start', '>=', args.start)
-            .where('start', '<=', args.end)
-            .orderBy('start'),
-    ),
-)
+/** Sessions never overlap, so only a member's last one before a span can reach into it. */
+const lastBefore = (db: Db, ids: readonly string[], start: Instant) =>
+    db
+        .selectFrom('memberships')
+        .where('id', 'in', ids)
+        .select((member) =>
+            member
+                .selectFrom('workSessions as earlier')
+                .select('earlier.id')
+                .whereRef('earlier.membershipId', '=', 'memberships.id')
+                .where('earlier.start', '<', start)
+                .where('earlier.state', '!=', sql.lit('void'))
+                // Passes over a session of no length, which can share another's start.
+                .where(
+                    sql<boolean>`coalesce(earlier."end" > earlier.start, true)`,
+                )
+                .orderBy('earlier.start', 'desc')
+                .limit(1)
+                .as('id'),
+        )
 
-// Sessions never overlap, so only a member's last one before a span can reach into it.
-const findReachingIn = forFilter((by) =>
-    precompiled((db, args) =>
-        selectSessions(db)
-            .where(
-                'workSessions.id',
-                'in',
-                db
-                    .selectFrom('memberships')
-                    .where(by, '=', args.id)
-                    .select((member) =>
-                        member
-                            .selectFrom('workSessions as earlier')
-                            .select('earlier.id')
-                            .whereRef(
-                                'earlier.membershipId',
-                                '=',
-                                'memberships.id',
-                            )
-                            .where('earlier.start', '<', args.start)
-                            .where('earlier.state', '!=', sql.lit('void'))
-                            // Passes over a session of no length, which can share another's start.
-                            .where(
-                                sql<boolean>`coalesce(earlier."end" > earlier.start, true)`,
-                            )
-                            .orderBy('earlier.start', 'desc')
-                            .limit(1)
-                            .as('id'),
-                    ),
-            )
-            .where((row) =>
-                row.or([row('end', 'is', null), row('end', '>', args.start)]),
-            ),
-    ),
-)
-
-/** The sessions that start within a span or last into it; each member's are in start order. */
+/** The sessions that start within a span, both ends included, or last into it. Each member's are in start order. */
 export const sessionsDuring = async (
     db: Db,
-    filter: MemberFilter,
-    span: Interval,
-): Promise<LoadedSession[]> => [
-    ...(await findReachingIn(db, filter, span)),
-    ...(await findStarting(db, filter, span)),
-]
+    ids: readonly string[],
+    { start, end }: Interval,
+): Promise<LoadedSession[]> =>
+    ids.length === 0
+        ? []
+        : [
+              ...(await selectSessions(db)
+                  .where('workSessions.id', 'in', lastBefore(db, ids, start))
+                  .where((row) => row('end', 'is', null).or('end', '>', start))
+                  .execute()),
+              ...(await selectSessions(db)
+                  .where('workSessions.membershipId', 'in', ids)
+                  .where('start', '>=', start)
+                  .where('start', '<=', end)
+                  .orderBy('start')
+                  .execute()),
+          ]
 
-/** By membership: enough to judge every shift and session that lies within the span. */
-export async function timelinesDuring(
+/** The members' published shifts that start within a span, and those with the stand-ins. */
+export async function slotsIn(
     db: Db,
-    filter: MemberFilter,
+    members: readonly Employed[],
     span: Interval,
-): Promise<Map<string, MemberTimeline>> {
-    const sessions = await sessionsDuring(db, filter, span)
+): Promise<Map<string, Pick<MemberTimeline, 'shifts' | 'slots'>>> {
+    const contracts = await withTerms(db, members)
+    // A day either way, since a stand-in gives way to any shift of its day or that overlaps it.
+    const around = { start: span.start - 2 * DAY, end: span.end + 2 * DAY }
+    const published = byMember(
+        await publishedShiftsIn(db, idsOf(members), around),
+    )
+    const released = byMember(
+        await releasesIn(
+            db,
+            idsOf(contracts.filter(({ terms }) => terms.some(hasAgreedWeek))),
+            around,
+        ),
+    )
+    return new Map(
+        contracts.map((contract) => {
+            const all = published.get(contract.id) ?? []
+            const shifts = all.filter(
+                ({ start }) => span.start <= start && start <= span.end,
+            )
+            const standIns = standInsAround(
+                [span],
+                contract,
+                all,
+                released.get(contract.id) ?? [],
+            )
+            return [
+                contract.id,
+                {
+                    shifts,
+                    slots:
+                        standIns.length > 0
+                            ? [...shifts, ...standIns].sort(byStart)
+                            : shifts,
+                },
+            ]
+        }),
+    )
+}
+
+/** All that can decide the link and the block of an in. */
+export async function slotsAround(
+    db: Db,
+    member: Employed,
+    time: Instant,
+): Promise<Pick<MemberTimeline, 'shifts' | 'slots'>> {
+    const found = await slotsIn(db, [member], {
+        start: time - BLOCK_LOOKUP.before,
+        end: time + BLOCK_LOOKUP.after,
+    })
+    return found.get(member.id) ?? { shifts: [], slots: [] }
+}
+
+/** For each member: enough to judge every shift and session that lies within the span. */
+export async function timelinesDuring<Member extends Employed>(
+    db: Db,
+    members: readonly Member[],
+    span: Interval,
+): Promise<[Member, MemberTimeline][]> {
+    const sessions = await sessionsDuring(db, idsOf(members), span)
     const earliestIn = sessions.reduce(
         (earliest, { start }) => Math.min(earliest, start),
         span.start,
     )
-    const shifts = await shiftsStarting(db, filter, {
-        // The run of an older session ended before the span.
+    const plans = await slotsIn(db, members, {
+        // The block of an older session ended before the span.
         start:
             Math.max(earliestIn, span.start - BLOCK_LOOKUP.after) -
             BLOCK_LOOKUP.before,
         end: span.end + BLOCK_LOOKUP.before,
     })
-    const timelines = new Map<string, MemberTimeline>()
-    const timelineOf = (membershipId: string): MemberTimeline => {
-        const timeline = timelines.get(membershipId) ?? {
+    const own = byMember(sessions)
+    return members.map((member) => [
+        member,
+        {
             shifts: [],
-            sessions: [],
-        }
-        timelines.set(membershipId, timeline)
-        return timeline
-    }
-    for (const shift of shifts)
-        timelineOf(shift.membershipId).shifts.push(shift)
-    for (const session of sessions)
-        timelineOf(session.membershipId).sessions.push(session)
-    return timelines
+            slots: [],
+            sessions: own.get(member.id) ?? [],
+            ...plans.get(member.id),
+        },
+    ])
+}
+
+export async function timelineDuring(
+    db: Db,
+    member: Employed,
+    span: Interval,
+): Promise<MemberTimeline> {
+    const [found] = await timelinesDuring(db, [member], span)
+    return found?.[1] ?? { shifts: [], slots: [], sessions: [] }
 }

@@ -49,7 +49,9 @@ async function codesDrawnAt(
 const pressStep = defineStep(
     {
         ...naming,
-        do: z.enum(['in', 'out']),
+        do: z.enum(['in', 'out', 'colleagueIn']),
+        phone: z.string().optional(),
+        withheld: z.boolean().optional(),
         distanceM: z.number().nullish(),
         accuracyM: z.number().nullish(),
         mock: z.boolean().optional(),
@@ -58,8 +60,16 @@ const pressStep = defineStep(
         qrFrom: WallTime.optional(),
     },
     async (step, stage) => {
-        const { server, worker, storeId } = stage
-        const press = { kind: step.do, ...readingFrom(step) }
+        const { server, storeId } = stage
+        const { phone, withheld } = step
+        const worker =
+            step.do === 'colleagueIn' ? await stage.colleague() : stage.worker
+        const press = {
+            kind: step.do === 'out' ? 'out' : 'in',
+            phone,
+            withheld,
+            ...readingFrom(step),
+        } as const
         const options = step.key
             ? { headers: { 'idempotency-key': step.key } }
             : {}
@@ -77,6 +87,7 @@ const pressStep = defineStep(
 export const clockSteps: StepTable = {
     in: pressStep,
     out: pressStep,
+    colleagueIn: pressStep,
     status: (_step, stage) => observeStatus(stage),
 
     forgot: defineStep(

@@ -1,6 +1,10 @@
 // The form of a scenario file. Times are Seoul wall times.
 import { DayField, TimeField } from '@staff/core/contract/fields'
-import { DeductionType, PayType } from '@staff/core/contract/terms'
+import {
+    DeductionType,
+    PayType,
+    WithholdingInput,
+} from '@staff/core/contract/terms'
 import { fromWallTime } from '@staff/core/time/seoul'
 import { z } from 'zod'
 
@@ -14,6 +18,26 @@ const Terms = z.object({
     hourlyWage: z.number().nullish(),
     monthlySalary: z.number().nullish(),
     from: DayField.optional(),
+    agreedWeek: z
+        .array(
+            z.object({
+                weekday: z.number(),
+                start: TimeField,
+                end: TimeField,
+                breakMin: z.number().default(0),
+                breakStart: TimeField.optional(),
+            }),
+        )
+        .nullish(),
+    allowances: z
+        .array(
+            z.object({
+                name: z.string(),
+                amount: z.number(),
+                meal: z.boolean().default(false),
+            }),
+        )
+        .optional(),
 })
 
 /** The keys that every step has. Each kind of step checks its own. */
@@ -32,12 +56,15 @@ const Scenario = z.object({
             fivePlusStaff: z.boolean().optional(),
             weekStartDay: z.number().optional(),
             radiusM: z.number().optional(),
+            graceBeforeMin: z.number().optional(),
+            graceAfterMin: z.number().optional(),
         })
         .default({}),
     member: z
         .object({
             joinedAt: DayField.default('2020-01-01'),
             deductionType: DeductionType.default('none'),
+            withholding: WithholdingInput.optional(),
             fixedWeekdays: z.array(z.number()).default([]),
             terms: z.array(Terms).default([]),
         })
@@ -51,6 +78,10 @@ const Scenario = z.object({
                 breakMin: z.number().default(0),
                 worked: z.boolean().default(false),
                 dayOff: z.boolean().default(false),
+                breakStart: TimeField.optional(),
+                cover: z.boolean().default(false),
+                paidLeave: z.boolean().default(false),
+                closed: z.boolean().default(false),
             }),
         )
         .default([]),

@@ -26,7 +26,14 @@ const workedPresses = ({ shifts }: Scenario): Event[] =>
             .map(({ date, start, end }) => ({
                 at: spanOn(date, start, end)[kind === 'in' ? 'start' : 'end'],
                 happen: async ({ worker }) => {
-                    await worker.attempt('clock', { kind, ...readingFrom() })
+                    const { status } = await worker.call('clock', {
+                        kind,
+                        ...readingFrom(),
+                    })
+                    if (status === 'rejected')
+                        throw new Error(
+                            `The ${kind} of the shift on ${date} was refused`,
+                        )
                     return undefined
                 },
             })),

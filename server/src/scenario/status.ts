@@ -12,7 +12,7 @@ export async function observeStatus({
     const shifts = []
     for (const month of new Set(shiftDates.map(monthOf))) {
         const days = await owner.call('attendanceLog', {
-            storeId,
+            membershipId: worker.membershipId,
             from: firstDayOf(month),
             to: lastDayOf(month),
         })

@@ -9,6 +9,8 @@ import type { Step } from './format'
 export interface Stage extends Workplace {
     readonly server: Harness
     readonly worker: Worker
+    /** A second member, who is taken on when first needed. */
+    readonly colleague: () => Promise<Worker>
     readonly shiftDates: readonly Day[]
     /** Record ids, by the names that steps gave them with `as`. */
     readonly records: Map<string, string>

@@ -1,12 +1,18 @@
-import { sql } from 'kysely'
+import { Migrator, sql, type Migration } from 'kysely'
 import type { Database, Db } from '../db/database'
+import { isPostgres } from '../db/postgres'
 import { firstFormat } from './format1/index'
-import { isPostgres, lock } from '../db/postgres'
+import { toSecondFormat } from './format2'
+import { recordStubFacts } from './format2/stubFacts'
+import { runScript } from './runScript'
 
-/** One script for each format, in SQL that both databases read alike. Released ones never change. */
-const migrations = [firstFormat]
+/** One for each format. Released ones never change. */
+const formats: ((db: Db) => Promise<void>)[] = [
+    (db) => runScript(db, firstFormat),
+    toSecondFormat,
+]
 
-export const FORMAT = migrations.length
+export const FORMAT = formats.length
 
 export async function storedFormat(db: Db): Promise<number> {
     const found = await (
@@ -21,24 +27,57 @@ export async function storedFormat(db: Db): Promise<number> {
     return rows[0]?.version ?? 0
 }
 
-export async function migrate(database: Database): Promise<void> {
-    await database.write(async (db) => {
-        await lock(db, ['migration'])
-        const stored = await storedFormat(db)
-        if (stored > FORMAT) {
-            throw new Error(
-                `The database is in format ${stored}, from a newer release; this one reads up to format ${FORMAT}. Nothing was changed. Upgrade part-time-staff.`,
-            )
-        }
-        for (const [index, script] of migrations.slice(stored).entries()) {
-            for (const statement of script
-                .split(';')
-                .filter((part) => part.trim())) {
-                await sql.raw(statement).execute(db)
-            }
-            await sql`insert into formats values (${sql.lit(stored + index + 1)})`.execute(
-                db,
-            )
-        }
-    })
+/**
+ * Format 1 was written before the migrator kept its own list, and an older release reads only
+ * `formats`, so that table says which formats a database has.
+ */
+const formatMigration = (
+    format: number,
+    change: (db: Db) => Promise<void>,
+): Migration => ({
+    up: async (db: Db) => {
+        if ((await storedFormat(db)) >= format) return
+        await change(db)
+        await sql`insert into formats values (${sql.lit(format)})`.execute(db)
+    },
+})
+
+/** They run in the order of their names. A step that calls today's code needs today's tables, so it comes after every format. */
+const migrations: Record<string, Migration> = {
+    ...Object.fromEntries(
+        formats.map((change, index) => [
+            `format-${String(index + 1).padStart(3, '0')}`,
+            formatMigration(index + 1, change),
+        ]),
+    ),
+    'then-stub-facts': { up: recordStubFacts },
 }
+
+async function runMigrator(db: Db): Promise<void> {
+    const stored = await storedFormat(db)
+    if (stored > FORMAT) {
+        throw new Error(
+            `The database is in format ${stored}, from a newer release; this one reads up to format ${FORMAT}. Nothing was changed. Upgrade part-time-staff.`,
+        )
+    }
+    const schema = isPostgres(db)
+        ? await sql<{ name: string }>`select current_schema() as name`.execute(
+              db,
+          )
+        : undefined
+    const { error } = await new Migrator({
+        db,
+        provider: { getMigrations: () => Promise.resolve(migrations) },
+        migrationTableSchema: schema?.rows[0]?.name,
+        allowUnorderedMigrations: true,
+    }).migrateToLatest()
+    if (error)
+        throw new Error(
+            `The database could not be migrated. Nothing was changed. ${error instanceof Error ? error.message : ''}`,
+            { cause: error },
+        )
+}
+
+/** All or nothing. The migrator opens its own transaction on PostgreSQL, and none on SQLite. */
+export const migrate = ({ read, write }: Database): Promise<void> =>
+    isPostgres(read) ? runMigrator(read) : write(runMigrator)

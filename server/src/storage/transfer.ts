@@ -3,6 +3,7 @@
 import type Sqlite from 'better-sqlite3'
 import { sql } from 'kysely'
 import type { Database, Db } from '../db/database'
+import { ROWS_PER_STATEMENT } from '../db/values'
 
 type Row = Record<string, unknown>
 
@@ -12,13 +13,10 @@ interface Table {
     readonly rowsPerStep: number
 }
 
-// Well under the number of values that either database binds in one statement.
-const ROWS_PER_STEP = 500
-
 function tablesOf(file: Sqlite.Database): Table[] {
     const names = file
         .prepare<[], string>(
-            "select name from sqlite_schema where type = 'table' and name not like 'sqlite%' and name != 'formats' order by rowid",
+            "select name from sqlite_schema where type = 'table' and name not like 'sqlite%' and name not like 'kysely%' and name != 'formats' order by rowid",
         )
         .pluck()
         .all()
@@ -34,7 +32,7 @@ function tablesOf(file: Sqlite.Database): Table[] {
         return {
             name,
             columns: columns.map((column) => column.name),
-            rowsPerStep: holdsFiles ? 1 : ROWS_PER_STEP,
+            rowsPerStep: holdsFiles ? 1 : ROWS_PER_STATEMENT,
         }
     })
 }

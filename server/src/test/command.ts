@@ -43,7 +43,7 @@ export function newFolder(): string {
 }
 
 export function installationAt(folder: string, url?: string): Installation {
-    const env = { DATABASE_URL: url ?? '' }
+    const env = { DATABASE_URL: url ?? '', RATE_LIMIT_FACTOR: '1000' }
     return {
         folder,
         url,

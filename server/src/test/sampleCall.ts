@@ -1,15 +1,27 @@
-import type { Route } from '@staff/core/contract/route'
-import { routes, type RouteName } from '@staff/core/contract/routes'
-import type { Client, Outcome, Person } from '../harness/client'
-import type { Harness } from '../harness/server'
+import { afterAll, beforeAll } from '@jest/globals'
+import type { RouteName } from '@staff/core/contract/routes'
+import {
+    createClient,
+    inProcess,
+    type Client,
+    type Outcome,
+    type Person,
+} from '../harness/client'
+import { createHarness, type Harness } from '../harness/server'
 import { hire, openStore } from '../harness/setUp'
-import { samples } from './samples/index'
+import { samples } from './samples'
 import { TEST_START, type SampleStore } from './samples/sample'
+import { openTestDatabase } from './testServer'
+import { whoMayCall } from './whoMayCall'
 
 export interface PreparedCall extends SampleStore {
     readonly input: object
     readonly upload?: Buffer
-    readonly caller: Person
+    readonly applicant?: Person
+    readonly displayToken?: string
+    /** The token of someone for whom the call succeeds. */
+    readonly token: string
+    readonly caller: Client
     /** Makes the call as anyone, with the sample's input or another. */
     readonly attemptAs: (
         client: Client,
@@ -24,29 +36,43 @@ export async function prepareCall(
     label: string,
 ): Promise<PreparedCall> {
     await server.moveTo(TEST_START)
-    const workplace = await openStore(await server.signIn(`${label} owner`), {
+    const signIn = (role: string): Promise<Person> =>
+        server.signIn(`${role} ${label} ${name}`)
+    const workplace = await openStore(await signIn('Owner'), {
         name: `${label} store`,
     })
     const store: SampleStore = {
         ...workplace,
         server,
-        worker: await hire(workplace, await server.signIn(`${label} worker`), {
+        worker: await hire(workplace, await signIn('Worker'), {
+            legalName: 'Worker',
             hourlyWage: 12_345,
         }),
-        colleague: await hire(
-            workplace,
-            await server.signIn(`${label} colleague`),
-        ),
+        colleague: await hire(workplace, await signIn('Colleague'), {
+            legalName: 'Colleague',
+        }),
     }
-    const route: Route = routes[name]
     const sample = await samples[name](store)
+    const [role] = whoMayCall[name]
+    const usual =
+        role === 'worker' ? (sample.applicant ?? store.worker) : store.owner
+    const token = role === 'display' ? (sample.displayToken ?? '') : usual.token
     return {
         ...store,
         ...sample,
-        caller:
-            sample.caller ??
-            (route.access === 'self' ? store.worker : store.owner),
+        token,
+        caller: createClient(inProcess(server.app), token),
         attemptAs: (client, input = sample.input) =>
             client.attempt(name, input, { upload: sample.upload }),
     }
+}
+
+/** One server for all the tests of a file, whose stores do not meet. */
+export function sharedServer(): () => Harness {
+    let server: Harness
+    beforeAll(async () => {
+        server = await createHarness(await openTestDatabase(), TEST_START)
+    })
+    afterAll(() => server.close())
+    return () => server
 }

@@ -12,21 +12,43 @@ import { TEST_START } from './samples/sample'
 /** Set by `npm run test:postgres`. */
 export const postgresUrl = process.env.TEST_DATABASE_URL
 
-/** The URL of a new, empty schema in the test cluster. */
-export async function newPostgresUrl(clusterUrl: string): Promise<string> {
-    const schema = `test_${newId().replaceAll('-', '')}`
+async function onCluster(clusterUrl: string, statement: string): Promise<void> {
     const cluster = postgresDatabase(clusterUrl)
-    await sql`create schema ${sql.id(schema)}`.execute(cluster.read)
+    await sql.raw(statement).execute(cluster.read)
     await cluster.close()
+}
+
+const newSchemaName = (): string => `test_${newId().replaceAll('-', '')}`
+
+/** The URL of a new, empty schema in the test cluster. */
+export async function newPostgresUrl(
+    clusterUrl: string,
+    schema = newSchemaName(),
+): Promise<string> {
+    await onCluster(clusterUrl, `create schema ${schema}`)
     const url = new URL(clusterUrl)
     url.searchParams.set('options', `-c search_path=${schema}`)
     return url.href
 }
 
-export const openTestDatabase = async (): Promise<Database> =>
-    openDatabase(
-        postgresUrl ? { url: await newPostgresUrl(postgresUrl) } : 'memory',
-    )
+export async function openTestDatabase(): Promise<Database> {
+    if (!postgresUrl) return openDatabase('memory')
+    const schema = newSchemaName()
+    const database = await openDatabase({
+        url: await newPostgresUrl(postgresUrl, schema),
+    })
+    return {
+        ...database,
+        close: async () => {
+            await database.close()
+            // The migrator lists every table of the cluster, so each one left would slow every later test.
+            await onCluster(
+                postgresUrl,
+                `drop schema if exists ${schema} cascade`,
+            )
+        },
+    }
+}
 
 const running: Harness[] = []
 
@@ -54,8 +76,11 @@ export interface TestStore extends Workplace {
 }
 
 /** A server with one store and one active member on 10,000 won an hour. */
-export async function testStore(start?: number | string): Promise<TestStore> {
-    const server = await testServer(start)
+export async function testStore(
+    start?: number | string,
+    settings?: Partial<Settings>,
+): Promise<TestStore> {
+    const server = await testServer(start, settings)
     const workplace = await openStore(await server.signIn('Owner'))
     return {
         ...workplace,

@@ -1,7 +1,7 @@
-import { scheduledMinutes } from '@staff/core/attendance/workedTime'
 import type { MyMembership } from '@staff/core/contract/account'
 import type { Shift } from '@staff/core/contract/schedule'
 import { addDays, startOfWeek, type Day } from '@staff/core/time/seoul'
+import { scheduledMinutes } from '@staff/core/time/shiftTimes'
 import { sumOf } from '@staff/core/utils/lists'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,10 +1,10 @@
-import { scheduledMinutes } from '@staff/core/attendance/workedTime'
 import type {
     ScheduledMember,
     Shift,
     WeekSchedule,
 } from '@staff/core/contract/schedule'
 import { addDays, eachDay, weekdayOf, type Day } from '@staff/core/time/seoul'
+import { scheduledMinutes } from '@staff/core/time/shiftTimes'
 import { sumOf } from '@staff/core/utils/lists'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

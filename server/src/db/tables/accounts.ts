@@ -40,6 +40,8 @@ export interface NoticeRow {
 }
 
 export interface AccountTables {
+    /** How much of a daily quota was used. Deleting what was made gives none back. */
+    usage: { holder: string; kind: string; since: Instant; amount: number }
     users: UserRow
     idempotencyKeys: IdempotencyKeyRow
     notices: NoticeRow

@@ -1,8 +1,10 @@
+import type { StatedBy } from '@staff/core/attendance/sessions'
 import type {
     ClockRecord,
     RecordChange,
     SessionState,
 } from '@staff/core/contract/attendance'
+import type { CorrectionRequest } from '@staff/core/contract/correctionRequests'
 import type { Instant } from '@staff/core/time/seoul'
 import type { Flag } from '../values'
 
@@ -17,6 +19,10 @@ export interface ClockRecordRow extends ClockRecord {
     lat: number | null
     lng: number | null
     editedBy: string | null
+    statedBy: StatedBy
+    /** For a shared phone: its hash, and the membership of the colleague who pressed with it first. */
+    sharedPhone: string | null
+    sharedWithId: string | null
     /** Flagged and undecided, or marked and not yet seen. */
     awaitsReview: Flag
 }
@@ -32,6 +38,8 @@ export interface WorkSessionRow {
     start: Instant
     end: Instant | null
     state: SessionState
+    startStatedBy: StatedBy
+    endStatedBy: StatedBy
 }
 
 export interface RecordChangeRow extends Omit<RecordChange, 'byName'> {
@@ -39,7 +47,37 @@ export interface RecordChangeRow extends Omit<RecordChange, 'byName'> {
     byUserId: string
 }
 
+export interface CorrectionRequestRow extends Pick<
+    CorrectionRequest,
+    | 'id'
+    | 'storeId'
+    | 'membershipId'
+    | 'time'
+    | 'end'
+    | 'reason'
+    | 'state'
+    | 'createdAt'
+> {
+    recordId: string | null
+}
+
+/** It waits to be paired until it has a token. */
+export interface DisplayRow {
+    id: string
+    storeId: string
+    codeHash: string | null
+    tokenHash: string | null
+    /** When its code was made, and then when it was paired. */
+    pairedAt: Instant
+    lastSeenAt: Instant
+}
+
 export interface AttendanceTables {
+    correctionRequests: CorrectionRequestRow
+    displays: DisplayRow
+    /** Who has pressed with which install of the app. The ids are in the order of their first presses. */
+    phones: { hash: string; userId: string; id: string }
+    allowedPhones: { membershipId: string; hash: string }
     clockRecords: ClockRecordRow
     workSessions: WorkSessionRow
     recordChanges: RecordChangeRow

@@ -1,13 +1,25 @@
 import type { ShiftRequest } from '@staff/core/contract/requests'
-import type { Shift, ShiftType } from '@staff/core/contract/schedule'
+import type {
+    ReleasedShift,
+    Shift,
+    ShiftType,
+} from '@staff/core/contract/schedule'
 import type { Instant } from '@staff/core/time/seoul'
+import type { Flag } from '../values'
 
 export interface ShiftTypeRow extends ShiftType {
     storeId: string
 }
 
-export interface ShiftRow extends Omit<Shift, 'published' | 'changeReason'> {
-    /** May name a type that has since been deleted. */
+export interface ShiftRow extends Omit<
+    Shift,
+    'published' | 'changeReason' | 'cover'
+> {
+    cover: Flag
+    /** The shift or released shift that it is a copy of, and the copy or fill that added it. */
+    copiedFrom: string | null
+    batch: string | null
+    /** May name a type that has since been deleted. Null for a shift made from an agreed day. */
     shiftTypeId: string | null
     /**
      * When its present holder was given it at its present start; null for a draft.
@@ -17,11 +29,24 @@ export interface ShiftRow extends Omit<Shift, 'published' | 'changeReason'> {
     changeReason: string | null
 }
 
-/** Keeps a copy of its shift: approved requests count towards a week's agreed minutes. */
-export type RequestRow = Omit<ShiftRequest, 'memberName' | 'substituteName'>
+export interface RequestRow extends Omit<
+    ShiftRequest,
+    'memberName' | 'substituteName' | 'paidLeave'
+> {
+    paidLeave: Flag
+}
+
+export interface ReleasedShiftRow extends ReleasedShift {
+    storeId: string
+    /** Null for an agreed day that had no shift. */
+    shiftId: string | null
+    shiftTypeId: string | null
+    requestId: string | null
+}
 
 export interface ScheduleTables {
     shiftTypes: ShiftTypeRow
     shifts: ShiftRow
     requests: RequestRow
+    releasedShifts: ReleasedShiftRow
 }

@@ -1,5 +1,5 @@
 import type { Store } from '@staff/core/contract/stores'
-import type { PayTerms } from '@staff/core/contract/terms'
+import type { Grace, PayTerms } from '@staff/core/contract/terms'
 import type { Day, Instant } from '@staff/core/time/seoul'
 import type { Flag } from '../values'
 
@@ -23,6 +23,14 @@ export interface MembershipRow {
     userId: string
     /** The legal name once activated; the display name until then. */
     name: string
+    /** The name as lists show it, which tells two staff of one name apart. */
+    listedName: string
+    duties: string | null
+    /** JSON of what the owner entered for a leaver's severance. */
+    severance: string | null
+    /** The owner said that their other stores are separate businesses, whose hours do not add up with these. */
+    separateBusiness: Flag
+    deletedExpiredCert: Flag
     staffNumber: number | null
     /** Null while pending. */
     joinedAt: Day | null
@@ -32,13 +40,21 @@ export interface MembershipRow {
     createdAt: Instant
 }
 
-export interface PayTermsRow extends PayTerms {
+export interface PayTermsRow extends Omit<
+    PayTerms,
+    'agreedWeek' | 'allowances' | 'withholding'
+> {
     membershipId: string
+    /** These three are JSON. Without a withholding, the usual one holds. */
+    agreedWeek: string | null
+    allowances: string
+    withholding: string | null
 }
 
 export interface StaffTables {
     stores: StoreRow
     storeSizes: StoreSizeRow
+    storeGraces: Grace & { storeId: string }
     memberships: MembershipRow
     payTerms: PayTermsRow
 }

@@ -4,13 +4,19 @@ import { stateOn } from '@staff/core/staff/employment'
 import type { Db } from '../../db/database'
 import { lock } from '../../db/postgres'
 import type { MembershipRow, StoreRow } from '../../db/tables/staff'
+import { ownerOf, staffOf } from '../../http/changeFeed'
 import type { Context, Handler } from '../../http/context'
 import { Refusal } from '../../http/refusal'
+import {
+    DELETED_PREFIX,
+    membershipsOfUser,
+    membersOf,
+} from '../../queries/members'
+import { closedCode, ownedStores, storeById } from '../../queries/stores'
 import { notify } from '../inbox/notify'
+import { workWithNoStub } from '../payroll/unsentWork'
 import { queueUnlink } from '../signIn/unlink'
-import { declineApplicant, dropApplicant } from '../staff/joining'
-import { membersOf } from '../../queries/members'
-import { ownedStores, storeById } from '../../queries/stores'
+import { declineApplicant, dropMembership } from '../staff/joining'
 
 /** The store stays, so that its former staff can still read their records and stubs. */
 async function closeStore(context: Context, store: StoreRow): Promise<void> {
@@ -26,6 +32,18 @@ async function closeStore(context: Context, store: StoreRow): Promise<void> {
     )
     if (isStaffed)
         throw new Refusal(409, 'staffStillEmployed', { storeName: store.name })
+    const unpaid = await workWithNoStub(
+        context,
+        store.id,
+        members.filter(({ userId }) => userId !== caller.id),
+    )
+    if (unpaid)
+        throw new Refusal(409, 'stubsNotSent', {
+            storeName: store.name,
+            ...unpaid,
+        })
+    context.changed.push([staffOf(store.id), 'store'])
+    await db.deleteFrom('displays').where('storeId', '=', store.id).execute()
     for (const member of members.filter(({ joinedAt }) => joinedAt === null))
         await declineApplicant(context, member)
     await db
@@ -34,8 +52,7 @@ async function closeStore(context: Context, store: StoreRow): Promise<void> {
         .execute()
     await db
         .updateTable('stores')
-        // No code that can be typed matches this one.
-        .set({ inviteCode: `closed:${store.id}`, qrEnabled: 0 })
+        .set({ inviteCode: closedCode(store.id), qrEnabled: 0 })
         .where('id', '=', store.id)
         .execute()
 }
@@ -67,15 +84,8 @@ async function leave(context: Context, member: MembershipRow): Promise<void> {
     const { db, today } = context
     const { ownerId } = await storeById(db, member.storeId)
     const state = stateOn(member, today)
-    if (state === 'pending') {
-        await dropApplicant(db, member.id)
-        await db
-            .deleteFrom('notices')
-            .where('userId', '=', ownerId)
-            .where('subject', '=', member.id)
-            .execute()
-        return
-    }
+    context.changed.push([ownerOf(member.storeId), 'store'])
+    if (state === 'pending') return dropMembership(db, member)
     await forgetPrivateData(db, member.id)
     if (state === 'left') return
     await notify(context, {
@@ -94,14 +104,15 @@ export const deleteAccount: Handler<
     const { db, caller } = context
     for (const store of await ownedStores(context))
         await closeStore(context, store)
-    const memberships = await db
-        .selectFrom('memberships')
-        .selectAll()
-        .where('userId', '=', caller.id)
-        .execute()
-    for (const member of memberships) await leave(context, member)
+    for (const member of await membershipsOfUser(db, caller.id))
+        await leave(context, member)
 
-    for (const table of ['signIns', 'notices', 'idempotencyKeys'] as const)
+    for (const table of [
+        'signIns',
+        'notices',
+        'idempotencyKeys',
+        'phones',
+    ] as const)
         await db.deleteFrom(table).where('userId', '=', caller.id).execute()
     const { identity } = await db
         .selectFrom('users')
@@ -113,7 +124,7 @@ export const deleteAccount: Handler<
     await db
         .updateTable('users')
         .set({
-            identity: `deleted:${caller.id}`,
+            identity: DELETED_PREFIX + caller.id,
             displayName: '',
             phone: null,
             pushToken: null,

@@ -1,7 +1,9 @@
 import type { accountRoutes } from '@staff/core/contract/account'
+import { ownerOf } from '../../http/changeFeed'
 import type { Handlers } from '../../http/context'
-import { presentMembership } from '../../queries/members'
+import { membershipsOfUser, presentMembership } from '../../queries/members'
 import { ownedStores, presentStore } from '../../queries/stores'
+import { currentRates, withTerms } from '../../queries/terms'
 import { deleteAccount } from './deletion'
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
@@ -28,19 +30,29 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
         return {
             user,
             stores,
-            memberships: memberships.map((row) => ({
-                ...presentMembership(row, today),
+            minimumWages: [...(await currentRates(db)).minimumWage],
+            memberships: (await withTerms(db, memberships)).map((row) => ({
+                ...presentMembership(row, row.terms, today),
                 qrEnabled: Boolean(row.qrEnabled),
             })),
         }
     },
 
-    updateMe: (changes, { db, caller }) =>
-        db
-            .updateTable('users')
-            // A call may change nothing, and SQL needs something to set.
-            .set((row) => ({ phone: row.ref('phone'), ...changes }))
-            .where('id', '=', caller.id)
-            .returningAll()
-            .executeTakeFirstOrThrow(),
+    updateMe: async (changes, { db, caller, changed }) => {
+        // Every launch sends the push token, which no screen shows.
+        if (changes.displayName !== undefined || changes.phone !== undefined) {
+            changed.push([caller.id, 'store'])
+            for (const { storeId } of await membershipsOfUser(db, caller.id))
+                changed.push([ownerOf(storeId), 'store'])
+        }
+        return (
+            db
+                .updateTable('users')
+                // A call may change nothing, and SQL needs something to set.
+                .set((row) => ({ phone: row.ref('phone'), ...changes }))
+                .where('id', '=', caller.id)
+                .returningAll()
+                .executeTakeFirstOrThrow()
+        )
+    },
 }

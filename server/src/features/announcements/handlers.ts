@@ -1,14 +1,15 @@
 import {
     ANNOUNCEMENT_PAGE,
+    MAX_ANNOUNCEMENTS_A_DAY,
     type announcementRoutes,
 } from '@staff/core/contract/announcements'
 import { shorten } from '@staff/core/i18n/shorten'
-import { stateOn } from '@staff/core/staff/employment'
 import { MAX } from 'uuid'
 import { newId } from '../../db/values'
 import type { Handlers } from '../../http/context'
+import { spendQuota } from '../../http/quota'
+import { activeUsersOf } from '../../queries/members'
 import { notify } from '../inbox/notify'
-import { membersOf } from '../../queries/members'
 
 const OPENING_LENGTH = 100
 
@@ -34,7 +35,12 @@ export const announcementHandlers: Handlers<typeof announcementRoutes> = {
     },
 
     postAnnouncement: async ({ storeId, title, body }, context) => {
-        const { db, now, today } = context
+        const { db, now, today, caller } = context
+        await spendQuota(context, {
+            kind: 'announcement',
+            holder: caller.id,
+            limit: MAX_ANNOUNCEMENTS_A_DAY,
+        })
         const announcement = {
             id: newId(),
             storeId,
@@ -43,14 +49,9 @@ export const announcementHandlers: Handlers<typeof announcementRoutes> = {
             createdAt: now,
         }
         await db.insertInto('announcements').values(announcement).execute()
-        // Someone can be in their notice period and already taken on again.
-        const readers = new Set(
-            (await membersOf(db, storeId))
-                .filter((member) => stateOn(member, today) === 'active')
-                .map(({ userId }) => userId),
-        )
+
         const params = { title, opening: openingOf(body) }
-        for (const userId of readers) {
+        for (const userId of await activeUsersOf(db, storeId, today)) {
             await notify(context, {
                 userId,
                 storeId,

@@ -1,66 +1,21 @@
 // Tells the owner of late and absent shifts, once for each.
 import { attendanceAt } from '@staff/core/attendance/shiftStatus'
+import type { Shift } from '@staff/core/contract/schedule'
 import type { Interval } from '@staff/core/time/interval'
 import { DAY } from '@staff/core/time/seoul'
-import { precompiled } from '../../db/precompiled'
 import type { TxContext } from '../../http/context'
+import { memberById } from '../../queries/members'
+import { storeById } from '../../queries/stores'
+import { timelineDuring } from '../../queries/timelines'
 import { notify, wasNotified } from '../inbox/notify'
-import {
-    oneMember,
-    sessionsDuring,
-    timelinesDuring,
-    type MemberTimeline,
-    type PublishedShift,
-} from '../../queries/timelines'
 
-const findPeople = precompiled((db, args: { membershipId: string }) =>
-    db
-        .selectFrom('memberships')
-        .innerJoin('stores', 'stores.id', 'storeId')
-        .select(['memberships.name', 'ownerId'])
-        .where('memberships.id', '=', args.membershipId),
-)
-
-const alertKey = (shift: PublishedShift): string => `shift:${shift.id}`
-
-async function alertIfDue(
-    context: TxContext,
-    shift: PublishedShift,
-    timeline: MemberTimeline,
-): Promise<void> {
-    // Nobody could have been on time for a shift that they were given after its start.
-    if (shift.publishedAt === null || shift.publishedAt > shift.start) return
-    const { status, lateMin } = attendanceAt(shift, timeline, context.now)
-    if (status !== 'late' && status !== 'absent') return
-    const [people] = await findPeople(context.db, shift)
-    if (!people) return
-    await notify(context, {
-        key: alertKey(shift),
-        kind: status,
-        userId: people.ownerId,
-        storeId: shift.storeId,
-        params: {
-            name: people.name,
-            shift: shift.name,
-            start: shift.start,
-            lateMin,
-        },
-        opens: 'attendance',
-        subject: shift.date,
-    })
-}
-
-/** For a press, which has the member's shifts at hand. */
-export async function alertOnShift(
-    context: TxContext,
-    shift: PublishedShift,
-    shifts: PublishedShift[],
-): Promise<void> {
-    if (await wasNotified(context, alertKey(shift))) return
-    const member = oneMember(shift.membershipId)
-    const sessions = await sessionsDuring(context.db, member, shift)
-    await alertIfDue(context, shift, { shifts, sessions })
-}
+/** A shift that is given to someone else, or moved to later, is a new duty. */
+const alertKey = ({
+    id,
+    membershipId,
+    start,
+}: Pick<Shift, 'id' | 'membershipId' | 'start'>): string =>
+    `shift:${id}:${membershipId}:${start}`
 
 /** Judges a member's shifts that start within a span, both ends included. */
 export async function alertOnShiftsStarting(
@@ -68,14 +23,45 @@ export async function alertOnShiftsStarting(
     membershipId: string,
     { start, end }: Interval,
 ): Promise<void> {
-    const timelines = await timelinesDuring(
-        context.db,
-        oneMember(membershipId),
-        // No shift is longer than a day.
-        { start, end: end + DAY },
-    )
-    for (const timeline of timelines.values())
-        for (const shift of timeline.shifts)
-            if (start <= shift.start && shift.start <= end)
-                await alertIfDue(context, shift, timeline)
+    const { db, now } = context
+    const member = await memberById(db, membershipId)
+    // No shift is longer than a day.
+    const timeline = await timelineDuring(db, member, { start, end: end + DAY })
+    for (const shift of timeline.shifts) {
+        // Nobody could have been on time for a shift that they were given after its start.
+        if (
+            shift.start < start ||
+            shift.start > end ||
+            (shift.publishedAt ?? Infinity) > shift.start
+        )
+            continue
+        const { status, lateMin } = attendanceAt(shift, timeline, now)
+        if (status !== 'late' && status !== 'absent') continue
+        await notify(context, {
+            key: alertKey(shift),
+            kind: status,
+            userId: (await storeById(db, shift.storeId)).ownerId,
+            storeId: shift.storeId,
+            params: {
+                name: member.listedName,
+                shift: shift.name,
+                start: shift.start,
+                lateMin,
+            },
+            opens: 'attendance',
+            subject: shift.date,
+        })
+    }
+}
+
+/** For a press after a shift's start.  */
+export async function alertOnShift(
+    context: TxContext,
+    shift: Pick<Shift, 'id' | 'membershipId' | 'start'>,
+): Promise<void> {
+    if (!(await wasNotified(context, alertKey(shift))))
+        await alertOnShiftsStarting(context, shift.membershipId, {
+            start: shift.start,
+            end: shift.start,
+        })
 }

@@ -1,16 +1,17 @@
 import { causeOf } from '@staff/core/attendance/verdict'
 import type {
-    attendanceRoutes,
     ClockRecord,
     LogDay,
     LogEntry,
 } from '@staff/core/contract/attendance'
+import type { FileContent } from '@staff/core/contract/route'
 import { translatorFor, type Translate } from '@staff/core/i18n/translator'
 import { dayOf, timeOf } from '@staff/core/time/seoul'
-import type { Handler } from '../../http/context'
+import type { Context } from '../../http/context'
 import { csvFile } from '../../http/csvFile'
-import { ownedStores } from '../../queries/stores'
-import { ownerLog } from './log'
+import { inSteps } from '../../http/steps'
+import { ownedStores, storeById } from '../../queries/stores'
+import { logOf, type LogFilter } from './log'
 
 const COLUMNS = [
     'date',
@@ -75,26 +76,29 @@ const dayRows = ({ entries, shifts }: LogDay, t: Translate): Row[] => [
         })),
 ]
 
-export const attendanceCsv: Handler<
-    typeof attendanceRoutes.attendanceCsv
-> = async (filter, context) => {
-    const t = translatorFor(context.language)
-    const stores = await ownedStores(context)
+export async function attendanceCsv(
+    filter: LogFilter,
+    context: Context,
+): Promise<FileContent> {
+    const { db, scope, language } = context
+    const t = translatorFor(language)
+    const stores = scope
+        ? [await storeById(db, scope.storeId)]
+        : await ownedStores(context)
     const storeNames = new Map(stores.map(({ id, name }) => [id, name]))
-    const rows = (await ownerLog(filter, context)).flatMap((day) =>
-        dayRows(day, t).map((row) => ({
-            ...row,
-            date: day.date,
-            store: storeNames.get(row.storeId),
-        })),
+    const rows = await inSteps(await logOf(filter, context), 1, (days) =>
+        days.flatMap((day) =>
+            dayRows(day, t).map((row): Row => ({
+                date: day.date,
+                store: storeNames.get(row.storeId),
+                ...row,
+            })),
+        ),
     )
-    const columns = COLUMNS.map((key) => ({
-        key,
-        header: t(`clock.csv.${key}`),
-    }))
     return csvFile(
         `${t('clock.csv.fileName')}_${filter.from}_${filter.to}`,
-        columns,
+        COLUMNS.map((key) => t(`clock.csv.${key}`)),
         rows,
+        (row) => COLUMNS.map((key) => row[key]),
     )
 }

@@ -1,27 +1,32 @@
+import { totalsOf } from '@staff/core/attendance/log'
+import { hasRoutineMark } from '@staff/core/attendance/review'
 import type { attendanceRoutes } from '@staff/core/contract/attendance'
 import type { Handlers } from '../../http/context'
-import { notFound, Refusal } from '../../http/refusal'
-import { memberById } from '../../queries/members'
+import { notFound } from '../../http/refusal'
+import { idsOf, memberById } from '../../queries/members'
+import { recordById } from '../../queries/records'
 import {
     accept,
-    addRecord,
-    checkEditable,
+    addPartner,
+    addWork,
     clearMarks,
     edit,
     reject,
+    undoDecision,
 } from './changes'
 import { attendanceCsv } from './csv'
-import { memberLog, ownerLog } from './log'
+import { logOf } from './log'
 import { recordsInContext } from './review'
-import { recordById } from '../../queries/records'
-import { halvesWith, saveSession } from './sessions'
 
 export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
-    attendanceLog: ownerLog,
+    attendanceLog: logOf,
+    myAttendance: logOf,
     attendanceCsv,
-    myAttendance: memberLog,
+    myAttendanceCsv: attendanceCsv,
+    attendanceTotals: async (filter, context) =>
+        (await logOf(filter, context)).map(totalsOf),
 
-    clockRecord: async ({ recordId }, { db }) => {
+    clockRecord: async ({ recordId }, { db, scope }) => {
         const [record] = await recordsInContext(db, [recordId])
         if (!record) throw notFound()
         const history = await db
@@ -32,11 +37,23 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
             .where('recordId', '=', recordId)
             .orderBy('recordChanges.id')
             .execute()
-        return { ...record, history }
+        return {
+            ...record,
+            sharedWith: scope?.isOwner ? record.sharedWith : null,
+            history,
+        }
     },
 
-    acceptRecord: async ({ recordId }, context) => {
-        await accept(context, await recordById(context.db, recordId))
+    acceptRecord: async ({ recordId, allowPhone }, context) => {
+        const record = await recordById(context.db, recordId)
+        await accept(context, record)
+        const { membershipId, sharedPhone: hash } = record
+        if (allowPhone && hash !== null)
+            await context.db
+                .insertInto('allowedPhones')
+                .values({ membershipId, hash })
+                .onConflict((conflict) => conflict.doNothing())
+                .execute()
         return {}
     },
 
@@ -45,45 +62,39 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
         return {}
     },
 
-    editRecord: async ({ recordId, time, reason }, context) => {
+    undoDecision: async ({ recordId }, context) => {
         const record = await recordById(context.db, recordId)
-        await edit(context, record, time, reason)
+        await undoDecision(context, record)
+        await context.db
+            .deleteFrom('allowedPhones')
+            .where('membershipId', '=', record.membershipId)
+            .where('hash', '=', record.sharedPhone ?? '')
+            .execute()
         return {}
     },
 
-    addMissingRecord: async ({ recordId, time, reason }, context) => {
-        const { db } = context
-        const record = await recordById(db, recordId)
-        checkEditable(record)
-        const halves = await halvesWith(db, record)
-        if (halves?.out) throw new Refusal(409, 'nothingMissing')
-        const { storeId, membershipId } = record
-        const added = await addRecord(
-            context,
-            { storeId, membershipId, time, kind: halves ? 'out' : 'in' },
+    editRecord: async ({ recordId, time, reason }, context) => {
+        await edit(context, await recordById(context.db, recordId), time, {
             reason,
-        )
-        await saveSession(
-            context,
-            halves ? { ...halves, out: added } : { in: added, out: record },
-        )
-        // Its only doubt is settled. A doubt about its location still needs a decision.
-        if (record.flagReason === 'no_clock_in')
-            await accept(context, await recordById(db, recordId))
-        return { recordId: added.id }
+            statedBy: 'owner',
+        })
+        return {}
     },
 
-    addSession: async ({ membershipId, start, end, reason }, context) => {
-        const { storeId } = await memberById(context.db, membershipId)
-        const add = (kind: 'in' | 'out', time: number) =>
-            addRecord(context, { storeId, membershipId, kind, time }, reason)
-        const halves = {
-            in: await add('in', start),
-            out: await add('out', end),
-        }
-        await saveSession(context, halves)
-        return { inRecordId: halves.in.id, outRecordId: halves.out.id }
-    },
+    addMissingRecord: async ({ recordId, time, reason }, context) => ({
+        recordId: await addPartner(
+            context,
+            await recordById(context.db, recordId),
+            time,
+            { reason, statedBy: 'owner' },
+        ),
+    }),
+
+    addSession: async ({ membershipId, reason, ...span }, context) =>
+        addWork(context, await memberById(context.db, membershipId), span, {
+            reason,
+            statedBy: 'owner',
+        }),
 
     acceptPoorReception: async ({ recordIds }, context) => {
         const records = await recordsInContext(context.db, recordIds)
@@ -94,7 +105,12 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
     },
 
     clearMarks: async ({ recordIds }, context) => {
-        await clearMarks(context, recordIds)
+        const records = await context.db
+            .selectFrom('clockRecords')
+            .select(['id', 'status', 'mark'])
+            .where('id', 'in', recordIds)
+            .execute()
+        await clearMarks(context, idsOf(records.filter(hasRoutineMark)))
         return {}
     },
 }

@@ -4,25 +4,24 @@ import {
     type LogDay,
     type LogEntry,
 } from '@staff/core/contract/attendance'
-import { byStart, spanOfDays } from '@staff/core/time/interval'
+import type { Grace } from '@staff/core/contract/terms'
+import { wasEmployedIn } from '@staff/core/staff/employment'
+import { byStart, spanOfDays, type Interval } from '@staff/core/time/interval'
 import { addDays, dayOf, eachDay, type Day } from '@staff/core/time/seoul'
-import { sumOf } from '@staff/core/utils/lists'
-import { precompiled } from '../../db/precompiled'
+import { groupBy, sumOf } from '@staff/core/utils/lists'
+import type { Db } from '../../db/database'
 import type { MembershipRow } from '../../db/tables/staff'
 import type { Context } from '../../http/context'
-import { memberById, membersOf } from '../../queries/members'
+import { inSteps, MEMBERS_PER_STEP } from '../../http/steps'
+import { byMember, idsOf, memberById, membersOf } from '../../queries/members'
 import { ownedStores } from '../../queries/stores'
-import {
-    filteredIds,
-    forFilter,
-    oneMember,
-    timelinesDuring,
-    type MemberFilter,
-} from '../../queries/timelines'
+import { gracesOf } from '../../queries/terms'
+import { timelinesDuring } from '../../queries/timelines'
 
-interface Period {
+export interface LogFilter {
     readonly from: Day
     readonly to: Day
+    readonly membershipId?: string
 }
 
 type Log = Map<Day, Omit<LogDay, 'date' | 'workedMin'>>
@@ -31,40 +30,48 @@ const SHOWN_COLUMNS = ClockRecord.keyof().options.map(
     (column) => `clockRecords.${column}` as const,
 )
 
-const findSessionRecords = forFilter((by) =>
-    precompiled((db, args) =>
-        db
-            .selectFrom('workSessions')
-            .innerJoin('clockRecords', (join) =>
-                join.on((row) =>
-                    row('clockRecords.id', 'in', [
-                        row.ref('inRecordId'),
-                        row.ref('outRecordId').$notNull(),
-                    ]),
-                ),
-            )
-            .select(SHOWN_COLUMNS)
-            .where(
-                'workSessions.membershipId',
-                'in',
-                filteredIds(db, by, args.id),
-            )
-            .where('start', '>=', args.start)
-            .where('start', '<=', args.end),
-    ),
-)
+/** For each step's members, the newest. Honest staff have a few in a month. */
+const MAX_LONE_RECORDS = 1000
 
-const findLoneRecords = forFilter((by) =>
-    precompiled((db, args) =>
-        db
-            .selectFrom('clockRecords')
-            .select([...SHOWN_COLUMNS, 'membershipId'])
-            .where('sessionId', 'is', null)
-            .where('membershipId', 'in', filteredIds(db, by, args.id))
-            .where('time', '>=', args.start)
-            .where('time', '<=', args.end),
-    ),
-)
+const sessionRecords = (
+    db: Db,
+    ids: readonly string[],
+    { start, end }: Interval,
+) =>
+    db
+        .selectFrom('workSessions')
+        .innerJoin('clockRecords', (join) =>
+            join.on((row) =>
+                row('clockRecords.id', 'in', [
+                    row.ref('inRecordId'),
+                    row.ref('outRecordId').$notNull(),
+                ]),
+            ),
+        )
+        .select(SHOWN_COLUMNS)
+        .where('workSessions.membershipId', 'in', ids)
+        .where('start', '>=', start)
+        .where('start', '<=', end)
+        .execute()
+
+/** Refused attempts, and outs with no in. */
+export const loneRecords = (
+    db: Db,
+    ids: readonly string[],
+    { start, end }: Interval,
+): Promise<(ClockRecord & { membershipId: string })[]> =>
+    db
+        .selectFrom('clockRecords')
+        .select([...SHOWN_COLUMNS, 'membershipId'])
+        .where('sessionId', 'is', null)
+        .where('membershipId', 'in', ids)
+        .where('time', '>=', start)
+        .where('time', '<', end)
+        .orderBy('time', 'desc')
+        .orderBy('id', 'desc')
+        .limit(MAX_LONE_RECORDS)
+        .execute()
+        .then((records) => records.reverse())
 
 const loneEntry = (
     record: ClockRecord,
@@ -82,33 +89,36 @@ const loneEntry = (
 async function fill(
     log: Log,
     { db, now }: Context,
-    filter: MemberFilter,
     members: readonly MembershipRow[],
-    { from, to }: Period,
+    graces: readonly Grace[],
+    { from, to }: LogFilter,
 ): Promise<void> {
     // Nights cross the period's ends, and a break depends on every session of its shift.
-    const span = spanOfDays(addDays(from, -1), addDays(to, 2))
-    const timelines = await timelinesDuring(db, filter, span)
-    const lines = members.map(({ id, storeId, name }) => ({
-        whose: { membershipId: id, storeId, name },
-        ...logLines(timelines.get(id) ?? { shifts: [], sessions: [] }, now),
+    const timelines = await timelinesDuring(
+        db,
+        members,
+        spanOfDays(addDays(from, -1), addDays(to, 2)),
+    )
+    const lines = timelines.map(([member, timeline]) => ({
+        member,
+        ...logLines(timeline, graces, now),
     }))
-
     const reach = { ...spanOfDays(from, to) }
     for (const { session, date } of lines.flatMap((each) => each.sessions)) {
         if (!log.has(date)) continue
         reach.start = Math.min(reach.start, session.start)
         reach.end = Math.max(reach.end, session.start)
     }
-    const records = await findSessionRecords(db, filter, reach)
+    const records = await sessionRecords(db, idsOf(members), reach)
     const byId = new Map<string | null, ClockRecord>(
         records.map((record) => [record.id, record]),
     )
-    const lone = await findLoneRecords(db, filter, spanOfDays(from, to))
-
+    const lone = byMember(
+        await loneRecords(db, idsOf(members), spanOfDays(from, to)),
+    )
     // Field by field: over a large store's month, merging by spread is measurably slow.
-    for (const { whose, sessions, shifts } of lines) {
-        const { membershipId, storeId, name } = whose
+    for (const { member, sessions, shifts } of lines) {
+        const { id: membershipId, storeId, listedName: name } = member
         for (const { shift, status } of shifts)
             log.get(shift.date)?.shifts.push({
                 membershipId,
@@ -117,10 +127,16 @@ async function fill(
                 shift,
                 status,
             })
-        for (const line of sessions) {
-            const { session, shift, overdue, lateMin, workedMin, breakMin } =
-                line
-            log.get(line.date)?.entries.push({
+        for (const {
+            date,
+            session,
+            shift,
+            overdue,
+            lateMin,
+            workedMin,
+            breakMin,
+        } of sessions)
+            log.get(date)?.entries.push({
                 membershipId,
                 storeId,
                 name,
@@ -133,25 +149,56 @@ async function fill(
                 in: byId.get(session.inRecordId) ?? null,
                 out: byId.get(session.outRecordId) ?? null,
             })
-        }
-        for (const record of lone) {
-            if (record.membershipId !== whose.membershipId) continue
-            const entry = { ...whose, ...loneEntry(record) }
-            log.get(dayOf(record.time))?.entries.push(entry)
-        }
+        for (const record of lone.get(membershipId) ?? [])
+            log.get(dayOf(record.time))?.entries.push({
+                membershipId,
+                storeId,
+                name,
+                ...loneEntry(record),
+            })
     }
 }
 
-const emptyLog = ({ from, to }: Period): Log =>
-    new Map(
-        eachDay(from, to).map((date) => [date, { entries: [], shifts: [] }]),
-    )
-
 const timeOf = (entry: LogEntry): number => (entry.in ?? entry.out)?.time ?? 0
 
-/** Only the days on which something happened or was planned. */
-const daysOf = (log: Log): LogDay[] =>
-    [...log]
+async function staffOf(
+    { membershipId }: LogFilter,
+    context: Context,
+): Promise<MembershipRow[]> {
+    if (membershipId) return [await memberById(context.db, membershipId)]
+    const members = []
+    for (const { id } of await ownedStores(context))
+        members.push(...(await membersOf(context.db, id)))
+    return members
+}
+
+/** Of a member, a store or all the caller's stores. Only the days on which something happened or was planned. */
+export async function logOf(
+    filter: LogFilter,
+    context: Context,
+): Promise<LogDay[]> {
+    const { from, to } = filter
+    const log: Log = new Map(
+        eachDay(from, to).map((date) => [date, { entries: [], shifts: [] }]),
+    )
+    const present = (await staffOf(filter, context)).filter((member) =>
+        wasEmployedIn(member, {
+            first: addDays(from, -31),
+            last: addDays(to, 31),
+        }),
+    )
+    // A short period takes more members in a step.
+    const size = Math.floor((MEMBERS_PER_STEP * 18) / (log.size + 5))
+    for (const [storeId, members] of groupBy(
+        present,
+        (member) => member.storeId,
+    )) {
+        const graces = await gracesOf(context.db, storeId)
+        await inSteps(members, size, (some) =>
+            fill(log, context, some, graces, filter).then(() => []),
+        )
+    }
+    return [...log]
         .filter(([, day]) => day.entries.length + day.shifts.length > 0)
         .map(([date, { entries, shifts }]) => ({
             date,
@@ -159,26 +206,4 @@ const daysOf = (log: Log): LogDay[] =>
             entries: entries.toSorted((a, b) => timeOf(a) - timeOf(b)),
             shifts: shifts.toSorted((a, b) => byStart(a.shift, b.shift)),
         }))
-
-export async function memberLog(
-    { membershipId, ...period }: Period & { membershipId: string },
-    context: Context,
-): Promise<LogDay[]> {
-    const log = emptyLog(period)
-    const member = await memberById(context.db, membershipId)
-    await fill(log, context, oneMember(membershipId), [member], period)
-    return daysOf(log)
-}
-
-export async function ownerLog(
-    { membershipId, ...period }: Period & { membershipId?: string },
-    context: Context,
-): Promise<LogDay[]> {
-    if (membershipId) return memberLog({ ...period, membershipId }, context)
-    const log = emptyLog(period)
-    for (const { id } of await ownedStores(context)) {
-        const members = await membersOf(context.db, id)
-        await fill(log, context, { by: 'storeId', id }, members, period)
-    }
-    return daysOf(log)
 }

@@ -1,52 +1,78 @@
 // Keeps a session in step with its two records, and refuses what cannot be true.
-import { linkedShift, BLOCK_LOOKUP } from '@staff/core/attendance/shiftBlock'
-import { sessionState, spanOf } from '@staff/core/attendance/sessions'
+import {
+    LONGEST_SESSION,
+    sessionState,
+    spanOf,
+    spanUntil,
+} from '@staff/core/attendance/sessions'
+import {
+    BLOCK_LOOKUP,
+    linkedShift,
+    workDayOf,
+} from '@staff/core/attendance/shiftBlock'
 import { isEmployedOn } from '@staff/core/staff/employment'
-import { overlaps } from '@staff/core/time/interval'
-import { dayOf, type Instant } from '@staff/core/time/seoul'
+import { inWholeMinutes, minutesIn, overlaps } from '@staff/core/time/interval'
+import { dropSeconds, type Instant } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
 import type { ClockRecordRow, WorkSessionRow } from '../../db/tables/attendance'
 import type { MembershipRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
-import type { TxContext } from '../../http/context'
+import type { ReadContext, TxContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { memberById } from '../../queries/members'
-import { alertOnShiftsStarting } from './alerts'
+import { idsOf, memberById, membershipsOfUser } from '../../queries/members'
 import { insertSession, recordById, updateSession } from '../../queries/records'
-import { sessionsDuring, shiftsAround } from '../../queries/timelines'
+import { sessionsDuring, slotsAround } from '../../queries/timelines'
+import { alertOnShiftsStarting } from './alerts'
 
 type Times = Pick<WorkSessionRow, 'start' | 'end'>
 
+/** In whole minutes, as people see and type them. */
 export function checkTimes({ start, end }: Times, now: Instant): void {
     if (Math.max(start, end ?? start) > now)
         throw new Refusal(409, 'timeInFuture')
-    if (end !== null && end < start)
+    if (end !== null && end < dropSeconds(start))
         throw new Refusal(409, 'outBeforeIn', { start })
 }
 
-async function checkRoom(
-    { db, now }: TxContext,
-    session: WorkSessionRow,
+/** Refuses work that is too long, outside the employment, or on top of other work. */
+export async function checkRoom(
+    { db, now }: ReadContext,
+    session: Times & { readonly id?: string },
     member: MembershipRow,
 ): Promise<void> {
-    const date = dayOf(session.start)
+    const span = spanUntil(session, now)
+    if (session.end !== null && span.end - span.start > LONGEST_SESSION)
+        throw new Refusal(409, 'sessionTooLong', {
+            minutes: minutesIn(inWholeMinutes(span)),
+        })
+    const date = workDayOf(
+        span,
+        (await slotsAround(db, member, session.start)).slots,
+    )
     if (!isEmployedOn(member, date))
         throw new Refusal(409, 'outsideEmployment', { date })
     // At any store: nobody works in two places at once.
     const nearby = await sessionsDuring(
         db,
-        { by: 'userId', id: member.userId },
-        { start: session.start, end: session.end ?? now },
+        idsOf(await membershipsOfUser(db, member.userId)),
+        span,
     )
     const clashes = nearby.filter(
         (other) =>
             other.id !== session.id &&
             other.state !== 'void' &&
-            overlaps(spanOf(other), spanOf(session)),
+            overlaps(
+                inWholeMinutes(spanOf(other)),
+                inWholeMinutes(spanOf(session)),
+            ),
     )
-    if (session.end === null && clashes.some(({ end }) => end === null))
-        throw new Refusal(409, 'secondOpenSession')
-    if (clashes.length > 0) throw new Refusal(409, 'sessionsOverlap')
+    if (clashes.length > 0)
+        throw new Refusal(
+            409,
+            session.end === null && clashes.some(({ end }) => end === null)
+                ? 'secondOpenSession'
+                : 'sessionsOverlap',
+        )
 }
 
 export interface Halves {
@@ -85,6 +111,7 @@ export async function saveSession(
 ): Promise<void> {
     const { db, now } = context
     const member = await memberById(db, first.membershipId)
+    checkTimes({ start: first.time, end: out?.time ?? null }, now)
     const session: WorkSessionRow = {
         id: stored?.id ?? newId(),
         storeId: member.storeId,
@@ -93,14 +120,20 @@ export async function saveSession(
         inRecordId: first.id,
         outRecordId: out?.id ?? null,
         start: first.time,
-        end: out?.time ?? null,
+        end: out && Math.max(out.time, first.time),
         state: sessionState(first.status, out?.status ?? null),
+        startStatedBy: first.statedBy,
+        endStatedBy: out?.statedBy ?? null,
     }
-    checkTimes(session, now)
-    if (session.state !== 'void') await checkRoom(context, session, member)
+    // Rejecting makes nothing untrue, and a forgotten clock-out days late must stay open to it.
+    const isRejecting =
+        session.state === 'void' ||
+        (session.state === 'unpaid' &&
+            stored?.start === session.start &&
+            stored.state !== 'void')
+    if (!isRejecting) await checkRoom(context, session, member)
     await (stored ? updateSession : insertSession)(db, session)
-
-    const shifts = await shiftsAround(db, member.id, session.start)
+    const { shifts } = await slotsAround(db, member, session.start)
     await db
         .updateTable('clockRecords')
         .set({
@@ -109,12 +142,10 @@ export async function saveSession(
         })
         .where('id', 'in', out ? [first.id, out.id] : [first.id])
         .execute()
-
     // A shift that it used to cover, or covers now, may have turned absent or late.
-    for (const { start, end } of stored ? [stored, session] : [session]) {
+    for (const { start, end } of stored ? [stored, session] : [session])
         await alertOnShiftsStarting(context, member.id, {
             start: start - BLOCK_LOOKUP.before,
             end: end ?? now,
         })
-    }
 }

@@ -2,6 +2,7 @@ import { BLOCK_LOOKUP } from '@staff/core/attendance/shiftBlock'
 import {
     flagged,
     judgeGps,
+    judgeLive,
     judgePoster,
     rejected,
     type Verdict,
@@ -9,15 +10,15 @@ import {
 import type { clockRoutes, Press } from '@staff/core/contract/clock'
 import type { Context, Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { alertOnShiftsStarting } from '../attendance/alerts'
 import { openSessionOf } from '../../queries/records'
+import { storeById } from '../../queries/stores'
+import { alertOnShiftsStarting } from '../attendance/alerts'
 import { checkTimes } from '../attendance/sessions'
 import { changeStore } from '../stores/handlers'
 import { newQrSecret } from '../stores/secrets'
-import { storeById } from '../../queries/stores'
-import { situationOf, type ClockableMembership } from './situation'
-import { recordAttempt } from './press'
+import { recordAttempt, recordPress } from './press'
 import { drawCodes, identifyCode } from './qrCodes'
+import { situationOf, type ClockableMembership } from './situation'
 
 const NO_READING = { lat: null, lng: null, accuracyM: null, mock: null }
 
@@ -30,9 +31,9 @@ function judgeScan(
     scan: Press & { code: string },
     context: Context,
 ): Verdict {
-    const store = { id: membership.storeId, ...membership }
+    const store = { ...membership, id: membership.storeId }
     const found = identifyCode(store, scan.code, context.now)
-    if (found === 'live') return { status: 'accepted' }
+    if (found === 'live') return judgeLive(membership, scan)
     return found === 'poster'
         ? judgePoster(membership, scan, isUnverifiable(scan, context))
         : rejected(found)
@@ -41,28 +42,28 @@ function judgeScan(
 export const clockHandlers: Handlers<typeof clockRoutes> = {
     clock: async (press, context) => {
         const situation = await situationOf(context, press)
-        return recordAttempt(context, {
+        return recordPress(
+            context,
+            situation,
             press,
-            method: 'gps',
-            time: context.now,
-            verdict: judgeGps(
+            'gps',
+            judgeGps(
                 situation.membership,
                 press,
                 isUnverifiable(press, context),
             ),
-            ...situation,
-        })
+        )
     },
 
     clockByQr: async (press, context) => {
         const situation = await situationOf(context, press)
-        return recordAttempt(context, {
+        return recordPress(
+            context,
+            situation,
             press,
-            method: 'qr',
-            time: context.now,
-            verdict: judgeScan(situation.membership, press, context),
-            ...situation,
-        })
+            'qr',
+            judgeScan(situation.membership, press, context),
+        )
     },
 
     reportClockOut: async ({ leftAt, platform }, context) => {
@@ -90,15 +91,22 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
         return drawCodes(store, now)
     },
 
-    setQrEnabled: ({ storeId, enabled }, context) =>
-        changeStore(
+    setQrEnabled: async ({ storeId, enabled }, context) => {
+        // A new secret, so that turning it on again revives no old poster.
+        await changeStore(
             context,
             storeId,
-            // A new secret, so that turning it on again revives no old poster.
             enabled
                 ? { qrEnabled: 1 }
                 : { qrEnabled: 0, qrSecret: newQrSecret() },
-        ).then(() => ({})),
+        )
+        if (!enabled)
+            await context.db
+                .deleteFrom('displays')
+                .where('storeId', '=', storeId)
+                .execute()
+        return {}
+    },
 
     regenerateQr: ({ storeId }, context) =>
         changeStore(context, storeId, { qrSecret: newQrSecret() }).then(

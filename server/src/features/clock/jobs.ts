@@ -2,7 +2,8 @@ import { ABSENT_AFTER } from '@staff/core/attendance/shiftStatus'
 import { DAY, type Instant } from '@staff/core/time/seoul'
 import { sql } from 'kysely'
 import { MAX } from 'uuid'
-import { precompiled } from '../../db/precompiled'
+import type { Db } from '../../db/database'
+import { transact } from '../../http/context'
 import type { TimerJob } from '../../http/services'
 import { alertOnShiftsStarting } from '../attendance/alerts'
 
@@ -10,30 +11,30 @@ const COORDINATES_KEPT_FOR = 90 * DAY
 /** How far back a database that has never run the timer is searched. */
 const FIRST_LOOK_BACK = 7 * DAY
 // Each batch is one write, and presses wait behind it.
-const SHIFTS_PER_BATCH = 100
+const SHIFTS_PER_BATCH = 20
 const ERASURES_PER_ROUND = 1000
 
-const findShiftsAfter = precompiled(
-    (db, args: { start: Instant; id: string; until: Instant }) =>
-        db
-            .selectFrom('shifts')
-            .select(['id', 'membershipId', 'start'])
-            .where('start', '>=', args.start)
-            .where('start', '<=', args.until)
-            .where((row) =>
-                row.or([
-                    row('start', '>', args.start),
-                    row('id', '>', args.id),
-                ]),
-            )
-            .whereRef('publishedAt', '<=', 'start')
-            .orderBy('start')
-            .orderBy('id')
-            .limit(SHIFTS_PER_BATCH),
-)
+const findShiftsAfter = (
+    db: Db,
+    args: { start: Instant; id: string; until: Instant },
+) =>
+    db
+        .selectFrom('shifts')
+        .select(['id', 'membershipId', 'start'])
+        .where('start', '>=', args.start)
+        .where('start', '<=', args.until)
+        .where((row) =>
+            row.or([row('start', '>', args.start), row('id', '>', args.id)]),
+        )
+        .whereRef('publishedAt', '<=', 'start')
+        .orderBy('start')
+        .orderBy('id')
+        .limit(SHIFTS_PER_BATCH)
+        .execute()
 
 /** Judges each shift as its half hour runs out. Processes may repeat each other: an alert's key lets one through. */
-const findAbsences: TimerJob = async ({ database, clock }) => {
+const findAbsences: TimerJob = async (services) => {
+    const { database, clock } = services
     const name = 'absences'
     const now = clock()
     const until = now - ABSENT_AFTER
@@ -50,12 +51,16 @@ const findAbsences: TimerJob = async ({ database, clock }) => {
         const due = await findShiftsAfter(database.read, { ...last, until })
         last = due[SHIFTS_PER_BATCH - 1]
         const doneUntil = last ? last.start - 1 : until
-        await database.write(async (db) => {
+        await transact(services, async (db, changed) => {
             for (const { membershipId, start } of due) {
-                await alertOnShiftsStarting({ db, now }, membershipId, {
-                    start,
-                    end: start,
-                })
+                await alertOnShiftsStarting(
+                    { db, now, changed },
+                    membershipId,
+                    {
+                        start,
+                        end: start,
+                    },
+                )
             }
             await db
                 .insertInto('timerProgress')

@@ -1,89 +1,134 @@
-import { overdueAt, scheduledEnd } from '@staff/core/attendance/shiftBlock'
-import { attendanceAt } from '@staff/core/attendance/shiftStatus'
+import {
+    newArrivalFrom,
+    overdueAt,
+    scheduledEnd,
+} from '@staff/core/attendance/shiftBlock'
+import { attendanceAt, nextChangeOf } from '@staff/core/attendance/shiftStatus'
 import type { EmployeeHome, OpenSession } from '@staff/core/contract/home'
 import { stateOn } from '@staff/core/staff/employment'
 import { byStart } from '@staff/core/time/interval'
-import { addDays, DAY, startOfDay, startOfWeek } from '@staff/core/time/seoul'
-import { precompiled } from '../../db/precompiled'
+import {
+    addDays,
+    DAY,
+    startOfDay,
+    startOfWeek,
+    type Instant,
+} from '@staff/core/time/seoul'
+import type { Db } from '../../db/database'
 import type { Context } from '../../http/context'
+import { idsOf } from '../../queries/members'
 import { openSessionOf } from '../../queries/records'
-import { shiftsAround, timelinesDuring } from '../../queries/timelines'
+import {
+    slotsAround,
+    timelinesDuring,
+    type MemberTimeline,
+} from '../../queries/timelines'
+import {
+    clockableAmong,
+    findMemberships,
+    type ClockableMembership,
+} from '../clock/situation'
 
-const findMemberships = precompiled((db, args: { userId: string }) =>
-    db
-        .selectFrom('memberships')
-        .innerJoin('stores', 'stores.id', 'storeId')
-        .select([
-            'memberships.id',
-            'storeId',
-            'joinedAt',
-            'leftAt',
-            'weekStartDay',
-        ])
-        .where('userId', '=', args.userId),
-)
+type Timelines = readonly (readonly [
+    ClockableMembership & { readonly weekStartDay: number },
+    MemberTimeline,
+])[]
 
-const findLatestAnnouncement = precompiled((db, args: { storeId: string }) =>
-    db
-        .selectFrom('announcements')
-        .selectAll()
-        .where('storeId', '=', args.storeId)
-        .orderBy('id', 'desc')
-        .limit(1),
-)
-
-async function openSession({
-    db,
-    caller,
-}: Context): Promise<OpenSession | null> {
+async function openSession(
+    { db, caller }: Context,
+    timelines: Timelines,
+): Promise<OpenSession | null> {
     const open = await openSessionOf(db, caller.id)
-    if (!open) return null
-    const shifts = await shiftsAround(db, open.membershipId, open.start)
+    const [member] =
+        timelines.find(([{ id }]) => id === open?.membershipId) ?? []
+    if (!open || !member) return null
+    const { slots } = await slotsAround(db, member, open.start)
+    const elsewhere = timelines.flatMap(([other, timeline]) =>
+        other === member ? [] : timeline.slots,
+    )
     return {
         ...open,
         flagged: open.inStatus === 'flagged',
-        scheduledEnd: scheduledEnd(open.start, shifts),
-        overdueAt: overdueAt(open.start, shifts),
+        scheduledEnd: scheduledEnd(open.start, slots),
+        overdueAt: overdueAt(open.start, slots),
+        newArrivalFrom: newArrivalFrom(open.start, slots, elsewhere),
     }
 }
 
+function lastOutOf(
+    timelines: Timelines,
+    now: Instant,
+): EmployeeHome['lastOut'] {
+    const last = timelines
+        .flatMap(([, { sessions }]) => sessions)
+        .filter(({ end }) => end !== null && end > now - DAY)
+        .toSorted((a, b) => a.start - b.start)
+        .at(-1)
+    return last?.outRecordId && last.end
+        ? { recordId: last.outRecordId, storeId: last.storeId, time: last.end }
+        : null
+}
+
+async function latestAnnouncement(
+    db: Db,
+    storeIds: readonly string[],
+): Promise<EmployeeHome['announcement']> {
+    const latest = []
+    for (const storeId of storeIds)
+        latest.push(
+            ...(await db
+                .selectFrom('announcements')
+                .selectAll()
+                .where('storeId', '=', storeId)
+                .orderBy('id', 'desc')
+                .limit(1)
+                .execute()),
+        )
+    return latest.toSorted((a, b) => b.createdAt - a.createdAt)[0] ?? null
+}
+
 export async function employeeHome(context: Context): Promise<EmployeeHome> {
-    const { db, caller, now, today } = context
+    const { db, caller, now, today, scope } = context
     const memberships = await findMemberships(db, { userId: caller.id })
+    const isChosen = ({ storeId }: { storeId: string }): boolean =>
+        storeId === (scope?.storeId ?? storeId)
     // A week either way holds this week, whichever day each store starts it on.
-    const timelines = await timelinesDuring(
-        db,
-        { by: 'userId', id: caller.id },
-        { start: startOfDay(today) - 7 * DAY, end: now + 7 * DAY },
-    )
-    const shifts = memberships
-        .flatMap(({ id, weekStartDay }) => {
-            const timeline = timelines.get(id)
+    const timelines = await timelinesDuring(db, memberships, {
+        start: startOfDay(today) - 7 * DAY,
+        end: now + 7 * DAY,
+    })
+    const shifts = timelines
+        .flatMap(([{ weekStartDay }, timeline]) => {
             const first = startOfWeek(today, weekStartDay)
-            return (
-                timeline?.shifts.map((shift) => ({
-                    ...attendanceAt(shift, timeline, now),
-                    shift,
-                    isThisWeek:
-                        first <= shift.date && shift.date < addDays(first, 7),
-                })) ?? []
-            )
+            return timeline.shifts.map((shift) => ({
+                ...attendanceAt(shift, timeline, now),
+                shift,
+                // Last night's shift stays while it is under way, even when the week has turned.
+                isThisWeek:
+                    (first <= shift.date || shift.end > now) &&
+                    shift.date < addDays(first, 7),
+            }))
         })
         .toSorted((a, b) => byStart(a.shift, b.shift))
-
-    const announcements = []
-    for (const membership of memberships)
-        if (stateOn(membership, today) === 'active')
-            announcements.push(
-                ...(await findLatestAnnouncement(db, membership)),
-            )
-
+    const active = memberships.filter(
+        (membership) =>
+            isChosen(membership) && stateOn(membership, today) === 'active',
+    )
     return {
-        openSession: await openSession(context),
-        nextShift: shifts.find(({ shift }) => shift.end > now)?.shift ?? null,
+        openSession: await openSession(context, timelines),
+        clockableIds: idsOf(await clockableAmong(context, memberships)),
+        lastOut: lastOutOf(timelines, now),
+        staleAt: Math.min(
+            startOfDay(today) + DAY,
+            ...timelines.map(([, timeline]) => nextChangeOf(timeline, now)),
+        ),
+        nextShift:
+            shifts.find(({ shift }) => shift.end > now && isChosen(shift))
+                ?.shift ?? null,
         week: shifts.filter(({ isThisWeek }) => isThisWeek),
-        announcement:
-            announcements.toSorted((a, b) => b.createdAt - a.createdAt)[0] ??
-            null,
+        announcement: await latestAnnouncement(
+            db,
+            active.map(({ storeId }) => storeId),
+        ),
     }
 }

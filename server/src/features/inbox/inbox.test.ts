@@ -9,7 +9,7 @@ test("an inbox is paged, read up to a notice, and its user's own", async () => {
     await server.database.write(async (db) => {
         for (let turn = 0; turn < 120; turn++) {
             await notify(
-                { db, now: server.clock() },
+                { db, now: server.clock(), changed: [] },
                 {
                     userId: worker.userId,
                     storeId,

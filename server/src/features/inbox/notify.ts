@@ -4,7 +4,7 @@ import type { Params } from '@staff/core/i18n/translator'
 import { precompiled } from '../../db/precompiled'
 import type { NoticeRow } from '../../db/tables/accounts'
 import { newId } from '../../db/values'
-import type { TxContext } from '../../http/context'
+import type { ReadContext, TxContext } from '../../http/context'
 
 export type NoticeKind = keyof SharedWords['notices']
 
@@ -56,10 +56,11 @@ const insertNotice = precompiled(
  * Every push passes through here: a sender for `users.pushToken` would follow the notices table.
  */
 export async function notify(
-    { db, now }: TxContext,
+    { db, now, changed }: TxContext,
     notice: NewNotice,
 ): Promise<void> {
     const id = newId()
+    changed.push([notice.userId, 'inbox'])
     await insertNotice(db, {
         ...notice,
         id,
@@ -75,6 +76,6 @@ const findKey = precompiled((db, args: { key: string }) =>
 )
 
 export const wasNotified = async (
-    { db }: TxContext,
+    { db }: ReadContext,
     key: string,
 ): Promise<boolean> => (await findKey(db, { key })).length > 0

@@ -52,7 +52,10 @@ test('a replaced or malformed code gets a page that says what to do', async () =
 })
 
 test('look-ups are limited by address, as told by a trusted proxy only', async () => {
-    const server = await testServer(TEST_START, { local: false })
+    const server = await testServer(TEST_START, {
+        local: false,
+        rateLimitFactor: 1,
+    })
     const app = await createApp(server, { trustProxy: ['127.0.0.1'] })
     const lookUp = async (forwardedFor: string, remoteAddress?: string) =>
         (

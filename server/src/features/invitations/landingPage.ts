@@ -4,10 +4,11 @@ import { translatorFor, type Translate } from '@staff/core/i18n/translator'
 import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { languageOf } from '../../http/errors'
+import { sendErrorPage, sendPage } from '../../http/htmlPage'
+import { perMinute } from '../../http/rateLimit'
 import { Refusal } from '../../http/refusal'
 import type { Services } from '../../http/services'
 import type { Settings } from '../../settings'
-import { perMinute, sendErrorPage, sendPage } from '../../http/htmlPage'
 import { storeByInviteCode } from '../staff/joining'
 
 // Room for twenty staff on one Wi-Fi, and far too few to guess one of 31^8 codes.
@@ -88,7 +89,7 @@ export function registerLandingPage(
     )
     pages.get<{ Params: { code: string } }>(
         '/join/:code',
-        perMinute(LOOK_UPS_A_MINUTE),
+        perMinute(LOOK_UPS_A_MINUTE, settings),
         async (request, reply) => {
             const code = InviteCode.safeParse(request.params.code).data ?? ''
             const t = translatorFor(languageOf(request))

@@ -1,17 +1,25 @@
-// The owner's changes to a draft.
+// The owner's choices for a draft.
 import { MAX_OWN_LINES, type Choices } from '@staff/core/contract/payDraft'
 import type { payrollRoutes, StubReview } from '@staff/core/contract/payroll'
 import { ItemisedKind } from '@staff/core/contract/payStatement'
+import { addAll, withAnswers } from '@staff/core/pay/answers'
+import { deductionTypeOf } from '@staff/core/pay/deductions/forMonth'
+import { latestPayDate } from '@staff/core/pay/payday'
+import type { Calendar } from '@staff/core/pay/payMonth'
+import { changedFrom } from '@staff/core/time/dated'
+import type { Day } from '@staff/core/time/seoul'
 import { newId } from '../../db/values'
-import type { Handlers, TxContext } from '../../http/context'
+import type { Handlers, ReadContext } from '../../http/context'
 import { notFound, Refusal, refuseAtLimit } from '../../http/refusal'
-import { memberMonthOf } from './payrollMonth'
+import { changeMember } from '../../queries/members'
+import { savePayTerms } from '../../queries/terms'
+import { isOwed, memberMonthOf, writePayrollInSteps } from './payrollMonth'
 import { reviewDraft } from './review'
-import { liveDraftOf, type LiveDraft } from './stubStatus'
 import { storeDrafts, stubById } from './stubRows'
+import { draftVersion, liveDraftOf, type LiveDraft } from './stubStatus'
 
 export async function liveDraftById(
-    context: TxContext,
+    context: ReadContext,
     stubId: string,
 ): Promise<LiveDraft> {
     const row = await stubById(context.db, stubId)
@@ -19,8 +27,18 @@ export async function liveDraftById(
     return liveDraftOf(await memberMonthOf(context, row))
 }
 
+/** Stores a draft as it is after a change to its facts, which the owner then sees. */
+export async function redraft(
+    context: ReadContext,
+    stubId: string,
+): Promise<StubReview> {
+    const live = await liveDraftById(context, stubId)
+    await storeDrafts(context.db, [live.summary])
+    return reviewDraft(context.db, live)
+}
+
 async function adjust(
-    context: TxContext,
+    context: ReadContext,
     stubId: string,
     change: (before: LiveDraft) => Partial<Choices>,
 ): Promise<StubReview> {
@@ -38,18 +56,43 @@ async function adjust(
     return reviewDraft(context.db, after)
 }
 
+function checkPayDate(
+    payDate: Day,
+    { first, month }: Calendar,
+    today: Day,
+): void {
+    const last = latestPayDate(month, today)
+    if (payDate < first || payDate > last)
+        throw new Refusal(
+            409,
+            payDate < first ? 'payDateTooEarly' : 'payDateTooLate',
+            { first, last },
+            { field: 'payDate' },
+        )
+}
+
 type Adjustment =
     | 'adjustDraft'
+    | 'addRaisingFindings'
     | 'addStubLine'
     | 'removeStubLine'
     | 'setStubDeductions'
-    | 'confirmAbsences'
+    | 'itemiseDeductions'
 
 export const adjustingHandlers: Handlers<
     Pick<typeof payrollRoutes, Adjustment>
 > = {
-    adjustDraft: ({ stubId, answers = [], ...changes }, context) =>
-        adjust(context, stubId, ({ choices, draft, memberMonth }) => {
+    adjustDraft: async (
+        { stubId, answers = [], otherStores, ...changes },
+        context,
+    ) => {
+        if (otherStores === 'separate')
+            await changeMember(
+                context.db,
+                (await stubById(context.db, stubId)).membershipId,
+                { separateBusiness: 1 },
+            )
+        return adjust(context, stubId, ({ choices, draft, memberMonth }) => {
             const isCurrent = answers.every((given) =>
                 draft.findings.some(
                     ({ kind, amount }) =>
@@ -57,27 +100,56 @@ export const adjustingHandlers: Handlers<
                 ),
             )
             if (!isCurrent) throw new Refusal(409, 'findingChanged')
-            const { first } = memberMonth.month.calendar
-            if (changes.payDate && changes.payDate < first)
-                throw new Refusal(
-                    409,
-                    'payDateTooEarly',
-                    { first },
-                    { field: 'payDate' },
+            if (changes.payDate)
+                checkPayDate(
+                    changes.payDate,
+                    memberMonth.month.calendar,
+                    context.today,
                 )
-            const byKind = new Map(
-                [...choices.answers, ...answers].map((given) => [
-                    given.kind,
-                    given,
-                ]),
-            )
-            return { ...changes, answers: [...byKind.values()] }
-        }),
+            return {
+                ...changes,
+                ...(otherStores && { otherStoresConfirmed: true }),
+                answers: withAnswers(choices.answers, answers),
+            }
+        })
+    },
 
-    addStubLine: ({ stubId, name, amount }, context) =>
+    addRaisingFindings: async ({ versions, ...selection }, context) => {
+        const seen = new Set(versions)
+        const added = await writePayrollInSteps(
+            context,
+            selection,
+            async (memberMonths, { db }) => {
+                const drafts = memberMonths
+                    .filter((each) => each.draft && isOwed(each))
+                    .map((each) => liveDraftOf(each))
+                    .filter(({ summary }) => seen.has(draftVersion(summary)))
+                const answers = drafts.map(({ draft }) =>
+                    addAll(draft.findings),
+                )
+                await storeDrafts(
+                    db,
+                    drafts.map(
+                        ({ memberMonth, choices }, index) =>
+                            liveDraftOf(memberMonth, {
+                                ...choices,
+                                answers: withAnswers(
+                                    choices.answers,
+                                    answers[index] ?? [],
+                                ),
+                            }).summary,
+                    ),
+                )
+                return answers.flat()
+            },
+        )
+        return { added: added.length }
+    },
+
+    addStubLine: ({ stubId, ...line }, context) =>
         adjust(context, stubId, ({ choices: { ownLines } }) => {
             refuseAtLimit(ownLines.length, MAX_OWN_LINES)
-            return { ownLines: [...ownLines, { key: newId(), name, amount }] }
+            return { ownLines: [...ownLines, { key: newId(), ...line }] }
         }),
 
     removeStubLine: ({ stubId, key }, context) =>
@@ -97,29 +169,20 @@ export const adjustingHandlers: Handlers<
             return { deductions: items.length > 0 ? items : null }
         }),
 
-    confirmAbsences: async ({ stubId, shiftIds }, context) => {
-        const shifts = await context.db
-            .selectFrom('shifts')
-            .select(['membershipId', 'start'])
-            .where('id', 'in', shiftIds)
-            .execute()
-        return adjust(context, stubId, ({ choices, unresolved, summary }) => {
-            const missed = unresolved.missed.map(({ start }) => start)
-            if (
-                !shifts.every(
-                    ({ membershipId, start }) =>
-                        membershipId === summary.membershipId &&
-                        missed.includes(start),
-                )
-            )
-                throw new Refusal(409, 'shiftNotMissed')
-            const confirmed = [
-                ...choices.absences,
-                ...shifts.map(({ start }) => start),
-            ]
-            return {
-                absences: missed.filter((start) => confirmed.includes(start)),
-            }
-        })
+    itemiseDeductions: async ({ stubId }, context) => {
+        const { member, month } = (await liveDraftById(context, stubId))
+            .memberMonth
+        if (deductionTypeOf(month) !== 'insurance')
+            throw new Refusal(409, 'notFlatInsurance')
+        const terms = changedFrom(
+            month.facts.terms,
+            month.calendar.first,
+            (entry) =>
+                entry.deductionType === 'insurance'
+                    ? { ...entry, deductionType: 'itemised' as const }
+                    : entry,
+        )
+        await savePayTerms(context.db, member.id, terms)
+        return redraft(context, stubId)
     },
 }

@@ -1,18 +1,22 @@
 import {
+    ListedStub,
     MAX_LISTED_STUBS,
     type payrollRoutes,
 } from '@staff/core/contract/payroll'
 import { sumOf } from '@staff/core/utils/lists'
 import type { Handlers } from '../../http/context'
 import { adjustingHandlers } from './adjusting'
+import { answeringHandlers } from './answering'
 import { payrollCsv } from './csv'
 import { estimateHandlers } from './estimates'
-import { isOwed, loadPayrollMonth } from './payrollMonth'
-import { frozenStatement, reviewStub } from './review'
+import { isOwed, writePayrollInSteps } from './payrollMonth'
+import { previewHandlers } from './previews'
+import { reviewStub } from './review'
 import { sendingHandlers } from './sending'
 import {
     differs,
     dropDraft,
+    frozenStatement,
     presentStub,
     storeDrafts,
     stubById,
@@ -22,30 +26,47 @@ import { newestOf } from './stubStatus'
 
 export const payrollHandlers: Handlers<typeof payrollRoutes> = {
     ...adjustingHandlers,
+    ...answeringHandlers,
+    ...previewHandlers,
     ...sendingHandlers,
     ...estimateHandlers,
     payrollCsv,
 
     draftPayroll: async (selection, context) => {
-        const memberMonths = await loadPayrollMonth(context, selection)
-        for (const memberMonth of memberMonths)
-            if (memberMonth.draft && !isOwed(memberMonth))
-                await dropDraft(context.db, memberMonth.draft.id)
-        const newest = memberMonths.filter(isOwed).map(newestOf)
-        await storeDrafts(
-            context.db,
-            newest.flatMap(({ live }) =>
-                live && differs(live.memberMonth.draft, live.summary)
-                    ? [live.summary]
-                    : [],
-            ),
+        const listed = await writePayrollInSteps(
+            context,
+            selection,
+            async (memberMonths, { db }) => {
+                for (const memberMonth of memberMonths)
+                    if (memberMonth.draft && !isOwed(memberMonth))
+                        await dropDraft(db, memberMonth.draft.id)
+                const newest = memberMonths
+                    .filter(isOwed)
+                    .map((memberMonth) => ({
+                        inForce: memberMonth.sent.at(-1),
+                        ...newestOf(memberMonth),
+                    }))
+                await storeDrafts(
+                    db,
+                    newest.flatMap(({ live }) =>
+                        live && differs(live.memberMonth.draft, live.summary)
+                            ? [live.summary]
+                            : [],
+                    ),
+                )
+                return newest.map(({ listed: stub, inForce }) => ({
+                    stub: ListedStub.parse(stub),
+                    counted: inForce ?? stub,
+                }))
+            },
         )
-        const stubs = newest.map(({ listed }) => listed)
+        const total = (figure: 'gross' | 'deductions' | 'net'): number =>
+            sumOf(listed, ({ counted }) => counted[figure])
         return {
-            stubs,
-            gross: sumOf(stubs, (stub) => stub.gross),
-            deductions: sumOf(stubs, (stub) => stub.deductions),
-            net: sumOf(stubs, (stub) => stub.net),
+            stubs: listed.map(({ stub }) => stub),
+            gross: total('gross'),
+            deductions: total('deductions'),
+            net: total('net'),
         }
     },
 

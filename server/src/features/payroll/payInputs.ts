@@ -1,233 +1,258 @@
-// Everything that pay is calculated from, read for a whole store in a handful of queries.
-import type { ScheduledShift } from '@staff/core/attendance/workedTime'
-import type { PayTerms, StoreSize } from '@staff/core/contract/terms'
-import { officialHolidays } from '@staff/core/pay/holidays'
-import type { Calendar, Conditions } from '@staff/core/pay/payMonth'
-import type { Work } from '@staff/core/pay/timesheet'
+// Everything that pay is calculated from, read for some members in a handful of queries.
+import type { PaidSession } from '@staff/core/attendance/workedTime'
+import type { PayFacts, Work } from '@staff/core/pay/facts'
+import { joiningSpanOf, lookbackOf } from '@staff/core/pay/lookback'
 import {
-    byStart,
-    spanOfDays,
-    type DayRange,
-    type Interval,
-} from '@staff/core/time/interval'
-import { addDays, dayOf, type Day, type Instant } from '@staff/core/time/seoul'
-import { sql, type AliasedRawBuilder } from 'kysely'
+    calendarOf,
+    payMonthOf,
+    type Calendar,
+    type PayMonth,
+} from '@staff/core/pay/payMonth'
+import type { Rates } from '@staff/core/pay/rates'
+import { timesheetOf } from '@staff/core/pay/timesheet'
+import type { UnsettledSession } from '@staff/core/pay/unresolvedAttendance'
+import type { Interval } from '@staff/core/time/interval'
+import type { Instant, Month } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
-import type { MembershipRow, StoreRow } from '../../db/tables/staff'
-import { storeSizesOf } from '../../queries/terms'
+import type { StoreRow } from '../../db/tables/staff'
+import { notFound } from '../../http/refusal'
+import {
+    byMember,
+    fixedWeekdaysOf,
+    idsOf,
+    type MemberRow,
+} from '../../queries/members'
+import { releasesIn, startingIn } from '../../queries/shifts'
+import { storeById } from '../../queries/stores'
+import {
+    currentRates,
+    gracesOf,
+    storeSizesOf,
+    withTerms,
+} from '../../queries/terms'
 
-/** A session can start days before its work day, and lookback shifts days after it. */
-const MARGIN_DAYS = 7
-
-export interface StoreConditions {
+export interface StoreConditions extends Pick<
+    PayFacts,
+    'weekStartDay' | 'sizes' | 'graces' | 'addedHolidays'
+> {
     readonly store: StoreRow
-    readonly sizes: readonly StoreSize[]
-    readonly holidays: ReadonlySet<Day>
-}
-
-export interface UnsettledSession {
-    readonly start: Instant
-    readonly end: Instant | null
-    readonly inRecordId: string
+    readonly rates: Rates
 }
 
 export interface MemberPayInputs {
-    readonly member: MembershipRow
-    readonly conditions: Conditions & { readonly terms: PayTerms[] }
-    readonly work: Work & {
-        readonly shifts: ScheduledShift[]
-        readonly sessions: Interval[]
-        readonly released: ScheduledShift[]
-    }
-    /** Sessions that are open, or wait for a decision. */
-    readonly unsettled: UnsettledSession[]
+    readonly member: MemberRow
+    readonly facts: PayFacts
+    readonly unsettled: readonly (UnsettledSession & Omit<PaidSession, 'end'>)[]
 }
 
-/** With the one-off holidays of the month, the month before and their weeks. */
 export async function loadStoreConditions(
     db: Db,
-    store: StoreRow,
-    { first, last }: Calendar,
+    storeId: string,
 ): Promise<StoreConditions> {
-    const extra = await db
+    const store = await storeById(db, storeId)
+    const added = await db
         .selectFrom('extraHolidays')
         .select('date')
-        .where('date', '>=', addDays(first, -31 - MARGIN_DAYS))
-        .where('date', '<=', addDays(last, MARGIN_DAYS))
+        .orderBy('date')
         .execute()
     return {
         store,
-        sizes: await storeSizesOf(db, store.id),
-        holidays: new Set([
-            ...officialHolidays,
-            ...extra.map(({ date }) => date),
-        ]),
+        weekStartDay: store.weekStartDay,
+        rates: await currentRates(db),
+        sizes: await storeSizesOf(db, storeId),
+        graces: await gracesOf(db, storeId),
+        addedHolidays: added.map(({ date }) => date),
     }
 }
 
-export const wasEmployedIn = (
-    { joinedAt, leftAt }: MembershipRow,
-    { first, last }: DayRange,
-): boolean =>
-    joinedAt !== null &&
-    joinedAt <= last &&
-    (leftAt === null || leftAt >= first)
+type WorkRows = Omit<Work, 'weekStartDay'> & Pick<MemberPayInputs, 'unsettled'>
 
-/**
- * A member's rows as one text of whole numbers. A large store's month has 100,000 shifts and
- * sessions, and the drivers take several times longer to build a row than the database to find it.
- */
-function packed(...columns: string[]): AliasedRawBuilder<string, 'numbers'> {
-    const row = sql.join(
-        columns.map((column) => sql.ref(column)),
-        sql` || ',' || `,
-    )
-    return sql<string>`string_agg(${row}, ',')`.as('numbers')
-}
-
-function unpack<Item>(
-    text: string,
-    width: number,
-    itemOf: (...row: number[]) => Item,
-): Item[] {
-    const numbers = JSON.parse(`[${text}]`) as number[]
-    const items: Item[] = []
-    for (let at = 0; at < numbers.length; at += width)
-        items.push(itemOf(...numbers.slice(at, at + width)))
-    return items
-}
-
-async function readRows(
+async function readWork(
     db: Db,
-    storeId: string,
-    { first, last }: DayRange,
-    membershipId?: string,
-) {
-    const id = membershipId ?? storeId
-    const { start, end } = spanOfDays(
-        addDays(first, -MARGIN_DAYS),
-        addDays(last, MARGIN_DAYS),
-    )
-    const staff = db
-        .selectFrom('memberships')
-        .where(membershipId ? 'id' : 'storeId', '=', id)
-        .where('joinedAt', 'is not', null)
-    const isInRange = sql<boolean>`"membershipId" in ${staff.select('id')} and start >= ${start} and start < ${end}`
-    const sessions = db.selectFrom('workSessions').where(isInRange)
-    return {
-        members: await staff
-            .selectAll()
-            .orderBy('staffNumber')
-            .orderBy('joinedAt')
-            .execute(),
-        terms: await db
-            .selectFrom('payTerms')
-            .selectAll()
-            .where('membershipId', 'in', staff.select('id'))
-            .orderBy('from')
-            .execute(),
-        shifts: await db
+    ids: readonly string[],
+    span: Interval,
+): Promise<(id: string) => WorkRows> {
+    const isRead = startingIn(ids, span)
+    const shifts = byMember(
+        await db
             .selectFrom('shifts')
-            .select(['membershipId', packed('start', 'end', 'breakMin')])
-            .where(isInRange)
-            .where('publishedAt', 'is not', null)
-            .groupBy('membershipId')
-            .execute(),
-        paid: await sessions
-            .select(['membershipId', packed('start', 'end')])
-            .where('state', '=', 'paid')
-            .groupBy('membershipId')
-            .execute(),
-        unsettled: await sessions
-            .select(['membershipId', 'start', 'end', 'inRecordId'])
-            .where('state', 'in', ['open', 'doubtful'])
-            .execute(),
-        released: await db
-            .selectFrom('requests')
             .select([
-                'shiftId',
                 'membershipId',
                 'date',
                 'start',
                 'end',
                 'breakMin',
+                'breakStart',
+                'cover',
             ])
-            .distinct()
-            .where(membershipId ? 'membershipId' : 'storeId', '=', id)
-            .where('state', '=', 'approved')
-            .where('date', '>=', first)
-            .where('date', '<=', last)
-            // A shift that was handed over and later handed back was agreed only once.
-            .where((row) =>
-                row.not(
-                    row.exists(
-                        row
-                            .selectFrom('shifts')
-                            .select('shifts.id')
-                            .whereRef('shifts.id', '=', 'requests.shiftId')
-                            .whereRef(
-                                'shifts.membershipId',
-                                '=',
-                                'requests.membershipId',
-                            ),
-                    ),
-                ),
-            )
+            .where(isRead)
+            .where('publishedAt', 'is not', null)
+            .orderBy('membershipId')
+            .orderBy('start')
             .execute(),
-    }
+    )
+    const sessions = byMember(
+        await db
+            .selectFrom('workSessions')
+            .select([
+                'membershipId',
+                'start',
+                'end',
+                'startStatedBy',
+                'endStatedBy',
+            ])
+            .where(isRead)
+            .where('state', '=', 'paid')
+            .$narrowType<{ end: Instant }>()
+            .orderBy('membershipId')
+            .orderBy('start')
+            .execute(),
+    )
+    const unsettled = byMember(
+        await db
+            .selectFrom('workSessions')
+            .select([
+                'membershipId',
+                'start',
+                'end',
+                'state',
+                'startStatedBy',
+                'endStatedBy',
+                'inRecordId',
+            ])
+            .select((session) =>
+                session
+                    .selectFrom('clockRecords')
+                    .select('status')
+                    .whereRef('clockRecords.id', '=', 'outRecordId')
+                    .as('outStatus'),
+            )
+            .where(isRead)
+            .where('state', 'in', ['open', 'doubtful'])
+            .execute(),
+    )
+    const released = byMember(await releasesIn(db, ids, span))
+    const answers = byMember(
+        await db
+            .selectFrom('slotAnswers')
+            .selectAll()
+            .where(isRead)
+            .orderBy('start')
+            .execute(),
+    )
+    return (id) => ({
+        shifts: (shifts.get(id) ?? []).map(
+            ({ date, start, end, breakMin, breakStart, cover }) => ({
+                date,
+                start,
+                end,
+                breakMin,
+                breakStart,
+                cover: cover === 1,
+            }),
+        ),
+        sessions: (sessions.get(id) ?? []).map(
+            ({ start, end, startStatedBy, endStatedBy }) => ({
+                start,
+                end,
+                startStatedBy,
+                endStatedBy,
+            }),
+        ),
+        released: (released.get(id) ?? []).map(
+            ({ date, start, end, breakMin, cause }) => ({
+                date,
+                start,
+                end,
+                breakMin,
+                cause,
+            }),
+        ),
+        answers: (answers.get(id) ?? []).map(({ start, answer }) => ({
+            start,
+            answer,
+        })),
+        unsettled: unsettled.get(id) ?? [],
+    })
 }
 
-/** An inputs for each member who was ever taken on, or for one of them, by staff number. */
+const joined = (earlier: WorkRows, later: WorkRows): WorkRows => ({
+    shifts: [...earlier.shifts, ...later.shifts],
+    sessions: [...earlier.sessions, ...later.sessions],
+    released: [...earlier.released, ...later.released],
+    answers: [...earlier.answers, ...later.answers],
+    unsettled: later.unsettled,
+})
+
+/** For members who were taken on: what the pay of some consecutive months reads. */
 export async function loadPayInputs(
     db: Db,
-    { store, sizes, holidays }: StoreConditions,
-    range: DayRange,
-    membershipId?: string,
+    conditions: StoreConditions,
+    members: readonly MemberRow[],
+    calendars: readonly Calendar[],
 ): Promise<MemberPayInputs[]> {
-    const rows = await readRows(db, store.id, range, membershipId)
-    const everyone = new Map<string, MemberPayInputs>()
-    for (const member of rows.members) {
-        const { joinedAt, leftAt } = member
-        const fixedWeekdays = JSON.parse(member.fixedWeekdays) as number[]
-        everyone.set(member.id, {
+    const { weekStartDay, sizes, graces, addedHolidays } = conditions
+    const spans = calendars.map((calendar) => lookbackOf(calendar, conditions))
+    const span = {
+        start: Math.min(...spans.map(({ start }) => start)),
+        end: Math.max(...spans.map(({ end }) => end)),
+    }
+    const workOf = await readWork(db, idsOf(members), span)
+    const inputs = []
+    for (const member of await withTerms(db, members)) {
+        const { id, joinedAt, leftAt, terms } = member
+        const joining = calendars
+            .map((calendar) => joiningSpanOf(member, calendar, weekStartDay))
+            .find(Boolean)
+        const earlier =
+            joining && joining.start < span.start
+                ? await readWork(db, [id], {
+                      start: joining.start,
+                      end: Math.min(joining.end, span.start),
+                  })
+                : null
+        const { unsettled, ...work } = earlier
+            ? joined(earlier(id), workOf(id))
+            : workOf(id)
+        inputs.push({
             member,
-            conditions: {
+            unsettled,
+            facts: {
+                weekStartDay,
+                sizes,
+                graces,
+                addedHolidays,
                 joinedAt,
                 leftAt,
-                fixedWeekdays,
-                terms: [],
-                sizes,
-                holidays,
+                terms,
+                fixedWeekdays: fixedWeekdaysOf(member),
+                ...work,
             },
-            work: {
-                weekStartDay: store.weekStartDay,
-                shifts: [],
-                sessions: [],
-                released: [],
-            },
-            unsettled: [],
         })
     }
-    for (const terms of rows.terms)
-        everyone.get(terms.membershipId)?.conditions.terms.push(terms)
-    for (const { membershipId: id, numbers } of rows.shifts) {
-        const shifts = unpack(numbers, 3, (start, end, breakMin) => ({
-            date: dayOf(start),
-            start,
-            end,
-            breakMin,
-        }))
-        everyone.get(id)?.work.shifts.push(...shifts.toSorted(byStart))
+    return inputs
+}
+
+/** One member's pay month, or several in a row. */
+export async function loadPayMonths(
+    db: Db,
+    member: MemberRow,
+    months: readonly Month[],
+): Promise<{
+    store: StoreRow
+    inputs: MemberPayInputs
+    payMonths: PayMonth[]
+}> {
+    const conditions = await loadStoreConditions(db, member.storeId)
+    const calendars = months.map(calendarOf)
+    const [inputs] = await loadPayInputs(db, conditions, [member], calendars)
+    if (!inputs) throw notFound()
+    const timesheet = timesheetOf(inputs.facts)
+    return {
+        store: conditions.store,
+        inputs,
+        payMonths: calendars.map((calendar) =>
+            payMonthOf(calendar, inputs.facts, conditions.rates, timesheet),
+        ),
     }
-    for (const { membershipId: id, numbers } of rows.paid)
-        everyone
-            .get(id)
-            ?.work.sessions.push(
-                ...unpack(numbers, 2, (start, end) => ({ start, end })),
-            )
-    for (const session of rows.unsettled)
-        everyone.get(session.membershipId)?.unsettled.push(session)
-    for (const shift of rows.released)
-        everyone.get(shift.membershipId)?.work.released.push(shift)
-    return [...everyone.values()]
 }

@@ -1,5 +1,14 @@
-// A store's month: for each member, the facts, the stored stubs and the records that wait.
-import { lookbackOf, wholeWeeksOf } from '@staff/core/pay/lookback'
+// A store's month: for each member, the facts, the stored stubs and what waits.
+import type { SeveranceEntries } from '@staff/core/contract/severance'
+import type { Circumstances } from '@staff/core/pay/blockers'
+import {
+    driftOf,
+    isOutOfDate,
+    type Drift,
+    type SentFigures,
+} from '@staff/core/pay/drift'
+import type { PayFacts } from '@staff/core/pay/facts'
+import { wholeWeeksOf } from '@staff/core/pay/lookback'
 import {
     calendarOf,
     payMonthOf,
@@ -7,189 +16,254 @@ import {
     type PayMonth,
 } from '@staff/core/pay/payMonth'
 import { timesheetOf } from '@staff/core/pay/timesheet'
-import { spanOfDays, type DayRange } from '@staff/core/time/interval'
-import {
-    addMonths,
-    DAY,
-    type Instant,
-    type Month,
-} from '@staff/core/time/seoul'
-import { sql } from 'kysely'
+import { wasEmployedIn } from '@staff/core/staff/employment'
+import { addMonths, dayOf, type Month } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
-import type { StoreRow } from '../../db/tables/staff'
-import type { TxContext } from '../../http/context'
+import type { MembershipRow, StoreRow } from '../../db/tables/staff'
+import type { Context, ReadContext } from '../../http/context'
 import { notFound } from '../../http/refusal'
-import { storeById } from '../../queries/stores'
+import { inSteps, MEMBERS_PER_STEP } from '../../http/steps'
+import {
+    byMember,
+    idsOf,
+    memberById,
+    membersByIds,
+    membersOf,
+    type MemberRow,
+} from '../../queries/members'
+import { loadOtherStores, loadWaiting } from './circumstances'
 import {
     loadPayInputs,
     loadStoreConditions,
-    wasEmployedIn,
-    type MemberPayInputs,
+    type StoreConditions,
 } from './payInputs'
-import { SUMMARY_COLUMNS, type StubSummary } from './stubRows'
+import { choicesOf, SUMMARY_COLUMNS, type StubSummary } from './stubRows'
 
-/** How far a record can lie from the work day of its session. */
-const RECORD_MARGIN = 3 * DAY
-
-export interface WaitingRecord {
-    readonly id: string
-    readonly membershipId: string
-    readonly time: Instant
-    /** Of its session, when it has one. */
-    readonly start: Instant | null
-    readonly end: Instant | null
+export interface StoreMonth {
+    readonly conditions: StoreConditions
+    readonly calendar: Calendar
+    /** Everyone who was employed in the month, or has a stub for it, by staff number. */
+    readonly members: readonly MemberRow[]
 }
 
 /** One member's part of the month. */
-export interface MemberMonth extends MemberPayInputs {
+export interface MemberMonth {
+    readonly member: MemberRow
     readonly store: StoreRow
-    readonly now: Instant
     readonly month: PayMonth
-    readonly wholeWeeks: DayRange
-    readonly isEmployed: boolean
+    readonly circumstances: Circumstances
+    readonly otherStoreNames: string[]
     readonly draft: StubSummary | undefined
     /** Oldest first; the last is the one in force. */
     readonly sent: readonly StubSummary[]
-    /** The stub in force for the month before, with that month as it stands now. */
-    readonly before:
-        { readonly stub: StubSummary; readonly month: PayMonth } | undefined
-    readonly waiting: readonly WaitingRecord[]
+    /** Set when the stub in force is out of date. */
+    readonly drift: Drift | null
+    /** The stub for the month before, when it is out of date. */
+    readonly staleEarlierStubId: string | null
 }
 
-interface Selection {
-    readonly storeId: string
-    readonly month: Month
-    readonly membershipId?: string
-}
-
-function byMember<Row extends { readonly membershipId: string }>(
-    rows: readonly Row[],
-): Map<string, Row[]> {
-    const groups = new Map<string, Row[]>()
-    for (const row of rows) {
-        const group = groups.get(row.membershipId)
-        if (group) group.push(row)
-        else groups.set(row.membershipId, [row])
-    }
-    return groups
-}
-
-const stubsOf = (
+export async function loadPayrollMonth(
     db: Db,
-    { storeId, membershipId }: Selection,
-    calendars: readonly Calendar[],
-): Promise<StubSummary[]> =>
-    db
+    { storeId, month }: { readonly storeId: string; readonly month: Month },
+): Promise<StoreMonth> {
+    const calendar = calendarOf(month)
+    const stubs = await db
+        .selectFrom('payStubs')
+        .select('membershipId')
+        .where('storeId', '=', storeId)
+        .where('month', '=', month)
+        .execute()
+    const holders = new Set(stubs.map(({ membershipId }) => membershipId))
+    const members = (await membersOf(db, storeId))
+        .filter(
+            (member) =>
+                holders.has(member.id) || wasEmployedIn(member, calendar),
+        )
+        .sort((a, b) => (a.staffNumber ?? 0) - (b.staffNumber ?? 0))
+    return {
+        conditions: await loadStoreConditions(db, storeId),
+        calendar,
+        members,
+    }
+}
+
+export const sentFiguresOf = (stub: StubSummary): SentFigures => ({
+    choices: choicesOf(stub),
+    payDate: stub.payDate,
+    fingerprint: stub.result,
+    net: stub.net,
+    settled: stub.settled,
+})
+
+/** The facts that a stub was sent on are large, so they are read only when its month no longer comes to the same. */
+export async function driftOfStub(
+    db: Db,
+    stub: StubSummary | undefined,
+    month: () => PayMonth,
+): Promise<Drift | null> {
+    if (!stub) return null
+    const [figures, now] = [sentFiguresOf(stub), month()]
+    const drift = driftOf(now, figures)
+    if (!drift) return null
+    const { facts } = await db
+        .selectFrom('payStubs')
+        .select('facts')
+        .where('id', '=', stub.id)
+        .executeTakeFirstOrThrow()
+    return isOutOfDate(
+        now,
+        figures,
+        drift,
+        JSON.parse(facts ?? 'null') as PayFacts | null,
+    )
+        ? drift
+        : null
+}
+
+const isInForce = (stub: StubSummary): boolean =>
+    stub.sentAt !== null && stub.supersededAt === null
+
+export async function loadMemberMonths(
+    { db, now }: ReadContext,
+    { conditions, calendar }: Omit<StoreMonth, 'members'>,
+    members: readonly MemberRow[],
+): Promise<MemberMonth[]> {
+    const { store, rates } = conditions
+    const monthBefore = calendarOf(addMonths(calendar.month, -1))
+    const stubs = await db
         .selectFrom('payStubs')
         .select(SUMMARY_COLUMNS)
-        .where(
-            membershipId ? 'membershipId' : 'storeId',
-            '=',
-            membershipId ?? storeId,
-        )
-        .where(
-            'month',
-            'in',
-            calendars.map(({ month }) => month),
-        )
+        .where('membershipId', 'in', idsOf(members))
+        .where('month', 'in', [calendar.month, monthBefore.month])
         .orderBy('sentAt')
         .orderBy('id')
         .execute()
-
-function waitingRecords(
-    db: Db,
-    storeId: string,
-    { first, last }: DayRange,
-): Promise<WaitingRecord[]> {
-    const { start, end } = spanOfDays(first, last)
-    return db
-        .selectFrom('clockRecords as record')
-        .leftJoin('workSessions as session', 'session.id', 'record.sessionId')
-        .select(['record.id', 'record.membershipId', 'time', 'start', 'end'])
-        .where('record.storeId', '=', storeId)
-        .where('awaitsReview', '=', sql.lit(1))
-        .where('time', '>=', start - RECORD_MARGIN)
-        .where((row) =>
-            row.or([
-                row('time', '<', end + RECORD_MARGIN),
-                row('start', '<', end),
-            ]),
-        )
-        .orderBy('time')
-        .execute()
-}
-
-/** A memberMonth for everyone who was employed in the month, or has a stub for it. */
-export async function loadPayrollMonth(
-    { db, now }: TxContext,
-    selection: Selection,
-): Promise<MemberMonth[]> {
-    const store = await storeById(db, selection.storeId)
-    const calendar = calendarOf(selection.month)
-    const monthBefore = calendarOf(addMonths(selection.month, -1))
-    const rules = await loadStoreConditions(db, store, calendar)
-    const stubs = await stubsOf(db, selection, [calendar, monthBefore])
     const isSentBefore = (stub: StubSummary): boolean =>
-        stub.month === monthBefore.month &&
-        stub.sentAt !== null &&
-        stub.supersededAt === null
-
-    const lookback = lookbackOf(
-        stubs.some(isSentBefore) ? [monthBefore, calendar] : [calendar],
-        store.weekStartDay,
-        rules,
-    )
-    const wholeWeeks = wholeWeeksOf(calendar, store.weekStartDay)
+        stub.month === monthBefore.month && isInForce(stub)
     const everyone = await loadPayInputs(
         db,
-        rules,
-        lookback,
-        selection.membershipId,
+        conditions,
+        members,
+        stubs.some(isSentBefore) ? [monthBefore, calendar] : [calendar],
     )
-    const waiting = byMember(await waitingRecords(db, store.id, wholeWeeks))
+    const waiting = await loadWaiting(
+        db,
+        store.id,
+        wholeWeeksOf(calendar, store.weekStartDay),
+    )
+    const otherStores = await loadOtherStores(db, store, members, calendar)
     const stubsByMember = byMember(stubs)
-
-    return everyone.flatMap((inputs): MemberMonth[] => {
-        const { member, conditions } = inputs
+    const memberMonths = []
+    for (const { member, facts, unsettled } of everyone) {
         const own = stubsByMember.get(member.id) ?? []
         const current = own.filter((stub) => stub.month === calendar.month)
-        const isEmployed = wasEmployedIn(member, calendar)
-        if (!isEmployed && current.length === 0) return []
-        const timesheet = timesheetOf(inputs.work)
-        const stubBefore = own.find(isSentBefore)
-        return [
-            {
-                ...inputs,
-                store,
+        const timesheet = timesheetOf(facts)
+        const month = payMonthOf(calendar, facts, rates, timesheet)
+        const before = own.find(isSentBefore)
+        const earlierStubOutOfDate =
+            (await driftOfStub(db, before, () =>
+                payMonthOf(monthBefore, facts, rates, timesheet),
+            )) !== null
+        const elsewhere = otherStores.get(member.userId) ?? []
+        memberMonths.push({
+            member,
+            store,
+            month,
+            draft: current.find((stub) => stub.sentAt === null),
+            sent: current.filter((stub) => stub.sentAt !== null),
+            drift: await driftOfStub(db, current.find(isInForce), () => month),
+            staleEarlierStubId:
+                before && earlierStubOutOfDate ? before.id : null,
+            otherStoreNames: [...new Set(elsewhere.map(({ name }) => name))],
+            circumstances: {
                 now,
-                wholeWeeks,
-                isEmployed,
-                month: payMonthOf(calendar, conditions, timesheet),
-                draft: current.find((stub) => stub.sentAt === null),
-                sent: current.filter((stub) => stub.sentAt !== null),
-                before: stubBefore && {
-                    stub: stubBefore,
-                    month: payMonthOf(monthBefore, conditions, timesheet),
-                },
-                waiting: waiting.get(member.id) ?? [],
+                unsettled,
+                earlierStubOutOfDate,
+                records: waiting.records.get(member.id) ?? [],
+                correctionRequests:
+                    waiting.correctionRequests.get(member.id) ?? [],
+                firstDayInApp: dayOf(store.createdAt),
+                elsewhere: elsewhere.map((other) => other.timesheet),
+                severanceDecided: severanceEntriesOf(member).decision !== null,
             },
-        ]
-    })
+        })
+    }
+    return memberMonths
 }
 
+export const severanceEntriesOf = ({
+    severance,
+}: MembershipRow): SeveranceEntries =>
+    severance === null
+        ? { wages: null, bonuses: null, leavePay: null, decision: null }
+        : (JSON.parse(severance) as SeveranceEntries)
+
 /** False for a draft left behind when a hire date or last day moved. */
-export const isOwed = (memberMonth: MemberMonth): boolean =>
-    memberMonth.isEmployed || memberMonth.sent.length > 0
+export const isOwed = ({ member, month, sent }: MemberMonth): boolean =>
+    sent.length > 0 || wasEmployedIn(member, month.calendar)
 
 export async function memberMonthOf(
-    context: TxContext,
-    { storeId, month, membershipId }: StubSummary,
+    context: ReadContext,
+    { membershipId, month }: Pick<StubSummary, 'membershipId' | 'month'>,
 ): Promise<MemberMonth> {
-    const [memberMonth] = await loadPayrollMonth(context, {
-        storeId,
-        month,
-        membershipId,
-    })
+    const member = await memberById(context.db, membershipId)
+    const conditions = await loadStoreConditions(context.db, member.storeId)
+    const [memberMonth] = await loadMemberMonths(
+        context,
+        { conditions, calendar: calendarOf(month) },
+        [member],
+    )
     if (!memberMonth || !isOwed(memberMonth)) throw notFound()
     return memberMonth
+}
+
+type Step<Result> = (
+    memberMonths: MemberMonth[],
+    context: Context,
+) => Promise<Result[]> | Result[]
+
+/** Reads a store's month a few members at a time. */
+export async function readPayrollInSteps<Result>(
+    context: Context,
+    selection: { storeId: string; month: Month },
+    step: Step<Result>,
+): Promise<Result[]> {
+    const payroll = await loadPayrollMonth(context.db, selection)
+    return inSteps(payroll.members, MEMBERS_PER_STEP, async (members) =>
+        step(await loadMemberMonths(context, payroll, members), context),
+    )
+}
+
+/** The same, each step in a transaction. It reads the store and its members again there, since they can change between steps. */
+export async function writePayrollInSteps<Result>(
+    context: Context,
+    selection: { storeId: string; month: Month },
+    step: Step<Result>,
+): Promise<Result[]> {
+    const { members, calendar } = await loadPayrollMonth(context.db, selection)
+    return inSteps(members, MEMBERS_PER_STEP, (some) =>
+        context.write(async (tx) => {
+            const conditions = await loadStoreConditions(
+                tx.db,
+                selection.storeId,
+            )
+            const fresh = new Map(
+                (await membersByIds(tx.db, idsOf(some))).map((member) => [
+                    member.id,
+                    member,
+                ]),
+            )
+            const present = some.flatMap(({ id }) => fresh.get(id) ?? [])
+            return present.length === 0
+                ? []
+                : step(
+                      await loadMemberMonths(
+                          tx,
+                          { conditions, calendar },
+                          present,
+                      ),
+                      tx,
+                  )
+        }),
+    )
 }

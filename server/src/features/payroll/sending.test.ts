@@ -268,7 +268,7 @@ test('a sent stub never changes, whatever is edited later; a correction supersed
     ])
     const corrected = await owner.call('sendStub', { stubId: correction.id })
     expect(statementPage(corrected, 'en')).toContain(
-        '<dt>Difference to pay</dt><dd>₩24,000</dd>',
+        '<dt>Paid so far</dt><dd>₩0</dd></div><div><dt>Still to pay</dt><dd>₩274,000</dd>',
     )
     expect(await worker.call('sentStubs', worker)).toMatchObject([
         { id: correction.id, net: 274_000, earlierNet: 250_000 },

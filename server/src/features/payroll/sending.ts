@@ -1,26 +1,21 @@
 // Sending a stub, and what can follow it.
-import type { Blocker } from '@staff/core/contract/payDraft'
+import type { Blocker, Choices } from '@staff/core/contract/payDraft'
 import type { payrollRoutes, WholeStub } from '@staff/core/contract/payroll'
-import { Statement } from '@staff/core/contract/payStatement'
 import { translatorFor } from '@staff/core/i18n/translator'
-import type { Handlers, TxContext } from '../../http/context'
+import { withAnswers } from '@staff/core/pay/answers'
+import { factsOfMonth } from '@staff/core/pay/lookback'
+import type { PayMonth } from '@staff/core/pay/payMonth'
+import type { Handlers, ReadContext, TxContext } from '../../http/context'
 import { Refusal } from '../../http/refusal'
 import { notify } from '../inbox/notify'
 import { liveDraftById } from './adjusting'
 import {
     isOwed,
-    loadPayrollMonth,
     memberMonthOf,
+    writePayrollInSteps,
     type MemberMonth,
 } from './payrollMonth'
 import { reviewDraft } from './review'
-import {
-    driftOf,
-    liveDraftOf,
-    statementOf,
-    versionOf,
-    type LiveDraft,
-} from './stubStatus'
 import {
     choicesOf,
     dropDraft,
@@ -29,24 +24,44 @@ import {
     stubById,
     type StubSummary,
 } from './stubRows'
+import {
+    draftStatement,
+    draftVersion,
+    listDraft,
+    liveDraftOf,
+    versionOf,
+    type LiveDraft,
+} from './stubStatus'
 
 /** Without `seen`, the owner is taken to have seen the draft as it was last stored. */
-function blockersOf(
-    { memberMonth, summary, waitsFor }: LiveDraft,
+function isAsSeen(
+    { memberMonth: { draft }, summary }: LiveDraft,
     seen?: ReadonlySet<string>,
-): Blocker[] {
-    const isUnchanged = seen
-        ? seen.has(versionOf(summary.id, summary.result))
-        : summary.result === memberMonth.draft?.result
-    return isUnchanged ? waitsFor : [...waitsFor, 'figuresChanged']
+): boolean {
+    const version = draftVersion(summary)
+    return seen
+        ? seen.has(version)
+        : draft !== undefined && version === draftVersion(draft)
 }
+
+const factsJson = (month: PayMonth): string =>
+    JSON.stringify(factsOfMonth(month))
 
 async function send(context: TxContext, live: LiveDraft): Promise<WholeStub> {
     const { db, now } = context
-    const { member, sent } = live.memberMonth
+    const { member, sent, month } = live.memberMonth
     const corrected = sent.at(-1)
-    const statement = Statement.parse(statementOf(live))
-    const summary = { ...live.summary, sentAt: now }
+    const statement = draftStatement(live)
+    // What started as added is now as good as answered.
+    const choices: Choices = {
+        ...live.choices,
+        answers: withAnswers([], live.draft.findings),
+    }
+    const summary = {
+        ...live.summary,
+        sentAt: now,
+        choices: JSON.stringify(choices),
+    }
     if (corrected)
         await db
             .updateTable('payStubs')
@@ -55,7 +70,11 @@ async function send(context: TxContext, live: LiveDraft): Promise<WholeStub> {
             .execute()
     await db
         .updateTable('payStubs')
-        .set({ ...summary, statement: JSON.stringify(statement) })
+        .set({
+            ...summary,
+            statement: JSON.stringify(statement),
+            facts: factsJson(month),
+        })
         .where('id', '=', summary.id)
         .execute()
     await notify(context, {
@@ -70,7 +89,7 @@ async function send(context: TxContext, live: LiveDraft): Promise<WholeStub> {
 }
 
 async function stubInForce(
-    context: TxContext,
+    context: ReadContext,
     stubId: string,
 ): Promise<{ stub: StubSummary; memberMonth: MemberMonth }> {
     const stub = await stubById(context.db, stubId)
@@ -89,10 +108,12 @@ type Sending =
 export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
     sendStub: async ({ stubId, version }, context) => {
         const live = await liveDraftById(context, stubId)
-        const waitsFor = blockersOf(
+        const waitsFor: Blocker[] = isAsSeen(
             live,
             version === undefined ? undefined : new Set([version]),
         )
+            ? live.waitsFor
+            : [...live.waitsFor, 'figuresChanged']
         if (waitsFor.length > 0) {
             const t = translatorFor(context.language)
             const causes = waitsFor
@@ -110,21 +131,32 @@ export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
 
     sendReadyStubs: async ({ versions, ...selection }, context) => {
         const seen = versions && new Set(versions)
-        const drafts = (await loadPayrollMonth(context, selection))
-            .filter((memberMonth) => memberMonth.draft && isOwed(memberMonth))
-            .map((memberMonth) => liveDraftOf(memberMonth))
-        const ready = drafts.filter(
-            (live) => blockersOf(live, seen).length === 0,
+        const outcomes = await writePayrollInSteps(
+            context,
+            selection,
+            async (memberMonths, tx) => {
+                const drafts = memberMonths
+                    .filter((each) => each.draft && isOwed(each))
+                    .map((each) => liveDraftOf(each))
+                const ready = drafts.filter(
+                    (live) => listDraft(live).ready && isAsSeen(live, seen),
+                )
+                for (const live of ready) await send(tx, live)
+                return drafts.map((live) => ready.includes(live))
+            },
         )
-        for (const live of ready) await send(context, live)
-        return { sent: ready.length, waiting: drafts.length - ready.length }
+        const sent = outcomes.filter(Boolean).length
+        return { sent, waiting: outcomes.length - sent }
     },
 
     correctStub: async ({ stubId }, context) => {
         const { stub, memberMonth } = await stubInForce(context, stubId)
+        const { draft } = memberMonth
         const live = liveDraftOf(
             memberMonth,
-            choicesOf(memberMonth.draft ?? stub),
+            draft
+                ? choicesOf(draft)
+                : { ...choicesOf(stub), payDate: null, paidSoFar: null },
         )
         await storeDrafts(context.db, [live.summary])
         return reviewDraft(context.db, live)
@@ -139,17 +171,17 @@ export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
     },
 
     settleStub: async ({ stubId, version }, context) => {
-        const { stub, memberMonth } = await stubInForce(context, stubId)
-        const drift = driftOf(stub, memberMonth.month)
+        const { drift, month } = (await stubInForce(context, stubId))
+            .memberMonth
         if (!drift) return {}
         if (
             version !== undefined &&
-            version !== versionOf(stubId, drift.result)
+            version !== versionOf(stubId, drift.fingerprint)
         )
             throw new Refusal(409, 'differenceChanged')
         await context.db
             .updateTable('payStubs')
-            .set({ settledResult: drift.result })
+            .set({ settled: drift.difference, facts: factsJson(month) })
             .where('id', '=', stubId)
             .execute()
         return {}

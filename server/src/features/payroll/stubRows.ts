@@ -1,11 +1,14 @@
 import { Choices } from '@staff/core/contract/payDraft'
 import type { PayStub } from '@staff/core/contract/payroll'
+import { Statement } from '@staff/core/contract/payStatement'
+import { inChunks } from '@staff/core/utils/lists'
 import type { Db } from '../../db/database'
 import type { PayStubRow } from '../../db/tables/payroll'
+import { ROWS_PER_STATEMENT } from '../../db/values'
 import { notFound } from '../../http/refusal'
 
-/** A stub without its statement, which is large and read only one at a time. */
-export type StubSummary = Omit<PayStubRow, 'statement'>
+/** A stub without its statement and its facts, which are large. */
+export type StubSummary = Omit<PayStubRow, 'statement' | 'facts'>
 
 const DRAFTED_COLUMNS = [
     'payDate',
@@ -18,6 +21,7 @@ const DRAFTED_COLUMNS = [
     'gross',
     'deductions',
     'net',
+    'paidSoFar',
     'choices',
     'result',
 ] as const
@@ -30,11 +34,12 @@ export const SUMMARY_COLUMNS = [
     'sentAt',
     'supersededAt',
     'earlierNet',
-    'settledResult',
+    'settled',
     ...DRAFTED_COLUMNS,
 ] as const
 
-const ROWS_PER_STATEMENT = 100
+export const frozenStatement = (json: string): Statement =>
+    Statement.parse(JSON.parse(json))
 
 export const choicesOf = (summary: StubSummary): Choices =>
     Choices.parse(JSON.parse(summary.choices))
@@ -64,10 +69,10 @@ export async function storeDrafts(
     db: Db,
     drafts: readonly StubSummary[],
 ): Promise<void> {
-    for (let index = 0; index < drafts.length; index += ROWS_PER_STATEMENT) {
+    for (const some of inChunks(drafts, ROWS_PER_STATEMENT)) {
         await db
             .insertInto('payStubs')
-            .values(drafts.slice(index, index + ROWS_PER_STATEMENT))
+            .values(some)
             .onConflict((conflict) =>
                 conflict
                     .column('id')

@@ -1,25 +1,27 @@
-// Where a stub stands now: a draft's figures and what it waits for, or a sent stub's drift.
-import { Blocker, type Choices } from '@staff/core/contract/payDraft'
+// Where a stub stands now: a draft's figures and what it waits for, or how a sent stub is out of date.
+import type { Blocker, Choices } from '@staff/core/contract/payDraft'
 import type { ListedStub } from '@staff/core/contract/payroll'
 import type { Statement } from '@staff/core/contract/payStatement'
+import {
+    blockersOf,
+    isOver,
+    questionsOf,
+    type Questions,
+} from '@staff/core/pay/blockers'
 import { amountIn } from '@staff/core/pay/calculate'
 import {
     draftOf,
-    NO_CHOICES,
-    redraftOf,
     fingerprintOf,
+    NO_CHOICES,
     type Draft,
 } from '@staff/core/pay/draft'
-import { hasHolidayData } from '@staff/core/pay/holidays'
-import { payDateFor } from '@staff/core/pay/payday'
-import type { PayMonth } from '@staff/core/pay/payMonth'
+import { proposePaidSoFar } from '@staff/core/pay/paidSoFar'
+import { correctionPayDate, payDateFor } from '@staff/core/pay/payday'
+import { statementOf } from '@staff/core/pay/statement'
+import { dayOf } from '@staff/core/time/seoul'
 import { newId } from '../../db/values'
 import { digest } from '../../http/signIns'
 import type { MemberMonth } from './payrollMonth'
-import {
-    unresolvedAttendanceOf,
-    type UnresolvedAttendance,
-} from './unresolvedAttendance'
 import { choicesOf, presentStub, type StubSummary } from './stubRows'
 
 const VERSION_LENGTH = 16
@@ -27,20 +29,9 @@ const VERSION_LENGTH = 16
 export const versionOf = (id: string, result: string): string =>
     digest(id + result).slice(0, VERSION_LENGTH)
 
-export interface Drift {
-    readonly result: string
-    readonly difference: number
-}
-
-/** Null while the month still comes to what was sent, or to what was settled elsewhere. */
-export function driftOf(stub: StubSummary, month: PayMonth): Drift | null {
-    if (stub.supersededAt !== null) return null
-    const draft = redraftOf(month, choicesOf(stub))
-    const result = fingerprintOf(draft)
-    return result === stub.result || result === stub.settledResult
-        ? null
-        : { result, difference: draft.net - stub.net }
-}
+/** What is left to pay on a correction is among the figures that the owner saw. */
+export const draftVersion = ({ id, result, paidSoFar }: StubSummary): string =>
+    versionOf(id, result + String(paidSoFar ?? ''))
 
 export interface LiveDraft {
     readonly memberMonth: MemberMonth
@@ -48,16 +39,17 @@ export interface LiveDraft {
     readonly summary: StubSummary
     readonly choices: Choices
     readonly draft: Draft
-    readonly unresolved: UnresolvedAttendance
+    readonly questions: Questions
     readonly waitsFor: Blocker[]
 }
 
 function summaryOf(
-    { draft: stored, sent, store, member, month }: MemberMonth,
+    { draft: stored, sent, store, member, month, circumstances }: MemberMonth,
     choices: Choices,
     draft: Draft,
 ): StubSummary {
-    const { lines, workedMin, gross, deductions, net } = draft
+    const { lines, workedMin, gross, deductions, net, payDate } = draft
+    const corrected = sent.at(-1)
     return {
         id: stored?.id ?? newId(),
         storeId: store.id,
@@ -65,10 +57,13 @@ function summaryOf(
         month: month.calendar.month,
         sentAt: null,
         supersededAt: null,
-        settledResult: null,
-        earlierNet: sent.at(-1)?.net ?? null,
-        payDate:
-            choices.payDate ?? payDateFor(month.calendar.month, store.payday),
+        settled: 0,
+        earlierNet: corrected?.net ?? null,
+        paidSoFar: corrected
+            ? (choices.paidSoFar ??
+              proposePaidSoFar(corrected, dayOf(circumstances.now)))
+            : null,
+        payDate,
         workedMin,
         basePay: amountIn(lines, 'basePay'),
         weeklyHolidayPay: amountIn(lines, 'weeklyHolidayPay'),
@@ -87,87 +82,81 @@ export function liveDraftOf(
     memberMonth: MemberMonth,
     choices = memberMonth.draft ? choicesOf(memberMonth.draft) : NO_CHOICES,
 ): LiveDraft {
-    const { month, before } = memberMonth
-    const draft = draftOf(month, choices)
-    const unresolved = unresolvedAttendanceOf(memberMonth)
-    const holds: Partial<Record<Blocker, boolean>> = {
-        earlierStubOutOfDate:
-            before !== undefined && driftOf(before.stub, before.month) !== null,
-        unreviewedRecord: unresolved.recordIds.length > 0,
-        overdueSession: unresolved.overdue.length > 0,
-        missedShift: unresolved.missed.some(
-            ({ start }) => !choices.absences.includes(start),
-        ),
-        unansweredFinding: draft.findings.some(
-            ({ answer }) => answer === 'open',
-        ),
-        holidaysUnknown:
-            !choices.holidaysConfirmed && !hasHolidayData(month.calendar.month),
-        negativeNet: draft.overdrawn > 0,
-    }
-    const waitsFor = Blocker.options.filter((blocker) => holds[blocker])
+    const { month, store, sent, circumstances } = memberMonth
+    const corrected = sent.at(-1)
+    const usualPayDate = corrected
+        ? correctionPayDate(
+              corrected.payDate,
+              store.payday,
+              dayOf(circumstances.now),
+          )
+        : payDateFor(month.calendar.month, store.payday)
+    const draft = draftOf(month, {
+        choices,
+        payDate: choices.payDate ?? usualPayDate,
+        keepsAdded: corrected !== undefined,
+    })
+    const questions = questionsOf(month, circumstances)
     return {
         memberMonth,
         summary: summaryOf(memberMonth, choices, draft),
         choices,
         draft,
-        unresolved,
-        waitsFor,
+        questions,
+        waitsFor: blockersOf(month, draft, choices, questions, circumstances),
     }
 }
 
-export function statementOf({
-    memberMonth,
+export function draftStatement({
+    memberMonth: { store, member, month, sent },
     summary,
     draft,
 }: LiveDraft): Statement {
-    const { store, member, month } = memberMonth
-    const corrected = memberMonth.sent.at(-1)
-    const { dates } = month.calendar
-    return {
-        ...draft,
-        format: 1,
-        month: summary.month,
-        payDate: summary.payDate,
-        store: { name: store.name, bizRegNo: store.bizRegNo },
+    const corrected = sent.at(-1)
+    return statementOf(month, draft, {
+        store,
         worker: { name: member.name, staffNumber: member.staffNumber ?? 0 },
-        salaried: !dates.every(month.isHourlyOn),
-        fivePlusStaff: dates.some(month.isFivePlusOn),
-        sessions: month.days.flatMap((day) => day.sessions),
         earlier: corrected?.sentAt
             ? { net: corrected.net, sentAt: corrected.sentAt }
             : null,
-    }
+        paidSoFar: summary.paidSoFar ?? undefined,
+    })
 }
 
 export const listDraft = ({
-    memberMonth,
+    memberMonth: { member, month, circumstances },
     summary,
     draft,
     waitsFor,
 }: LiveDraft): ListedStub & Pick<Draft, 'findings'> => ({
     ...presentStub(summary),
-    name: memberMonth.member.name,
-    version: versionOf(summary.id, summary.result),
+    name: member.listedName,
+    accountDeleted: member.accountDeleted,
+    version: draftVersion(summary),
     waitsFor,
+    ready: waitsFor.length === 0 && isOver(month, dayOf(circumstances.now)),
     findings: draft.findings,
     lowWage: draft.lowWage,
     outOfDateBy: null,
+    settled: 0,
 })
 
 export function listSent(
-    memberMonth: MemberMonth,
+    { member, drift: driftInForce }: MemberMonth,
     stub: StubSummary,
 ): ListedStub & Pick<Draft, 'findings'> {
-    const drift = driftOf(stub, memberMonth.month)
+    const drift = stub.supersededAt === null ? driftInForce : null
     return {
         ...presentStub(stub),
-        name: memberMonth.member.name,
-        version: versionOf(stub.id, drift?.result ?? stub.result),
+        name: member.listedName,
+        accountDeleted: member.accountDeleted,
+        version: versionOf(stub.id, drift?.fingerprint ?? stub.result),
         waitsFor: [],
+        ready: false,
         findings: [],
         lowWage: null,
         outOfDateBy: drift?.difference ?? null,
+        settled: stub.settled,
     }
 }
 

@@ -1,22 +1,28 @@
-import type { requestRoutes, ShiftRequest } from '@staff/core/contract/requests'
+import {
+    MAX_REQUESTS_A_DAY,
+    type requestRoutes,
+    type ShiftRequest,
+} from '@staff/core/contract/requests'
 import { stateOn } from '@staff/core/staff/employment'
 import type { Db } from '../../db/database'
 import type { RequestRow } from '../../db/tables/schedule'
-import { newId } from '../../db/values'
+import { flag, newId } from '../../db/values'
 import type { Handlers } from '../../http/context'
+import { spendQuota } from '../../http/quota'
 import { Refusal } from '../../http/refusal'
+import { ownedStores, storeById } from '../../queries/stores'
 import { notify } from '../inbox/notify'
 import {
-    deleteShift,
     handOver,
     lockShift,
-    shiftParams,
+    refuseClockedIn,
+    removeShift,
     tellOfShift,
 } from '../schedule/changes'
-import { ownedStores, storeById } from '../../queries/stores'
-import { activeSubstitute, refuseClockedIn, SUBSTITUTE_FIELD } from './checks'
-import { requestById, requestPage } from './requests'
+import { shiftParams } from '../schedule/commitments'
 import { copyOfShift } from '../schedule/syncRequests'
+import { activeSubstitute, refuseBusy, SUBSTITUTE_FIELD } from './checks'
+import { requestById, requestPage } from './requests'
 
 /** Changes a request that is still pending, so that two decisions at once make one. */
 async function close(
@@ -40,10 +46,20 @@ export const requestHandlers: Handlers<typeof requestRoutes> = {
         const { shift, holder } = await lockShift(db, input.shiftId)
         if (stateOn(holder, today) !== 'active')
             throw new Refusal(403, 'forbidden')
-        await refuseClockedIn(context, shift)
+        await refuseClockedIn(context, { shift, holder })
+        await spendQuota(context, {
+            kind: 'request',
+            holder: holder.id,
+            limit: MAX_REQUESTS_A_DAY,
+        })
         const isDayOff = input.type === 'day_off'
         const named = isDayOff ? null : input.substituteMembershipId
-        if (named !== null) await activeSubstitute(context, shift, named)
+        if (named !== null)
+            await refuseBusy(
+                db,
+                shift,
+                await activeSubstitute(context, shift, named),
+            )
 
         const { storeId } = shift
         const created = await db
@@ -55,6 +71,7 @@ export const requestHandlers: Handlers<typeof requestRoutes> = {
                 storeId,
                 membershipId: holder.id,
                 substituteMembershipId: named,
+                paidLeave: flag(isDayOff && input.paidLeave),
                 state: 'pending',
                 createdAt: now,
             })
@@ -66,7 +83,7 @@ export const requestHandlers: Handlers<typeof requestRoutes> = {
             userId: (await storeById(db, storeId)).ownerId,
             storeId,
             kind: isDayOff ? 'dayOffRequested' : 'substituteRequested',
-            params: { name: holder.name, ...shiftParams(shift) },
+            params: { name: holder.listedName, ...shiftParams(shift) },
             opens: 'requests',
             subject: created.id,
         })
@@ -81,16 +98,42 @@ export const requestHandlers: Handlers<typeof requestRoutes> = {
     memberRequests: ({ membershipId, before }, { db }) =>
         requestPage(db, 'membershipId', [membershipId], before),
 
-    cancelRequest: ({ requestId }, { db }) =>
-        close(db, requestId, { state: 'cancelled' }),
+    cancelRequest: async ({ requestId }, context) => {
+        const request = await close(context.db, requestId, {
+            state: 'cancelled',
+            cancelledBy: 'employee',
+        })
+        const {
+            storeId,
+            memberName: name,
+            shiftName,
+            date,
+            start,
+            end,
+        } = request
+        await notify(context, {
+            userId: (await storeById(context.db, storeId)).ownerId,
+            storeId,
+            kind: 'requestCancelled',
+            params: { name, shiftName, date, start, end },
+            opens: 'requests',
+            subject: requestId,
+        })
+        return request
+    },
 
-    approveRequest: async ({ requestId, substituteMembershipId }, context) => {
+    approveRequest: async (
+        { requestId, substituteMembershipId, paidLeave, confirmed },
+        context,
+    ) => {
         const { db, now } = context
         const request = await requestById(db, requestId)
         if (request.state !== 'pending') throw new Refusal(409, 'requestClosed')
         const held = await lockShift(db, request.shiftId)
         const { shift } = held
-        await refuseClockedIn(context, shift)
+        await refuseClockedIn(context, held)
+        const isPaid =
+            request.type === 'day_off' && (paidLeave ?? request.paidLeave)
         const taker =
             request.type === 'day_off'
                 ? null
@@ -102,16 +145,31 @@ export const requestHandlers: Handlers<typeof requestRoutes> = {
         const approved = await close(db, requestId, {
             ...copyOfShift(shift),
             substituteMembershipId: taker?.id ?? null,
+            paidLeave: flag(isPaid),
             state: 'approved',
             decidedAt: now,
         })
         if (taker) {
-            await handOver(context, shift, taker, SUBSTITUTE_FIELD)
-            const { name } = taker
+            await handOver(context, shift, taker, {
+                field: SUBSTITUTE_FIELD,
+                cover: true,
+                confirmed,
+                requestId,
+            })
+            const name = taker.listedName
             await tellOfShift(context, held, 'substituteApproved', { name })
         } else {
-            await deleteShift(db, shift.id)
-            await tellOfShift(context, held, 'dayOffApproved')
+            await removeShift(
+                context,
+                held,
+                isPaid ? 'paidLeave' : 'dayOff',
+                requestId,
+            )
+            await tellOfShift(
+                context,
+                held,
+                isPaid ? 'paidLeaveApproved' : 'dayOffApproved',
+            )
         }
         return approved
     },

@@ -7,6 +7,7 @@ import {
 } from '@staff/core/contract/requests'
 import { MAX } from 'uuid'
 import type { Db } from '../../db/database'
+import type { Flag } from '../../db/values'
 
 const selectRequests = (db: Db) =>
     db
@@ -19,12 +20,20 @@ const selectRequests = (db: Db) =>
         )
         .selectAll('requests')
         .select([
-            'asker.name as memberName',
-            'substitute.name as substituteName',
+            'asker.listedName as memberName',
+            'substitute.listedName as substituteName',
         ])
 
-export const requestById = (db: Db, id: string): Promise<ShiftRequest> =>
-    selectRequests(db).where('requests.id', '=', id).executeTakeFirstOrThrow()
+const present = (
+    row: Omit<ShiftRequest, 'paidLeave'> & { paidLeave: Flag },
+): ShiftRequest => ({ ...row, paidLeave: Boolean(row.paidLeave) })
+
+export const requestById = async (db: Db, id: string): Promise<ShiftRequest> =>
+    present(
+        await selectRequests(db)
+            .where('requests.id', '=', id)
+            .executeTakeFirstOrThrow(),
+    )
 
 /** The requests of some stores, or of some members. */
 export async function requestPage(
@@ -53,11 +62,11 @@ export async function requestPage(
             .orderBy('requests.id', 'desc')
             .limit(EARLIER_REQUESTS_PAGE + 1)
             .execute()
-        earlier.push(...newest)
+        earlier.push(...newest.map(present))
     }
     earlier.sort((a, b) => (a.id < b.id ? 1 : -1))
     return {
-        pending,
+        pending: pending.map(present),
         earlier: earlier.slice(0, EARLIER_REQUESTS_PAGE),
         more: earlier.length > EARLIER_REQUESTS_PAGE,
     }

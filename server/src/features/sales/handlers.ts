@@ -1,11 +1,15 @@
-import type {
-    SalesEntry,
-    SalesFigures,
-    salesRoutes,
+import {
+    SalesInput,
+    type SalesEntry,
+    type SalesFigures,
+    type salesRoutes,
 } from '@staff/core/contract/sales'
 import { netSales } from '@staff/core/stores/sales'
+import type { DayRange } from '@staff/core/time/interval'
 import { firstDayOf, lastDayOf } from '@staff/core/time/seoul'
 import { sumOf } from '@staff/core/utils/lists'
+import type { z } from 'zod'
+import type { Db } from '../../db/database'
 import type { SalesEntryRow } from '../../db/tables/sales'
 import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
@@ -15,6 +19,24 @@ const withNet = (row: SalesEntryRow): SalesEntry => ({
     ...row,
     net: netSales(row),
 })
+
+export async function salesIn(
+    db: Db,
+    storeIds: readonly string[],
+    { first, last }: DayRange,
+): Promise<SalesEntry[]> {
+    if (storeIds.length === 0) return []
+    const rows = await db
+        .selectFrom('salesEntries')
+        .selectAll()
+        .where('storeId', 'in', storeIds)
+        .where('date', '>=', first)
+        .where('date', '<=', last)
+        .orderBy('date')
+        .orderBy('storeId')
+        .execute()
+    return rows.map(withNet)
+}
 
 function totalOf(entries: readonly SalesEntry[]): SalesFigures {
     const sum = (figure: keyof SalesFigures): number =>
@@ -28,23 +50,33 @@ function totalOf(entries: readonly SalesEntry[]): SalesFigures {
     }
 }
 
+async function checkUnchanged(
+    db: Db,
+    { storeId, date }: SalesEntryRow,
+    seen: z.output<typeof SalesInput> | null,
+): Promise<void> {
+    const stored = await db
+        .selectFrom('salesEntries')
+        .selectAll()
+        .where('storeId', '=', storeId)
+        .where('date', '=', date)
+        .executeTakeFirst()
+    if (
+        SalesInput.keyof().options.some(
+            (amount) => stored?.[amount] !== seen?.[amount],
+        )
+    )
+        throw new Refusal(409, 'salesChanged')
+}
+
 export const salesHandlers: Handlers<typeof salesRoutes> = {
     sales: async ({ month }, context) => {
         const stores = await ownedStores(context)
         const storeIds = stores.map(({ id }) => id)
-        const rows =
-            storeIds.length === 0
-                ? []
-                : await context.db
-                      .selectFrom('salesEntries')
-                      .selectAll()
-                      .where('storeId', 'in', storeIds)
-                      .where('date', '>=', firstDayOf(month))
-                      .where('date', '<=', lastDayOf(month))
-                      .orderBy('date')
-                      .orderBy('storeId')
-                      .execute()
-        const entries = rows.map(withNet)
+        const entries = await salesIn(context.db, storeIds, {
+            first: firstDayOf(month),
+            last: lastDayOf(month),
+        })
         const dates = new Set(entries.map(({ date }) => date))
         return {
             entries,
@@ -61,7 +93,8 @@ export const salesHandlers: Handlers<typeof salesRoutes> = {
         }
     },
 
-    saveSales: async (entry, { db, today }) => {
+    saveSales: async ({ seen, ...entry }, { db, today }) => {
+        if (seen !== undefined) await checkUnchanged(db, entry, seen)
         if (entry.date > today)
             throw new Refusal(409, 'salesInFuture', {}, { field: 'date' })
         await db

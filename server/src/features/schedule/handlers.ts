@@ -1,22 +1,23 @@
 import type { scheduleRoutes } from '@staff/core/contract/schedule'
-import { spanOn } from '@staff/core/time/interval'
-import type { ShiftRow } from '../../db/tables/schedule'
-import { newId } from '../../db/values'
+import { retimed } from '@staff/core/schedule/placement'
+import { breakStartAfter } from '@staff/core/time/shiftTimes'
+import { flag } from '../../db/values'
 import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { refreshPendingRequest } from './syncRequests'
 import { memberById } from '../../queries/members'
+import { isPublished, presentShift } from '../../queries/shifts'
 import {
-    checkPlacement,
-    deleteShift,
+    draftOfType,
     handOver,
     lockShift,
+    removeShift,
     saveShift,
     tellOfShift,
 } from './changes'
+import { checkPlacement } from './commitments'
 import { scheduleReadHandlers } from './reads'
-import { isPublished, presentShift } from '../../queries/shifts'
-import { shiftTypeHandlers } from './shiftTypes'
+import { shiftTypeById, shiftTypeHandlers } from './shiftTypes'
+import { refreshPendingRequest } from './syncRequests'
 import { weekHandlers } from './weeks'
 
 export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {
@@ -24,63 +25,108 @@ export const scheduleHandlers: Handlers<typeof scheduleRoutes> = {
     ...scheduleReadHandlers,
     ...weekHandlers,
 
-    assignShift: async ({ membershipId, shiftTypeId, date }, { db }) => {
-        const type = await db
-            .selectFrom('shiftTypes')
-            .selectAll()
-            .where('id', '=', shiftTypeId)
-            .executeTakeFirstOrThrow()
-        const shift: ShiftRow = {
-            ...type,
-            ...spanOn(date, type.start, type.end),
-            id: newId(),
+    assignShift: async (
+        { membershipId, shiftTypeId, date, confirmed },
+        { db },
+    ) => {
+        const shift = draftOfType(
             membershipId,
-            shiftTypeId,
             date,
-            publishedAt: null,
-            changeReason: null,
-        }
-        const holder = await memberById(db, membershipId)
-        await checkPlacement(db, { shift, holder })
+            await shiftTypeById(db, shiftTypeId),
+        )
+        await checkPlacement(db, shift, await memberById(db, membershipId), {
+            confirmed,
+        })
         await db.insertInto('shifts').values(shift).execute()
         return presentShift(shift)
     },
 
-    retimeShift: async ({ shiftId, start, end, breakMin, reason }, context) => {
+    retimeShift: async ({ shiftId, reason, confirmed, ...times }, context) => {
         const { db } = context
         const { shift: before, holder } = await lockShift(db, shiftId)
-        const span = spanOn(before.date, start, end)
-        const isUnchanged =
-            span.start === before.start &&
-            span.end === before.end &&
-            breakMin === before.breakMin
-        if (isUnchanged) return presentShift(before)
+        const breakStart = breakStartAfter(times, before)
+        const after = {
+            ...before,
+            ...retimed(before, { ...times, breakStart }),
+            breakStart,
+            changeReason: reason,
+        }
+        if (
+            (['start', 'end', 'breakMin', 'breakStart'] as const).every(
+                (key) => after[key] === before[key],
+            )
+        )
+            return presentShift(before)
         if (reason === null && isPublished(before))
             throw new Refusal(400, 'retimeNeedsReason', {}, { field: 'reason' })
-
-        const after = { ...before, ...span, breakMin, changeReason: reason }
-        await checkPlacement(db, { shift: after, holder })
+        await checkPlacement(db, after, holder, { confirmed })
         const shift = await saveShift(context, before, after)
         await refreshPendingRequest(db, shift)
         await tellOfShift(context, { shift, holder }, 'shiftRetimed', {
-            breakMin,
+            breakMin: shift.breakMin,
             reason: reason ?? '',
         })
         return presentShift(shift)
     },
 
-    reassignShift: async ({ shiftId, membershipId }, context) => {
+    reassignShift: async (
+        { shiftId, membershipId, cover, confirmed },
+        context,
+    ) => {
         const held = await lockShift(context.db, shiftId)
         const taker = await memberById(context.db, membershipId)
-        const moved = await handOver(context, held.shift, taker, 'membershipId')
+        const moved = await handOver(context, held.shift, taker, {
+            field: 'membershipId',
+            cover,
+            confirmed,
+        })
         await tellOfShift(context, held, 'shiftTaken')
         return presentShift(moved)
     },
 
-    removeShift: async ({ shiftId }, context) => {
+    setCover: async ({ shiftId, cover }, { db }) =>
+        presentShift(
+            await db
+                .updateTable('shifts')
+                .set({ cover: flag(cover) })
+                .where('id', '=', shiftId)
+                .returningAll()
+                .executeTakeFirstOrThrow(),
+        ),
+
+    removeShift: async ({ shiftId, cause }, context) => {
         const held = await lockShift(context.db, shiftId)
-        await deleteShift(context.db, shiftId)
-        await tellOfShift(context, held, 'shiftTaken')
+        await removeShift(context, held, cause)
+        await tellOfShift(
+            context,
+            held,
+            cause === 'paidLeave' ? 'paidLeaveApproved' : 'shiftTaken',
+        )
+        return {}
+    },
+
+    changeRelease: async ({ releaseId, cause }, { db }) => {
+        const { requestId } = await db
+            .selectFrom('releasedShifts')
+            .select('requestId')
+            .where('id', '=', releaseId)
+            .executeTakeFirstOrThrow()
+        if (cause === null)
+            await db
+                .deleteFrom('releasedShifts')
+                .where('id', '=', releaseId)
+                .execute()
+        else
+            await db
+                .updateTable('releasedShifts')
+                .set({ cause })
+                .where('id', '=', releaseId)
+                .execute()
+        await db
+            .updateTable('requests')
+            .set({ paidLeave: flag(cause === 'paidLeave') })
+            .where('id', '=', requestId ?? '')
+            .execute()
         return {}
     },
 }

@@ -2,13 +2,21 @@ import {
     MAX_SHIFT_TYPES,
     type scheduleRoutes,
 } from '@staff/core/contract/schedule'
+import { breakStartAfter } from '@staff/core/time/shiftTimes'
 import type { Db } from '../../db/database'
 import type { ShiftTypeRow } from '../../db/tables/schedule'
 import { newId } from '../../db/values'
 import type { Handlers } from '../../http/context'
 import { refuseAtLimit } from '../../http/refusal'
 
-const typesOf = (db: Db, storeId: string): Promise<ShiftTypeRow[]> =>
+export const shiftTypeById = (db: Db, id: string): Promise<ShiftTypeRow> =>
+    db
+        .selectFrom('shiftTypes')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow()
+
+export const typesOf = (db: Db, storeId: string): Promise<ShiftTypeRow[]> =>
     db
         .selectFrom('shiftTypes')
         .selectAll()
@@ -23,15 +31,25 @@ export const shiftTypeHandlers = {
     createShiftType: async (input, { db }) => {
         const types = await typesOf(db, input.storeId)
         refuseAtLimit(types.length, MAX_SHIFT_TYPES)
-        const type = { ...input, id: newId() }
+        const type = {
+            ...input,
+            id: newId(),
+            breakStart: breakStartAfter(input, {}),
+        }
         await db.insertInto('shiftTypes').values(type).execute()
         return type
     },
 
-    updateShiftType: ({ shiftTypeId, ...changes }, { db }) =>
+    updateShiftType: async ({ shiftTypeId, ...changes }, { db }) =>
         db
             .updateTable('shiftTypes')
-            .set(changes)
+            .set({
+                ...changes,
+                breakStart: breakStartAfter(
+                    changes,
+                    await shiftTypeById(db, shiftTypeId),
+                ),
+            })
             .where('id', '=', shiftTypeId)
             .returningAll()
             .executeTakeFirstOrThrow(),

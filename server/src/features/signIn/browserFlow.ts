@@ -11,11 +11,12 @@ import { MINUTE } from '@staff/core/time/seoul'
 import type { FastifyInstance } from 'fastify'
 import { z } from 'zod'
 import type { Handler } from '../../http/context'
+import { sendErrorPage } from '../../http/htmlPage'
+import { perMinute } from '../../http/rateLimit'
 import { Refusal } from '../../http/refusal'
-import { digest, newSecret } from '../../http/signIns'
 import type { Services } from '../../http/services'
+import { digest, newSecret } from '../../http/signIns'
 import type { Settings } from '../../settings'
-import { perMinute, sendErrorPage } from '../../http/htmlPage'
 import { apiOf, withProvider } from './providers'
 
 /** Long enough to recover a forgotten password on the way. */
@@ -91,7 +92,10 @@ export function registerCallbacks(
     for (const provider of Provider.options) {
         pages.get(
             `/auth/${provider}/callback`,
-            { ...perMinute(SIGN_IN_CALLS_A_MINUTE), exposeHeadRoute: false },
+            {
+                ...perMinute(SIGN_IN_CALLS_A_MINUTE, services.settings),
+                exposeHeadRoute: false,
+            },
             async (request, reply) => {
                 const query = Callback.safeParse(request.query).data
                 const next =

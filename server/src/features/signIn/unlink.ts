@@ -2,7 +2,7 @@
 import { DAY, HOUR } from '@staff/core/time/seoul'
 import type { Db } from '../../db/database'
 import type { ProviderLinkRow } from '../../db/tables/signIn'
-import type { TxContext } from '../../http/context'
+import type { ReadContext } from '../../http/context'
 import type { Services } from '../../http/services'
 import { ProviderFailure } from './providerApi'
 import { findApi } from './providers'
@@ -25,7 +25,7 @@ export async function rememberLink(
 }
 
 export async function queueUnlink(
-    { db, now }: TxContext,
+    { db, now }: ReadContext,
     identity: string,
 ): Promise<void> {
     await db

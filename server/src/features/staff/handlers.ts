@@ -1,30 +1,47 @@
 import type { staffRoutes } from '@staff/core/contract/staff'
+import { needsNewHealthCert } from '@staff/core/staff/documents'
+import { listedName } from '@staff/core/staff/listedName'
+import { termsFrom } from '@staff/core/staff/payTerms'
+import { groupBy } from '@staff/core/utils/lists'
 import type { Db } from '../../db/database'
 import type { MembershipRow } from '../../db/tables/staff'
 import type { Handlers } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { withExpiredHealthCert } from '../documents/expiry'
-import { notify } from '../inbox/notify'
-import { addPayTerms } from '../../queries/terms'
-import { checkEmployment, dropShiftsAfter, otherSpells } from './employment'
-import { declineApplicant, joinStore, storeByInviteCode } from './joining'
 import {
     activatedMember,
+    byMember,
+    changeMember,
     memberById,
-    memberDetail,
     membersOf,
     presentMembership,
 } from '../../queries/members'
+import { savePayTerms, withTerms } from '../../queries/terms'
+import { notify } from '../inbox/notify'
+import { hasStarted, memberDetail } from './detail'
+import { checkEmployment, dropShiftsAfter, otherSpells } from './employment'
+import {
+    declineApplicant,
+    dropHire,
+    dropMembership,
+    joinStore,
+    storeByInviteCode,
+} from './joining'
 
 const weekdaysJson = (weekdays: number[]): string =>
     JSON.stringify([...new Set(weekdays)].sort((a, b) => a - b))
 
-const change = (
-    db: Db,
-    id: string,
-    changes: Partial<MembershipRow>,
-): Promise<unknown> =>
-    db.updateTable('memberships').set(changes).where('id', '=', id).execute()
+/** Call it when a name or a staff number has changed. */
+async function updateListedNames(db: Db, storeId: string): Promise<void> {
+    for (const namesakes of groupBy(
+        await membersOf(db, storeId),
+        ({ name }) => name,
+    ).values())
+        for (const member of namesakes) {
+            const name = listedName(member, namesakes)
+            if (name !== member.listedName)
+                await changeMember(db, member.id, { listedName: name })
+        }
+}
 
 async function pendingMember(db: Db, id: string): Promise<MembershipRow> {
     const member = await memberById(db, id)
@@ -53,29 +70,47 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
     },
 
     listMembers: async ({ storeId }, { db, today }) => {
-        const expired = await withExpiredHealthCert(db, storeId, today)
-        return (await membersOf(db, storeId)).map((row) => ({
-            ...presentMembership(row, today),
-            healthCertExpired: expired.has(row.id),
-        }))
+        const certificates = byMember(
+            await db
+                .selectFrom('memberships')
+                .innerJoin('documents', 'membershipId', 'memberships.id')
+                .select(['membershipId', 'type', 'expiresOn'])
+                .where('storeId', '=', storeId)
+                .where('type', '=', 'health_cert')
+                .execute(),
+        )
+        return (await withTerms(db, await membersOf(db, storeId))).map(
+            (row) => ({
+                healthCertExpired: needsNewHealthCert(
+                    certificates.get(row.id) ?? [],
+                    row.deletedExpiredCert === 1,
+                    today,
+                ),
+                ...presentMembership(row, row.terms, today),
+            }),
+        )
     },
 
     member: ({ membershipId }, context) => memberDetail(context, membershipId),
 
     activateMember: async (
-        { membershipId, legalName, joinedAt, fixedWeekdays, ...pay },
+        { membershipId, legalName, duties, joinedAt, fixedWeekdays, ...pay },
         context,
     ) => {
         const { db } = context
         const member = await pendingMember(db, membershipId)
         await checkEmployment(db, { ...member, joinedAt }, 'joinedAt')
-        await change(db, membershipId, {
+        await changeMember(db, membershipId, {
             name: legalName,
+            duties,
             joinedAt,
             fixedWeekdays: weekdaysJson(fixedWeekdays),
             staffNumber: await staffNumberFor(db, member),
         })
-        await addPayTerms(db, membershipId, joinedAt, pay)
+        await updateListedNames(db, member.storeId)
+        await savePayTerms(db, membershipId, [
+            termsFrom({ ...pay, from: joinedAt }, []),
+        ])
         await notify(context, {
             ...member,
             kind: 'activated',
@@ -91,8 +126,28 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
         return {}
     },
 
+    withdrawApplication: async ({ membershipId }, { db }) => {
+        await dropMembership(db, await pendingMember(db, membershipId))
+        return {}
+    },
+
+    removeMember: async ({ membershipId }, context) => {
+        const { db } = context
+        const member = await activatedMember(db, membershipId)
+        if (await hasStarted(db, membershipId))
+            throw new Refusal(409, 'hasStarted')
+        await dropHire(db, member)
+        await updateListedNames(db, member.storeId)
+        await notify(context, {
+            ...member,
+            kind: 'memberRemoved',
+            opens: 'employeeHome',
+        })
+        return {}
+    },
+
     updateMember: async (
-        { membershipId, legalName, joinedAt, fixedWeekdays },
+        { membershipId, legalName, duties, joinedAt, fixedWeekdays },
         context,
     ) => {
         const member = await activatedMember(context.db, membershipId)
@@ -102,11 +157,13 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
                 { ...member, joinedAt },
                 'joinedAt',
             )
-        await change(context.db, membershipId, {
+        await changeMember(context.db, membershipId, {
             name: legalName ?? member.name,
+            duties,
             joinedAt,
             fixedWeekdays: fixedWeekdays && weekdaysJson(fixedWeekdays),
         })
+        await updateListedNames(context.db, member.storeId)
         return memberDetail(context, membershipId)
     },
 
@@ -114,7 +171,10 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
         const { db } = context
         const member = await activatedMember(db, membershipId)
         await checkEmployment(db, { ...member, leftAt }, 'leftAt')
-        await change(db, membershipId, { leftAt })
+        await changeMember(db, membershipId, {
+            leftAt,
+            severance: leftAt === member.leftAt ? member.severance : null,
+        })
         await dropShiftsAfter(db, membershipId, leftAt)
         await notify(context, {
             ...member,
@@ -137,7 +197,10 @@ export const staffHandlers: Handlers<typeof staffRoutes> = {
                 )
             )
                 throw new Refusal(409, 'alreadyRejoined')
-            await change(db, membershipId, { leftAt: null })
+            await changeMember(db, membershipId, {
+                leftAt: null,
+                severance: null,
+            })
             await notify(context, {
                 ...member,
                 kind: 'membershipResumed',

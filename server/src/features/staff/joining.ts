@@ -1,4 +1,5 @@
 import {
+    MAX_JOINS_A_DAY,
     MAX_MEMBERS_PER_STORE,
     MAX_MEMBERSHIPS_PER_USER,
     type staffRoutes,
@@ -7,9 +8,15 @@ import type { Db } from '../../db/database'
 import type { MembershipRow, StoreRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
 import type { Handler, TxContext } from '../../http/context'
+import { spendQuota } from '../../http/quota'
 import { Refusal, refuseAtLimit } from '../../http/refusal'
+import {
+    memberById,
+    membershipsOfUser,
+    presentMembership,
+} from '../../queries/members'
+import { storeById } from '../../queries/stores'
 import { notify } from '../inbox/notify'
-import { memberById, presentMembership } from '../../queries/members'
 
 export async function storeByInviteCode(
     db: Db,
@@ -31,11 +38,7 @@ export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
 ) => {
     const { db, now, today, caller } = context
     const store = await storeByInviteCode(db, code)
-    const own = await db
-        .selectFrom('memberships')
-        .select(['storeId', 'leftAt'])
-        .where('userId', '=', caller.id)
-        .execute()
+    const own = await membershipsOfUser(db, caller.id)
     if (
         own.some(
             ({ storeId, leftAt }) =>
@@ -52,11 +55,19 @@ export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
         .executeTakeFirstOrThrow()
     refuseAtLimit(count, MAX_MEMBERS_PER_STORE)
 
-    const { name } = await db
+    await spendQuota(context, {
+        kind: 'join',
+        holder: caller.id,
+        limit: MAX_JOINS_A_DAY,
+    })
+    const { displayName } = await db
         .selectFrom('users')
-        .select('displayName as name')
+        .select('displayName')
         .where('id', '=', caller.id)
         .executeTakeFirstOrThrow()
+    // Someone who rejoins is known to the owner by their legal name.
+    const name =
+        own.findLast(({ storeId }) => storeId === store.id)?.name ?? displayName
     const id = newId()
     await db
         .insertInto('memberships')
@@ -65,7 +76,10 @@ export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
             storeId: store.id,
             userId: caller.id,
             name,
+            listedName: name,
             fixedWeekdays: '[]',
+            separateBusiness: 0,
+            deletedExpiredCert: 0,
             createdAt: now,
         })
         .execute()
@@ -77,20 +91,72 @@ export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
         opens: 'member',
         subject: id,
     })
-    return presentMembership(await memberById(db, id), today)
+    return presentMembership(await memberById(db, id), [], today)
 }
 
-export const dropApplicant = (db: Db, id: string): Promise<unknown> =>
-    db.deleteFrom('memberships').where('id', '=', id).execute()
+/** Removes a membership that holds no labour record, with the notices that lead to it. */
+export async function dropMembership(
+    db: Db,
+    { id, storeId }: MembershipRow,
+): Promise<void> {
+    const { ownerId } = await storeById(db, storeId)
+    await db
+        .deleteFrom('notices')
+        .where('userId', '=', ownerId)
+        .where('subject', '=', id)
+        .execute()
+    await db.deleteFrom('memberships').where('id', '=', id).execute()
+}
 
 export async function declineApplicant(
     context: TxContext,
     member: MembershipRow,
 ): Promise<void> {
-    await dropApplicant(context.db, member.id)
+    await dropMembership(context.db, member)
     await notify(context, {
         ...member,
         kind: 'declined',
         opens: 'employeeHome',
     })
+}
+
+/** Takes back a hire who has no work and no sent stub. */
+export async function dropHire(db: Db, member: MembershipRow): Promise<void> {
+    const { id } = member
+    await db
+        .deleteFrom('recordChanges')
+        .where(
+            'recordId',
+            'in',
+            db
+                .selectFrom('clockRecords')
+                .select('id')
+                .where('membershipId', '=', id)
+                .where('sessionId', 'is', null),
+        )
+        .execute()
+    await db
+        .updateTable('requests')
+        .set({ substituteMembershipId: null })
+        .where('storeId', '=', member.storeId)
+        .where('substituteMembershipId', '=', id)
+        .execute()
+    for (const table of [
+        'correctionRequests',
+        'allowedPhones',
+        'slotAnswers',
+        'payStubs',
+        'releasedShifts',
+        'requests',
+        'shifts',
+        'documents',
+        'payTerms',
+    ] as const)
+        await db.deleteFrom(table).where('membershipId', '=', id).execute()
+    await db
+        .deleteFrom('clockRecords')
+        .where('membershipId', '=', id)
+        .where('sessionId', 'is', null)
+        .execute()
+    await dropMembership(db, member)
 }

@@ -3,13 +3,14 @@ import {
     type Store,
     type storeRoutes,
 } from '@staff/core/contract/stores'
+import { FROM_THE_START } from '@staff/core/time/dated'
 import type { Db } from '../../db/database'
 import type { StoreRow } from '../../db/tables/staff'
 import { flag, newId } from '../../db/values'
 import type { Context, Handlers } from '../../http/context'
 import { Refusal, refuseAtLimit } from '../../http/refusal'
-import { newInviteCode, newQrSecret } from './secrets'
 import { ownedStores, presentStore, storeById } from '../../queries/stores'
+import { newInviteCode, newQrSecret } from './secrets'
 
 export async function changeStore(
     context: Context,
@@ -45,7 +46,10 @@ async function checkWeekCanMove(
 }
 
 export const storeHandlers: Handlers<typeof storeRoutes> = {
-    createStore: async ({ fivePlusStaff, ...details }, context) => {
+    createStore: async (
+        { fivePlusStaff, graceBeforeMin, graceAfterMin, ...details },
+        context,
+    ) => {
         const { db, now, today, caller } = context
         refuseAtLimit((await ownedStores(context)).length, MAX_STORES_PER_OWNER)
         const store: StoreRow = {
@@ -66,6 +70,16 @@ export const storeHandlers: Handlers<typeof storeRoutes> = {
                 fivePlusStaff: flag(fivePlusStaff),
             })
             .execute()
+        if (graceBeforeMin + graceAfterMin > 0)
+            await db
+                .insertInto('storeGraces')
+                .values({
+                    storeId: store.id,
+                    from: FROM_THE_START,
+                    graceBeforeMin,
+                    graceAfterMin,
+                })
+                .execute()
         return presentStore(context, store)
     },
 

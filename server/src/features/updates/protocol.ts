@@ -4,9 +4,9 @@ import { gunzip } from 'node:zlib'
 import { text } from '@staff/core/contract/fields'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { z } from 'zod'
+import { perMinute } from '../../http/rateLimit'
 import { notFound, Refusal } from '../../http/refusal'
 import type { Services } from '../../http/services'
-import { perMinute } from '../../http/htmlPage'
 
 export const ASSETS_PATH = '/updates/assets'
 export const NO_UPDATE = JSON.stringify({ type: 'noUpdateAvailable' })
@@ -60,38 +60,47 @@ const sendPart = (
 
 export function registerUpdates(
     pages: FastifyInstance,
-    { database }: Services,
+    { database, settings }: Services,
 ): void {
-    pages.get('/updates/manifest', perMinute(120), async (request, reply) => {
-        const headers = readHeaders(request.headers)
-        const update = await database.read
-            .selectFrom('appUpdates')
-            .selectAll()
-            .where('platform', '=', headers['expo-platform'])
-            .where('runtimeVersion', '=', headers['expo-runtime-version'])
-            .orderBy('id', 'desc')
-            .limit(1)
-            .executeTakeFirst()
-        void reply.headers({
-            'expo-protocol-version': '1',
-            'expo-sfv-version': '0',
-            'cache-control': 'private, max-age=0',
-        })
-        // With nothing published there is no signed directive, and an empty reply needs none.
-        if (!update) return reply.status(204).send()
-        return update.id === headers['expo-current-update-id']
-            ? sendPart(reply, 'directive', NO_UPDATE, update.directiveSignature)
-            : sendPart(
-                  reply,
-                  'manifest',
-                  update.manifest,
-                  update.manifestSignature,
-              )
-    })
+    pages.get(
+        '/updates/manifest',
+        perMinute(120, settings),
+        async (request, reply) => {
+            const headers = readHeaders(request.headers)
+            const update = await database.read
+                .selectFrom('appUpdates')
+                .selectAll()
+                .where('platform', '=', headers['expo-platform'])
+                .where('runtimeVersion', '=', headers['expo-runtime-version'])
+                .orderBy('id', 'desc')
+                .limit(1)
+                .executeTakeFirst()
+            void reply.headers({
+                'expo-protocol-version': '1',
+                'expo-sfv-version': '0',
+                'cache-control': 'private, max-age=0',
+            })
+            // With nothing published there is no signed directive, and an empty reply needs none.
+            if (!update) return reply.status(204).send()
+            return update.id === headers['expo-current-update-id']
+                ? sendPart(
+                      reply,
+                      'directive',
+                      NO_UPDATE,
+                      update.directiveSignature,
+                  )
+                : sendPart(
+                      reply,
+                      'manifest',
+                      update.manifest,
+                      update.manifestSignature,
+                  )
+        },
+    )
 
     pages.get<{ Params: { hash: string } }>(
         `${ASSETS_PATH}/:hash(^[\\w-]{43}$)`,
-        perMinute(600),
+        perMinute(600, settings),
         async (request, reply) => {
             const asset = await database.read
                 .selectFrom('updateAssets')

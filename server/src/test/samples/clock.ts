@@ -1,5 +1,7 @@
 import type { attendanceRoutes } from '@staff/core/contract/attendance'
 import type { clockRoutes } from '@staff/core/contract/clock'
+import type { correctionRequestRoutes } from '@staff/core/contract/correctionRequests'
+import type { displayRoutes } from '@staff/core/contract/displays'
 import type { homeRoutes } from '@staff/core/contract/home'
 import type { InputOf, RouteName } from '@staff/core/contract/routes'
 import { HOUR } from '@staff/core/time/seoul'
@@ -18,7 +20,10 @@ async function flaggedIn({
     return { recordId }
 }
 
-async function turnQrOn({ owner, storeId }: SampleStore): Promise<void> {
+async function turnQrOn({
+    owner,
+    storeId,
+}: Pick<SampleStore, 'owner' | 'storeId'>): Promise<void> {
     await owner.call('setQrEnabled', { storeId, enabled: true })
 }
 
@@ -40,8 +45,39 @@ const ofLog = async (store: SampleStore): Call<'attendanceLog'> => {
     return { input: { ...period, storeId, membershipId: worker.membershipId } }
 }
 
+const earlierWork = ({
+    server,
+    worker: { membershipId },
+}: SampleStore): InputOf<'addSession'> => ({
+    membershipId,
+    start: server.clock() - 5 * HOUR,
+    end: server.clock() - HOUR,
+    reason,
+})
+
+const ofCorrection = async (
+    store: SampleStore,
+): Call<'cancelCorrectionRequest'> => ({
+    input: await store.worker.call('askToAddWork', { ...earlierWork(store) }),
+})
+
+/** Resolves with its token. */
+export async function pairedDisplay(
+    store: Pick<SampleStore, 'server' | 'owner' | 'storeId'>,
+): Promise<string> {
+    await turnQrOn(store)
+    const { code } = await store.owner.call('startPairing', {
+        storeId: store.storeId,
+    })
+    return (await store.server.signedOut.call('pairDisplay', { code })).token
+}
+
 export const clockSamples: Samples<
-    typeof clockRoutes & typeof attendanceRoutes & typeof homeRoutes
+    typeof clockRoutes &
+        typeof attendanceRoutes &
+        typeof homeRoutes &
+        typeof correctionRequestRoutes &
+        typeof displayRoutes
 > = {
     clock: ({ storeId }) => ({
         input: { storeId, kind: 'in', method: 'gps', ...readingFrom() },
@@ -76,19 +112,56 @@ export const clockSamples: Samples<
     }),
     editRecord: withTime,
     addMissingRecord: withTime,
-    addSession: ({ server, worker: { membershipId } }) => ({
-        input: {
-            membershipId,
-            start: server.clock() - 5 * HOUR,
-            end: server.clock() - HOUR,
-            reason,
-        },
-    }),
+    addSession: (store) => ({ input: earlierWork(store) }),
     acceptPoorReception: ofRecords,
     clearMarks: ofRecords,
     ownerHome: async (store) => {
         await flaggedIn(store)
         return { input: { storeId: store.storeId } }
     },
-    employeeHome: ({ worker }) => ({ input: {}, caller: worker }),
+    employeeHome: ({ storeId }) => ({ input: { storeId } }),
+    attendanceTotals: ofLog,
+    myAttendanceCsv: ({ worker: { membershipId } }) => ({
+        input: { ...period, membershipId },
+    }),
+    undoDecision: async (store) => {
+        const input = await flaggedIn(store)
+        await store.owner.call('rejectRecord', input)
+        return { input }
+    },
+    askToAddWork: (store) => ({ input: earlierWork(store) }),
+    askToChangeTime: withTime,
+    correctionRequests: async (store) => {
+        await ofCorrection(store)
+        return { input: { membershipId: store.worker.membershipId } }
+    },
+    cancelCorrectionRequest: ofCorrection,
+    acceptCorrectionRequest: ofCorrection,
+    rejectCorrectionRequest: ofCorrection,
+    displays: async (store) => {
+        await pairedDisplay(store)
+        return { input: { storeId: store.storeId } }
+    },
+    startPairing: async (store) => {
+        await turnQrOn(store)
+        return { input: { storeId: store.storeId } }
+    },
+    endDisplay: async (store) => {
+        const displayToken = await pairedDisplay(store)
+        const [display] = await store.owner.call('displays', {
+            storeId: store.storeId,
+        })
+        return { input: { displayId: display?.id ?? '' }, displayToken }
+    },
+    pairDisplay: async (store) => {
+        const displayToken = await pairedDisplay(store)
+        const { code } = await store.owner.call('startPairing', {
+            storeId: store.storeId,
+        })
+        return { input: { code }, displayToken }
+    },
+    displayCode: async (store) => ({
+        input: {},
+        displayToken: await pairedDisplay(store),
+    }),
 }

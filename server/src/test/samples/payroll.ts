@@ -1,4 +1,6 @@
 import type { payrollRoutes } from '@staff/core/contract/payroll'
+import type { Shift } from '@staff/core/contract/schedule'
+import type { severanceRoutes } from '@staff/core/contract/severance'
 import { addWorkedSession } from '../../harness/clockSetUp'
 import { draftFor, sendFor } from '../../harness/payrollSetUp'
 import { publishShift } from '../../harness/setUp'
@@ -23,7 +25,31 @@ async function sent(store: SampleStore): Promise<string> {
     return (await sendFor(store, store.worker, month)).id
 }
 
-export const payrollSamples: Samples<typeof payrollRoutes> = {
+const missedShift = (store: SampleStore): Promise<Shift> =>
+    publishShift(store, store.worker, {
+        date: '2027-03-03',
+        start: '09:00',
+        end: '13:00',
+    })
+
+async function ofMissedShift(
+    store: SampleStore,
+): Promise<{ stubId: string; starts: number[] }> {
+    const { start } = await missedShift(store)
+    return { stubId: (await draft(store)).stubId, starts: [start] }
+}
+
+async function leaver({
+    owner,
+    worker: { membershipId },
+}: SampleStore): Promise<{ membershipId: string }> {
+    await owner.call('endMembership', { membershipId, leftAt: '2027-03-31' })
+    return { membershipId }
+}
+
+export const payrollSamples: Samples<
+    typeof payrollRoutes & typeof severanceRoutes
+> = {
     draftPayroll: ({ storeId }) => ({ input: { storeId, month } }),
     payrollCsv: ({ storeId }) => ({ input: { storeId, month } }),
     reviewStub: async (store) => ({
@@ -58,11 +84,7 @@ export const payrollSamples: Samples<typeof payrollRoutes> = {
         },
     }),
     confirmAbsences: async (store) => {
-        const shift = await publishShift(store, store.worker, {
-            date: '2027-03-03',
-            start: '09:00',
-            end: '13:00',
-        })
+        const shift = await missedShift(store)
         return {
             input: {
                 stubId: (await draft(store)).stubId,
@@ -70,6 +92,54 @@ export const payrollSamples: Samples<typeof payrollRoutes> = {
             },
         }
     },
+    answerSlots: async (store) => ({
+        input: { ...(await ofMissedShift(store)), answer: 'absent' },
+    }),
+    releaseSlots: async (store) => ({
+        input: { ...(await ofMissedShift(store)), cause: 'closed' },
+    }),
+    addWorkAsPlanned: async (store) => ({
+        input: { ...(await ofMissedShift(store)), reason: 'Sample reason' },
+    }),
+    addRaisingFindings: async (store) => ({
+        input: {
+            storeId: store.storeId,
+            month,
+            versions: [(await draft(store)).version],
+        },
+    }),
+    itemiseDeductions: async (store) => {
+        await store.owner.call('setPayTerms', {
+            membershipId: store.worker.membershipId,
+            from: '2027-01-01',
+            hourlyWage: 12_345,
+            deductionType: 'insurance',
+        })
+        return { input: { stubId: (await draft(store)).stubId } }
+    },
+    previewPayTerms: async (store) => {
+        await sent(store)
+        return {
+            input: {
+                membershipId: store.worker.membershipId,
+                from: '2027-03-01',
+                hourlyWage: 13_000,
+            },
+        }
+    },
+    previewShiftRemoval: async (store) => ({
+        input: { shiftId: (await missedShift(store)).id },
+    }),
+    severance: async (store) => ({ input: await leaver(store) }),
+    setSeverance: async (store) => ({
+        input: {
+            ...(await leaver(store)),
+            wages: 3_000_000,
+            bonuses: 0,
+            leavePay: 0,
+            decision: 'paySeparately',
+        },
+    }),
     sendStub: async (store) => ({ input: await draft(store) }),
     sendReadyStubs: async (store) => ({
         input: {
@@ -92,18 +162,15 @@ export const payrollSamples: Samples<typeof payrollRoutes> = {
     },
     payStub: async (store) => ({
         input: { stubId: await sent(store) },
-        caller: store.worker,
     }),
     sentStubs: async (store) => {
         await sent(store)
         return {
             input: { membershipId: store.worker.membershipId },
-            caller: store.worker,
         }
     },
     payEstimate: ({ worker }) => ({
         input: { membershipId: worker.membershipId },
-        caller: worker,
     }),
     monthTotals: ({ storeId }) => ({ input: { storeId } }),
 }

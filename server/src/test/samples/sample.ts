@@ -14,8 +14,8 @@ export interface SampleStore extends Workplace {
 }
 
 /**
- * Sets up what a route needs and returns a call that succeeds: the owner's, or the
- * worker's for a `self` route. It fills in every id field, optional ones too.
+ * Sets up what a route needs and returns a call that succeeds for whoever `whoMayCall`
+ * lists first. It fills in every id field, optional ones too.
  */
 export type Sample<Name extends RouteName> = (
     store: SampleStore,
@@ -24,8 +24,10 @@ export type Sample<Name extends RouteName> = (
 export interface SampleCall<Name extends RouteName> {
     readonly input: InputOf<Name>
     readonly upload?: Buffer
-    /** Who makes the call, when it is not the usual one. */
-    readonly caller?: Person
+    /** The person whom the call is about, when that is not the worker. */
+    readonly applicant?: Person
+    /** The token of the store's display, when the sample has paired one. */
+    readonly displayToken?: string
 }
 
 export type Samples<Table> = {

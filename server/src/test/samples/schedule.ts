@@ -1,5 +1,6 @@
 import type { requestRoutes } from '@staff/core/contract/requests'
 import type { scheduleRoutes } from '@staff/core/contract/schedule'
+import { newId } from '../../db/values'
 import { publishShift } from '../../harness/setUp'
 import type { Samples, SampleStore } from './sample'
 
@@ -50,6 +51,27 @@ export const scheduleSamples: Samples<
     copyLastWeek: async (store) => {
         await withShift(store)
         return { input: { storeId: store.storeId, week: '2027-03-15' } }
+    },
+    fillFromAgreedWeeks: ({ storeId }) => ({ input: { storeId, week: date } }),
+    removeAddedDrafts: ({ storeId }) => ({
+        input: { storeId, week: date, batch: newId() },
+    }),
+    setCover: async (store) => ({
+        input: { ...(await withShift(store)), cover: true },
+    }),
+    changeRelease: async (store) => {
+        const { owner, storeId } = store
+        await owner.call('removeShift', {
+            ...(await withShift(store)),
+            cause: 'closed',
+        })
+        const { released } = await owner.call('schedule', {
+            storeId,
+            week: date,
+        })
+        return {
+            input: { releaseId: released[0]?.id ?? '', cause: 'paidLeave' },
+        }
     },
     publishWeek: ({ storeId }) => ({ input: { storeId, week: date } }),
     assignShift: async (store) => ({

@@ -43,6 +43,21 @@ export const staffSamples: Samples<
     declineMember: async (store) => ({
         input: { membershipId: await applicant(store) },
     }),
+    withdrawApplication: async ({ server, store }) => {
+        const person = await server.signIn(`Applicant at ${store.inviteCode}`)
+        const { id } = await person.call('joinStore', {
+            code: store.inviteCode,
+        })
+        return { input: { membershipId: id }, applicant: person }
+    },
+    removeMember: ({ worker: { membershipId } }) => ({
+        input: { membershipId },
+    }),
+    raiseToMinimum: ({ storeId }) => ({ input: { storeId, year: 2027 } }),
+    graces: ({ storeId }) => ({ input: { storeId } }),
+    setGrace: ({ storeId }) => ({
+        input: { storeId, from, graceBeforeMin: 10, graceAfterMin: 5 },
+    }),
     updateMember: ({ worker: { membershipId } }) => ({
         input: {
             membershipId,
@@ -59,7 +74,24 @@ export const staffSamples: Samples<
         return { input: { membershipId } }
     },
     setPayTerms: ({ worker: { membershipId } }) => ({
-        input: { membershipId, from, hourlyWage: 11_000 },
+        input: {
+            membershipId,
+            from,
+            payType: 'monthly',
+            monthlySalary: 2_500_000,
+            deductionType: 'itemised',
+            agreedWeek: [
+                {
+                    weekday: 1,
+                    start: '09:00',
+                    end: '18:00',
+                    breakMin: 60,
+                    breakStart: '12:00',
+                },
+            ],
+            allowances: [{ name: 'Meals', amount: 100_000, meal: true }],
+            withholding: { dependants: 2, children: 1, reportedPay: 2_400_000 },
+        },
     }),
     deletePayTerms: async ({ owner, worker: { membershipId } }) => {
         await owner.call('setPayTerms', {
