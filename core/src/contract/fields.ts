@@ -137,7 +137,7 @@ function readNumber(typed: number | string): unknown {
     if (typeof typed === 'number') return typed
     const plain = plainForm(typed)
         .replace('−', '-')
-        .replace(/[₩원]|[분일명m%]$/g, '')
+        .replace(/[₩원]|(?:[분일명m%]$)/g, '')
         .trim()
     if (plain === '') return undefined
     // "10,32" could be a slip for two different amounts, so it is not guessed at.

@@ -63,7 +63,7 @@ const privateFacts = ({ worker }: PreparedCall) => [
 
 const isRefusal = ({ status, error }: Outcome<RouteName>) =>
     status === 403 ||
-    (status === 404 && error?.code === 'notFound') ||
+    (status === 404 && error.code === 'notFound') ||
     error?.code === 'signedOut'
 
 test('every route has a sample and a line in the table, and so is walked below', () => {

@@ -1,6 +1,8 @@
 import { expect, test } from '@jest/globals'
 import { MAX_STRAY_PRESSES_A_DAY } from '@staff/core/contract/clock'
+import { CALLS_A_MINUTE } from '@staff/core/contract/route'
 import { routes } from '@staff/core/contract/routes'
+import { newId } from '../db/values'
 import { readingFrom } from '../harness/clockSetUp'
 import { hire } from '../harness/setUp'
 import { testServer, testStore } from '../test/testServer'
@@ -70,3 +72,26 @@ test('a flood of sign-ins is told to wait', async () => {
         error: { message: 'Too many tries. Wait a minute, then try again.' },
     })
 })
+
+test.each([1, 2])(
+    'reads and writes with no limit of their own stop at the usual rate, times a factor of %i',
+    async (rateLimitFactor) => {
+        const person = await (
+            await testServer(undefined, {
+                rateLimitFactor: rateLimitFactor / 10,
+            })
+        ).signIn('Mina')
+        for (const [perMinute, attempt] of [
+            [CALLS_A_MINUTE.read, () => person.attempt('unreadNotices', {})],
+            [
+                CALLS_A_MINUTE.write,
+                () => person.attempt('markInboxRead', { upTo: newId() }),
+            ],
+        ] as const) {
+            const limit = (perMinute * rateLimitFactor) / 10
+            expect(
+                (await statusesOf(limit + 1, attempt)).slice(limit - 1),
+            ).toEqual([200, 429])
+        }
+    },
+)

@@ -5,6 +5,7 @@ import { noticesOf, readingFrom } from '../harness/clockSetUp'
 import { publishShift } from '../harness/setUp'
 import { newInstallation } from '../test/command'
 import { crowdAt, via } from '../test/crowd'
+import { postgresUrl } from '../test/testServer'
 
 test('three processes on one database make one record for a press and one alert for a shift, and answer alike', async () => {
     const installation = await newInstallation()
@@ -74,3 +75,23 @@ test('three processes on one database make one record for a press and one alert 
     )
     expect(answers).toEqual([answers[0], answers[0], answers[0]])
 })
+
+// Several processes share a feed only on PostgreSQL.
+if (postgresUrl)
+    test('a change made on one process reaches an app that waits on another', async () => {
+        const installation = await newInstallation()
+        const [first, second] = [
+            await installation.serve(),
+            await installation.serve(),
+        ]
+        const { owner, storeId } = await crowdAt(first.origin, 0)
+        const elsewhere = via(second.origin, owner)
+        const { cursor: after } = await elsewhere.call('changes', {})
+        const waiting = elsewhere.call('changes', { after })
+        await owner.call('saveSales', {
+            storeId,
+            date: '2026-01-01',
+            gross: 1000,
+        })
+        expect((await waiting).topics).toContain('sales')
+    })

@@ -27,3 +27,28 @@ describe.each(files)('%s', (file) => {
         },
     )
 })
+
+test.each([
+    [
+        'a refused set-up call',
+        {
+            shifts: [1, 2].map(() => ({
+                date: '2027-03-08',
+                start: '09:00',
+                end: '13:00',
+            })),
+        },
+        'assignShift: 409',
+    ],
+    [
+        'a missing stub',
+        { member: { joinedAt: '2027-04-01' } },
+        'not employed in 2027-03',
+    ],
+])('the runner fails on %s', async (_name, setUp, message) => {
+    const steps = [{ at: '2027-04-02T09:00', do: 'draft', month: '2027-03' }]
+    const replays = readScenarios(JSON.stringify([{ ...setUp, steps }])).map(
+        async (scenario) => replay(scenario, await openTestDatabase()),
+    )
+    await expect(Promise.all(replays)).rejects.toThrow(message)
+})

@@ -78,6 +78,18 @@ async function runMigrator(db: Db): Promise<void> {
         )
 }
 
+/** The migrator reads the catalogue before it takes its own lock, and that fails while another process changes a table. */
+const runMigratorAlone = (pool: Db): Promise<void> =>
+    pool.connection().execute(async (db) => {
+        const key = sql`hashtext('migrate ' || current_schema())`
+        await sql`select pg_advisory_lock(${key})`.execute(db)
+        try {
+            await runMigrator(db)
+        } finally {
+            await sql`select pg_advisory_unlock(${key})`.execute(db)
+        }
+    })
+
 /** All or nothing. The migrator opens its own transaction on PostgreSQL, and none on SQLite. */
 export const migrate = ({ read, write }: Database): Promise<void> =>
-    isPostgres(read) ? runMigrator(read) : write(runMigrator)
+    isPostgres(read) ? runMigratorAlone(read) : write(runMigrator)

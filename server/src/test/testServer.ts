@@ -20,13 +20,25 @@ async function onCluster(clusterUrl: string, statement: string): Promise<void> {
 
 const newSchemaName = (): string => `test_${newId().replaceAll('-', '')}`
 
+let ownDatabase: Promise<string> | undefined
+
+/** One for each test file: the migrator reads every schema of a database, and fails if another file drops one meanwhile. */
+async function newDatabaseUrl(clusterUrl: string): Promise<string> {
+    const url = new URL(clusterUrl)
+    const name = newSchemaName()
+    await onCluster(clusterUrl, `create database ${name}`)
+    url.pathname = name
+    return url.href
+}
+
 /** The URL of a new, empty schema in the test cluster. */
 export async function newPostgresUrl(
     clusterUrl: string,
     schema = newSchemaName(),
 ): Promise<string> {
-    await onCluster(clusterUrl, `create schema ${schema}`)
-    const url = new URL(clusterUrl)
+    ownDatabase ??= newDatabaseUrl(clusterUrl)
+    const url = new URL(await ownDatabase)
+    await onCluster(url.href, `create schema ${schema}`)
     url.searchParams.set('options', `-c search_path=${schema}`)
     return url.href
 }
@@ -34,18 +46,14 @@ export async function newPostgresUrl(
 export async function openTestDatabase(): Promise<Database> {
     if (!postgresUrl) return openDatabase('memory')
     const schema = newSchemaName()
-    const database = await openDatabase({
-        url: await newPostgresUrl(postgresUrl, schema),
-    })
+    const url = await newPostgresUrl(postgresUrl, schema)
+    const database = await openDatabase({ url })
     return {
         ...database,
         close: async () => {
             await database.close()
-            // The migrator lists every table of the cluster, so each one left would slow every later test.
-            await onCluster(
-                postgresUrl,
-                `drop schema if exists ${schema} cascade`,
-            )
+            // The migrator lists every table of the database, so each one left would slow every later test.
+            await onCluster(url, `drop schema if exists ${schema} cascade`)
         },
     }
 }

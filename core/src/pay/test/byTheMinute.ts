@@ -66,7 +66,8 @@ function rateOf(terms: PayTerms): [number, number] {
         days.length === 0
             ? 209
             : Math.round(
-                  (((sum(days) + (capped(days) >= 900 ? capped(days) / 5 : 0)) /
+                  (((sum(days) +
+                      (Number(capped(days) >= 900) * capped(days)) / 5) /
                       60) *
                       365) /
                       84,
@@ -385,7 +386,8 @@ export function byTheMinute(
     for (const day of dates) {
         total('workedMin').add(read.worked(day).length, 1)
         if (read.isLarge(day)) addPremiums(day)
-        ;(read.isHourly(day) ? addHourly : addSalary)(day)
+        if (read.isHourly(day)) addHourly(day)
+        else addSalary(day)
     }
 
     const ourWeeks = [

@@ -8,8 +8,9 @@ import {
 import { MAX_REQUESTS_A_DAY } from '@staff/core/contract/requests'
 import { overlaps } from '@staff/core/time/interval'
 import { HOUR, MINUTE } from '@staff/core/time/seoul'
-import { sql } from 'kysely'
+import { sql, type SelectQueryBuilder } from 'kysely'
 import type { Db } from '../../db/database'
+import type { Tables } from '../../db/tables'
 import type { CorrectionRequestRow } from '../../db/tables/attendance'
 import type { MembershipRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
@@ -29,7 +30,10 @@ import { checkRoom, checkTimes } from './sessions'
 const ATTEMPTS_WITHIN = 2 * HOUR
 const ATTEMPTS_SHOWN = 10
 
-export const waitingCorrections = (db: Db, storeIds: readonly string[]) =>
+export const waitingCorrections = (
+    db: Db,
+    storeIds: readonly string[],
+): SelectQueryBuilder<Tables, 'correctionRequests', CorrectionRequestRow> =>
     db
         .selectFrom('correctionRequests')
         .selectAll()

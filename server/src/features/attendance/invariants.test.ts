@@ -20,6 +20,12 @@ const KINDS = [
     'edit',
     'supply',
     'add',
+    'undo',
+    'askToAdd',
+    'askToChange',
+    'grant',
+    'grant',
+    'refuse',
 ] as const
 
 const minutes = (max: number) => fc.nat(max).map((count) => count * MINUTE)
@@ -115,6 +121,7 @@ async function arrange() {
         }
         const recordId = before[pick % before.length]?.id
         if (!recordId) return undefined
+        if (kind === 'undo') return owner.attempt('undoDecision', { recordId })
         if (kind === 'accept')
             return owner.attempt('acceptRecord', { recordId })
         if (kind === 'reject')
@@ -124,7 +131,53 @@ async function arrange() {
             { recordId, time, reason },
         )
     }
-    return { ...first, db, records, act }
+    async function ask({ kind, ago, length, pick }: Action) {
+        const { membershipId } = posts[pick % 4 === 0 ? 1 : 0].member
+        const [time, reason] = [server.clock() - ago, 'Sample']
+        const before = await records()
+        const recordId = before[pick % before.length]?.id
+        const asked =
+            kind === 'askToChange' && recordId
+                ? await worker.attempt('askToChangeTime', {
+                      recordId,
+                      time,
+                      reason,
+                  })
+                : await worker.attempt('askToAddWork', {
+                      membershipId,
+                      start: time,
+                      end: time + length,
+                      reason,
+                  })
+        expect(await records()).toEqual(before)
+        return asked
+    }
+
+    async function decide({ kind, pick }: Action) {
+        const { correctionRequests } = await owner.call('ownerHome', {})
+        const correctionRequestId =
+            correctionRequests[pick % correctionRequests.length]?.id
+        const route =
+            kind === 'grant'
+                ? 'acceptCorrectionRequest'
+                : 'rejectCorrectionRequest'
+        return correctionRequestId === undefined
+            ? undefined
+            : owner.attempt(route, { correctionRequestId })
+    }
+
+    const ofRequests: Partial<Record<Action['kind'], typeof act>> = {
+        askToAdd: ask,
+        askToChange: ask,
+        grant: decide,
+        refuse: decide,
+    }
+    return {
+        ...first,
+        db,
+        records,
+        act: (next: Action) => (ofRequests[next.kind] ?? act)(next),
+    }
 }
 
 type World = Awaited<ReturnType<typeof arrange>>
@@ -167,7 +220,7 @@ async function expectOneAlertEach({ owner }: World): Promise<void> {
     expect(alerts.length).toBeGreaterThanOrEqual(missed.length)
 }
 
-test('no run of presses, retries, decisions and edits gives two open sessions, an overlap, a second alert or a lost time', async () => {
+test('no run of presses, retries, decisions, edits and correction requests gives two open sessions, an overlap, a second alert or a lost time', async () => {
     await fc.assert(
         fc.asyncProperty(
             fc.array(action, { minLength: 15, maxLength: 40, size: 'max' }),
@@ -215,6 +268,6 @@ test('no run of presses, retries, decisions and edits gives two open sessions, a
                 expect(new Map(kept)).toEqual(firstSeen)
             },
         ),
-        { seed: 20_270_308, numRuns: 25 },
+        { seed: 20_270_308, numRuns: 25, endOnFailure: true },
     )
 })

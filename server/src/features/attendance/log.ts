@@ -71,7 +71,7 @@ export const loneRecords = (
         .orderBy('id', 'desc')
         .limit(MAX_LONE_RECORDS)
         .execute()
-        .then((records) => records.reverse())
+        .then((records) => records.toReversed())
 
 const loneEntry = (
     record: ClockRecord,

@@ -22,7 +22,7 @@ async function blockersOnSending(
     return error ? (error.details as { waitsFor: unknown }).waitsFor : status
 }
 
-test('acceptance check 9: a sent stub is pushed to the employee, is read-only, and makes a memberMonth for the PDF', async () => {
+test('acceptance check 9: a sent stub is pushed to the employee, is read-only, and makes a page for the PDF', async () => {
     const store = await workedMonth()
     const { owner, worker } = store
     const { id: stubId } = await review(store)
@@ -79,7 +79,7 @@ test("an employee gets nothing of the owner's review", async () => {
     expect((await worker.attempt('reviewStub', { stubId })).status).toBe(403)
 })
 
-test('users’ text stays text on the memberMonth', async () => {
+test('users’ text stays text on the page', async () => {
     const store = await workedMonth()
     const { owner, worker, storeId } = store
     const name = '<b>=1+1"'
@@ -95,12 +95,9 @@ test('users’ text stays text on the memberMonth', async () => {
         other: 10,
         otherName: name,
     })
-    const memberMonth = statementPage(
-        await owner.call('sendStub', { stubId }),
-        'en',
-    )
-    expect(memberMonth).not.toContain('<b>')
-    expect(memberMonth.split('&lt;b&gt;=1+1&quot;')).toHaveLength(6)
+    const page = statementPage(await owner.call('sendStub', { stubId }), 'en')
+    expect(page).not.toContain('<b>')
+    expect(page.split('&lt;b&gt;=1+1&quot;')).toHaveLength(6)
 })
 
 test('sending many times at once, singly and with the rest, gives one stub and one push', async () => {

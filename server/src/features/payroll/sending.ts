@@ -108,10 +108,8 @@ type Sending =
 export const sendingHandlers: Handlers<Pick<typeof payrollRoutes, Sending>> = {
     sendStub: async ({ stubId, version }, context) => {
         const live = await liveDraftById(context, stubId)
-        const waitsFor: Blocker[] = isAsSeen(
-            live,
-            version === undefined ? undefined : new Set([version]),
-        )
+        const seen = version === undefined ? undefined : new Set([version])
+        const waitsFor: Blocker[] = isAsSeen(live, seen)
             ? live.waitsFor
             : [...live.waitsFor, 'figuresChanged']
         if (waitsFor.length > 0) {

@@ -115,3 +115,23 @@ test.each([
     })
     expect(error?.fields).toEqual(fields)
 })
+
+test('a form that began from older figures does not overwrite newer ones', async () => {
+    const { owner, storeId } = await testStore()
+    const entry = { storeId, date: '2027-03-01' }
+    await owner.call('saveSales', { ...entry, gross: 1000, seen: null })
+    for (const seen of [null, { gross: 900 }])
+        expect(
+            (await owner.attempt('saveSales', { ...entry, gross: 2000, seen }))
+                .error?.code,
+        ).toBe('salesChanged')
+    expect(
+        (
+            await owner.call('saveSales', {
+                ...entry,
+                gross: 2000,
+                seen: { gross: 1000 },
+            })
+        ).net,
+    ).toBe(2000)
+})
