@@ -1,20 +1,44 @@
 import * as fs from 'node:fs'
 import { join } from 'node:path'
-import { gzipSync } from 'node:zlib'
+import { promisify } from 'node:util'
+import { brotliCompress, gzip } from 'node:zlib'
+import { subsetIcons } from './subsetIcons.mjs'
 import { root, run, whenChanged } from './run.mjs'
 
-function buildWebApp() {
+async function compress(file) {
+    const bytes = fs.readFileSync(file)
+    await Promise.all(
+        Object.entries({ gz: gzip, br: brotliCompress }).map(
+            async ([ending, method]) => {
+                fs.writeFileSync(
+                    `${file}.${ending}`,
+                    await promisify(method)(bytes),
+                )
+            },
+        ),
+    )
+}
+
+async function buildWebApp() {
+    const icons = join(root, 'mobile/generated')
+    await subsetIcons(icons)
     const folder = join(root, 'dist/web')
     fs.rmSync(folder, { recursive: true, force: true })
     run('npx expo export --platform web --output-dir ../dist/web', {
         cwd: 'mobile',
-        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE: '/app' },
+        env: {
+            EXPO_OFFLINE: '1',
+            EXPO_NO_TELEMETRY: '1',
+            WEB_BASE: '/app',
+            WEB_ICONS: icons,
+        },
     })
-    for (const name of fs.readdirSync(folder, { recursive: true })) {
-        if (!/\.(js|ttf|wasm)$/.test(name)) continue
-        const file = join(folder, name)
-        fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file)))
-    }
+    await Promise.all(
+        fs
+            .readdirSync(folder, { recursive: true })
+            .filter((name) => /\.(js|ttf|wasm)$/.test(name))
+            .map((name) => compress(join(folder, name))),
+    )
 }
 
 // Tests and scenarios run from the source, so their install skips the build.
@@ -29,6 +53,7 @@ if (!process.env.STAFF_SKIP_BUILD) {
             'mobile/assets',
             'mobile/public',
             'mobile/app.config.ts',
+            'mobile/metro.config.js',
         ],
         buildWebApp,
     )

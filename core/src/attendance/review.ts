@@ -2,8 +2,10 @@
 import type { ClockRecord, RecordInContext } from '../contract/attendance'
 import type { FlagReason, Mark } from '../contract/clock'
 import type { Interval } from '../time/interval'
+import { groupBy } from '../utils/lists'
 import { isAccepted, isRejected, type WorkSession } from './sessions'
 import { isOverdue } from './shiftBlock'
+import { causeOf } from './verdict'
 
 type Judged = Pick<ClockRecord, 'kind' | 'status' | 'flagReason'> & {
     readonly partner: Pick<ClockRecord, 'status'> | null
@@ -60,7 +62,9 @@ function rejection(record: Judged): ReviewOptions['reject'] {
 }
 
 /** What the owner can do with a record as it stands. */
-export function reviewOptions(record: RecordInContext): ReviewOptions {
+export function reviewOptions(
+    record: Judged & Pick<RecordInContext, 'awaitsReview'>,
+): ReviewOptions {
     const allows = (action: RecordAction): boolean =>
         obstacleToAction(action, record) === null
     return {
@@ -96,3 +100,8 @@ export const isPoorReception = (
     session !== null &&
     session.state !== 'void' &&
     !isOverdue(session.start, slots, time)
+
+/** Records with the same cause, in the order in which each cause first appears. */
+export const byCause = <Each extends ClockRecord>(
+    records: readonly Each[],
+): [ReturnType<typeof causeOf>, Each[]][] => [...groupBy(records, causeOf)]

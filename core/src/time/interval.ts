@@ -1,5 +1,6 @@
 import {
     DAY,
+    dayOf,
     dropSeconds,
     HOUR,
     instantAt,
@@ -54,3 +55,7 @@ export const spanOfDays = (first: Day, last: Day): Interval => ({
 /** Longer is far more often a slip, such as 6:00 for 18:00, so the forms ask. */
 export const isUnusuallyLong = ({ start, end }: Interval): boolean =>
     end - start > 12 * HOUR
+
+/** A span that ends at midnight is all on its own day. */
+export const isOvernight = ({ start, end }: Interval): boolean =>
+    dayOf(end - 1) > dayOf(start)

@@ -1,7 +1,7 @@
 import type { ErrorReply } from '@staff/core/contract/route'
 import { i18n } from '@/i18n/i18n'
 
-/** `refused` is a 4xx. The others say nothing of the request itself, so it can be sent again. */
+/** `refused` is our server's own no. The others say nothing of the request itself, so it can be sent again. */
 export type FailureKind = 'refused' | 'server' | 'timeout' | 'offline'
 
 export class ApiError extends Error {
@@ -15,6 +15,11 @@ export class ApiError extends Error {
 
 export const isRefusal = (error: unknown): error is ApiError =>
     error instanceof ApiError && error.kind === 'refused'
+
+/** The call got no answer at all. */
+export const isLost = (error: unknown): boolean =>
+    error instanceof ApiError &&
+    (error.kind === 'offline' || error.kind === 'timeout')
 
 /** Words that can be shown as they are, whatever went wrong. */
 export const messageOf = (error: unknown): string =>

@@ -13,11 +13,7 @@ import {
     type RouteName,
 } from '@staff/core/contract/routes'
 import { SECOND } from '@staff/core/time/seoul'
-import axios, {
-    AxiosError,
-    type AxiosRequestConfig,
-    type AxiosResponse,
-} from 'axios'
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import { i18n } from '@/i18n/i18n'
 import { serverUrl } from '@/services/serverUrl'
 import { noteServerTime, useConnection } from '@/state/connection'
@@ -28,49 +24,57 @@ import { forgetUser } from './forgetUser'
 const TIMEOUT = 10 * SECOND
 const FILE_TIMEOUT = 120 * SECOND
 
-export const http = axios.create({
-    baseURL: serverUrl,
-    validateStatus: null,
-    transitional: { clarifyTimeoutError: true },
-})
+export const http = axios.create({ baseURL: serverUrl, validateStatus: null })
 
 export interface CallOptions {
     readonly idempotencyKey?: string
     readonly upload?: Uint8Array
+    /** How long the server may hold its answer back on purpose. */
+    readonly heldFor?: number
+    readonly signal?: AbortSignal
 }
 
+/** On a timer of our own, since Android reports its timeout as a lost connection. */
 async function exchange(
     config: AxiosRequestConfig,
+    timeout: number,
+    signal?: AbortSignal,
 ): Promise<AxiosResponse<unknown>> {
+    const attempt = new AbortController()
+    const abort = (): void => {
+        attempt.abort()
+    }
+    const timer = setTimeout(abort, timeout)
+    signal?.addEventListener('abort', abort)
     try {
-        const response = await http.request<unknown>(config)
+        const response = await http.request<unknown>({
+            ...config,
+            signal: attempt.signal,
+        })
         useConnection.setState({ offline: false })
-        noteServerTime(Number(response.headers[SERVER_TIME_HEADER]))
         return response
-    } catch (error) {
-        if (error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT)
-            throw new ApiError('timeout')
-        useConnection.setState({ offline: true })
-        throw new ApiError('offline')
+    } catch {
+        if (!signal?.aborted) useConnection.setState({ offline: true })
+        throw new ApiError(attempt.signal.aborted ? 'timeout' : 'offline')
+    } finally {
+        clearTimeout(timer)
+        signal?.removeEventListener('abort', abort)
     }
 }
 
-function failureOf({
-    status,
-    data,
-    headers,
-    config,
-}: AxiosResponse<unknown>): ApiError {
-    const isJsonInBytes =
-        config.responseType === 'arraybuffer' &&
-        String(headers['content-type']).includes('json')
+/** A page from a proxy says nothing of the request, and neither does being told to wait. */
+function failureOf(
+    { status, data, headers }: AxiosResponse<unknown>,
+    isDownload: boolean,
+): ApiError {
+    const isJsonInBytes = isDownload && SERVER_TIME_HEADER in headers
     const body: unknown = isJsonInBytes
         ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer))
         : data
-    // A proxy's error page is not ours to show.
+    const reply = ErrorReply.safeParse(body).data
     return new ApiError(
-        status < 500 ? 'refused' : 'server',
-        ErrorReply.safeParse(body).data,
+        reply && status < 500 && status !== 429 ? 'refused' : 'server',
+        reply,
     )
 }
 
@@ -82,38 +86,50 @@ const fileOf = ({ headers, data }: AxiosResponse<unknown>): FileContent => ({
     bytes: new Uint8Array(data as ArrayBuffer),
 })
 
-/** Calls a route of the contract. Any failure is an ApiError. */
+/** Calls a route of the contract, and checks its reply. Any failure is an ApiError. */
 export async function call<Name extends RouteName>(
     name: Name,
     input: InputOf<Name>,
-    { idempotencyKey, upload }: CallOptions = {},
+    { idempotencyKey, upload, heldFor = 0, signal }: CallOptions = {},
 ): Promise<ReplyOf<Name>> {
     const route: Route = routes[name]
     const { method, url, body } = toHttpRequest(route, input)
     const { token } = useSignIn.getState()
     const isDownload = route.reply === FileReply
-    const response = await exchange({
-        method,
-        url,
-        // axios sends a view's whole buffer, so the view gets one of its own.
-        data: upload ? new Uint8Array(upload).buffer : body,
-        timeout: upload || isDownload ? FILE_TIMEOUT : TIMEOUT,
-        responseType: isDownload ? 'arraybuffer' : undefined,
-        headers: {
-            'Accept-Language': i18n.language,
-            Authorization: token ? `Bearer ${token}` : undefined,
-            'Idempotency-Key': idempotencyKey,
-            ...(upload && { 'Content-Type': 'application/octet-stream' }),
+    const response = await exchange(
+        {
+            method,
+            url,
+            // axios sends a view's whole buffer, so the view gets one of its own.
+            data: upload ? new Uint8Array(upload).buffer : body,
+            responseType: isDownload ? 'arraybuffer' : undefined,
+            headers: {
+                'Accept-Language': i18n.language,
+                Authorization: token ? `Bearer ${token}` : undefined,
+                'Idempotency-Key': idempotencyKey,
+                ...(upload && { 'Content-Type': 'application/octet-stream' }),
+            },
         },
-    })
-    if (response.status === 200)
-        return (isDownload ? fileOf(response) : response.data) as ReplyOf<Name>
+        heldFor + (upload || isDownload ? FILE_TIMEOUT : TIMEOUT),
+        signal,
+    )
+    if (heldFor === 0)
+        noteServerTime(Number(response.headers[SERVER_TIME_HEADER]))
+    if (response.status === 200) {
+        // A Wi-Fi's sign-in page answers any address with 200.
+        const reply = route.reply.safeParse(
+            isDownload ? fileOf(response) : response.data,
+        )
+        if (!reply.success || !(SERVER_TIME_HEADER in response.headers))
+            throw new ApiError('server')
+        return reply.data as ReplyOf<Name>
+    }
+    const failure = failureOf(response, isDownload)
     // A late answer to an earlier user's call must not sign the next one out.
     if (
-        response.status === 401 &&
-        route.access !== 'public' &&
+        failure.reply?.code === 'signedOut' &&
         token === useSignIn.getState().token
     )
         await forgetUser()
-    throw failureOf(response)
+    throw failure
 }

@@ -5,13 +5,13 @@ import { call } from './client'
 
 export interface ReadOptions {
     readonly enabled?: boolean
-    /** Asks again this often, in milliseconds, while the screen is in view. */
+    /** For a reply that expires by itself: asks again this often, in milliseconds. */
     readonly pollEvery?: number
     /** Never stored on the device, and forgotten as soon as it leaves the screen. */
     readonly secret?: boolean
 }
 
-/** A route's reply: cached for offline use, and refreshed after any write and on coming into view. */
+/** A route's reply: cached for offline use, and refreshed whenever it may have changed. */
 export function useRead<Name extends RouteName>(
     name: Name,
     input: InputOf<Name>,
@@ -22,7 +22,7 @@ export function useRead<Name extends RouteName>(
         queryKey: [name, input],
         queryFn: () => call(name, input),
         enabled: enabled && isFocused,
-        refetchInterval: pollEvery,
+        ...(pollEvery && { refetchInterval: pollEvery }),
         gcTime: secret ? 0 : Infinity,
         meta: { secret },
     })

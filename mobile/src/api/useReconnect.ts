@@ -2,19 +2,22 @@ import { SECOND } from '@staff/core/time/seoul'
 import { focusManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
-import { useOffline } from '@/state/connection'
+import { useConnection, useOffline } from '@/state/connection'
 import { call } from './client'
 import { queryClient } from './queryClient'
 
 const PROBE_EVERY = 3 * SECOND
 
-/** Refreshes what is on screen when the app comes back to the front, or the server back in reach. */
+/** Notes when the app leaves the front, and looks for the server while it is out of reach. */
 export function useReconnect(): void {
     const offline = useOffline()
 
     useEffect(() => {
         const subscription = AppState.addEventListener('change', (state) => {
-            focusManager.setFocused(state === 'active')
+            const inBackground = state === 'background'
+
+            useConnection.setState({ inBackground })
+            focusManager.setFocused(!inBackground)
         })
         return () => {
             subscription.remove()
@@ -28,7 +31,8 @@ export function useReconnect(): void {
         }, PROBE_EVERY)
         return () => {
             clearInterval(timer)
-            void queryClient.invalidateQueries()
+            // The change feed refreshes the rest, but only for someone who is signed in.
+            void queryClient.invalidateQueries({ queryKey: ['signInOptions'] })
         }
     }, [offline])
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { report } from '@/state/snackbar'
+import { guardAgainstDoubleTap } from '@/state/tapGuard'
 import { isRefusal, messageOf } from './apiError'
 
 export interface Task {
@@ -13,6 +14,7 @@ export function useTask(): Task {
     const { t } = useTranslation()
     const [pending, setPending] = useState(false)
     function start(work: () => Promise<unknown>): void {
+        guardAgainstDoubleTap()
         setPending(true)
         work()
             .catch((error: unknown) => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import {
     KeyboardAvoidingView,
@@ -6,7 +7,6 @@ import {
     View,
 } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper'
-import { Callout } from './Callout'
 import { layout } from './layout'
 
 interface AppDialogProps {
@@ -14,8 +14,10 @@ interface AppDialogProps {
     readonly onClose: () => void
     /** Off to stop a stray tap outside from losing what was typed. */
     readonly dismissable?: boolean
+    /** A write is under way. It cannot be called back, so the dialog stays to show how it ends. */
+    readonly busy?: boolean
     /** Stays in view beside the buttons, however long the content is. */
-    readonly failure?: string | null
+    readonly notice?: ReactNode
     readonly actions: ReactNode
     readonly children?: ReactNode
 }
@@ -25,10 +27,13 @@ export function AppDialog({
     title,
     onClose,
     dismissable = true,
-    failure,
+    busy = false,
+    notice,
     actions,
     children,
 }: AppDialogProps): ReactNode {
+    // A notice can open another screen on top of this dialog's own.
+    if (!useIsFocused()) return null
     return (
         <Portal>
             <KeyboardAvoidingView behavior="padding" style={layout.grow}>
@@ -40,8 +45,8 @@ export function AppDialog({
                 >
                     <Dialog
                         visible
-                        dismissable={dismissable}
-                        dismissableBackButton
+                        dismissable={dismissable && !busy}
+                        dismissableBackButton={!busy}
                         onDismiss={onClose}
                         style={styles.dialog}
                     >
@@ -54,13 +59,9 @@ export function AppDialog({
                         >
                             {children}
                         </ScrollView>
-                        {failure ? (
-                            <View style={styles.content}>
-                                <Callout tone="error" text={failure} />
-                            </View>
-                        ) : null}
+                        <View style={styles.notice}>{notice}</View>
                         <Dialog.Actions style={styles.actions}>
-                            <View style={[layout.wrap, styles.buttons]}>
+                            <View style={[layout.actions, layout.grow]}>
                                 {actions}
                             </View>
                         </Dialog.Actions>
@@ -75,12 +76,14 @@ const styles = StyleSheet.create({
     dialog: {
         width: '90%',
         maxWidth: 480,
-        maxHeight: '92%',
+        // On iOS, Paper gives this to an inner view, where any less than the whole cuts off the last line.
+        maxHeight: '100%',
+        marginVertical: 0,
         alignSelf: 'center',
         marginHorizontal: 0,
     },
     title: { fontSize: 20, lineHeight: 28 },
     content: { paddingHorizontal: 24, paddingBottom: 8, gap: 12 },
+    notice: { paddingHorizontal: 24 },
     actions: { paddingTop: 8, paddingBottom: 16, flexGrow: 0 },
-    buttons: { flex: 1, justifyContent: 'flex-end' },
 })

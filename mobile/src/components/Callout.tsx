@@ -6,11 +6,18 @@ import { layout } from './layout'
 interface CalloutProps {
     readonly tone: 'info' | 'warning' | 'error'
     readonly text: string
+    /** Screen readers read it out at once, as they do an error. */
+    readonly urgent?: boolean
     /** Buttons that settle it. */
     readonly children?: ReactNode
 }
 
-export function Callout({ tone, text, children }: CalloutProps): ReactNode {
+export function Callout({
+    tone,
+    text,
+    urgent = tone === 'error',
+    children,
+}: CalloutProps): ReactNode {
     const { colors } = useTheme()
     const { icon, backgroundColor, color } = {
         info: {
@@ -31,7 +38,7 @@ export function Callout({ tone, text, children }: CalloutProps): ReactNode {
     }[tone]
     return (
         <View
-            role={tone === 'error' ? 'alert' : undefined}
+            role={urgent ? 'alert' : undefined}
             style={[styles.box, { backgroundColor }]}
         >
             <View style={layout.row}>
@@ -40,14 +47,11 @@ export function Callout({ tone, text, children }: CalloutProps): ReactNode {
                     {text}
                 </Text>
             </View>
-            {children && (
-                <View style={[layout.wrap, styles.actions]}>{children}</View>
-            )}
+            {children && <View style={layout.actions}>{children}</View>}
         </View>
     )
 }
 
 const styles = StyleSheet.create({
     box: { borderRadius: 12, padding: 12, gap: 4 },
-    actions: { justifyContent: 'flex-end' },
 })

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Chip } from 'react-native-paper'
 import { layout } from './layout'
@@ -16,21 +16,24 @@ interface ChipsProps<Value> {
     readonly strip?: boolean
 }
 
+/** Leaves the edge of the chip before it in view, to show that the line scrolls. */
+const SCROLL_MARGIN = 48
+
 export function Chips<Value>({
     choices,
     selected,
     onPress,
     strip = false,
 }: ChipsProps<Value>): ReactNode {
+    const line = useRef<ScrollView>(null)
     const chips = choices.map(({ value, label }) => {
         const isSelected = selected.includes(value)
-        return (
+        const chip = (
             <Chip
                 key={String(value)}
                 mode={isSelected ? 'flat' : 'outlined'}
                 selected={isSelected}
                 accessibilityLabel={label}
-                hitSlop={4}
                 textStyle={styles.label}
                 onPress={() => {
                     onPress(value)
@@ -39,10 +42,25 @@ export function Chips<Value>({
                 {label}
             </Chip>
         )
+        if (!strip || !isSelected) return chip
+        return (
+            <View
+                key={String(value)}
+                onLayout={({ nativeEvent }) => {
+                    line.current?.scrollTo({
+                        x: Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN),
+                        animated: false,
+                    })
+                }}
+            >
+                {chip}
+            </View>
+        )
     })
     if (!strip) return <View style={layout.wrap}>{chips}</View>
     return (
         <ScrollView
+            ref={line}
             horizontal
             showsHorizontalScrollIndicator={false}
             style={styles.strip}
@@ -54,7 +72,7 @@ export function Chips<Value>({
 }
 
 const styles = StyleSheet.create({
-    label: { marginVertical: 8, maxWidth: 220 },
+    label: { marginVertical: 12, maxWidth: 220 },
     strip: { flexGrow: 0, flexShrink: 0 },
-    stripContent: { gap: 8, paddingHorizontal: 16, paddingVertical: 6 },
+    stripContent: { gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
 })

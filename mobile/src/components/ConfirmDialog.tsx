@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Text } from 'react-native-paper'
-import { messageOf } from '@/api/apiError'
+import { Text } from 'react-native-paper'
+import { useFailure } from '@/api/useFailure'
 import { AppDialog } from './AppDialog'
+import { Button } from './Button'
+import { Callout } from './Callout'
 import { WriteButton } from './WriteButton'
 
 interface ConfirmDialogProps {
@@ -25,12 +27,13 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
     const { t } = useTranslation()
     const [pending, setPending] = useState(false)
-    const [failure, setFailure] = useState<string>()
+    const [failure, setFailure] = useFailure()
 
     function confirm(): void {
         setPending(true)
+        setFailure(null)
         onConfirm().then(onClose, (error: unknown) => {
-            setFailure(messageOf(error))
+            setFailure(error)
             setPending(false)
         })
     }
@@ -39,10 +42,13 @@ export function ConfirmDialog({
         <AppDialog
             title={title}
             onClose={onClose}
-            failure={failure}
+            busy={pending}
+            notice={failure && <Callout tone="error" text={failure.text} />}
             actions={
                 <>
-                    <Button onPress={onClose}>{t('common.cancel')}</Button>
+                    <Button disabled={pending} onPress={onClose}>
+                        {t('common.cancel')}
+                    </Button>
                     <WriteButton
                         mode="contained"
                         loading={pending}

@@ -5,6 +5,7 @@ import { Appbar } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
 import { shareFile } from '@/services/files'
 import { useOffline } from '@/state/connection'
+import { layout } from './layout'
 
 interface ExportActionProps {
     readonly download: () => Promise<FileContent>
@@ -20,6 +21,7 @@ export function ExportAction({
     const task = useTask()
     return (
         <Appbar.Action
+            style={layout.thumb}
             icon="tray-arrow-down"
             accessibilityLabel={t('common.exportCsv')}
             disabled={disabled || offline || task.pending}

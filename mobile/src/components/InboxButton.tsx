@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Appbar, Badge } from 'react-native-paper'
 import { useRead } from '@/api/useRead'
+import { layout } from './layout'
 
 export function InboxButton(): ReactNode {
     const { t } = useTranslation()
@@ -13,6 +14,7 @@ export function InboxButton(): ReactNode {
     return (
         <View>
             <Appbar.Action
+                style={layout.thumb}
                 icon={count > 0 ? 'bell' : 'bell-outline'}
                 accessibilityLabel={
                     count > 0 ? t('inbox.bell', { unread }) : t('inbox.title')

@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator, Button } from 'react-native-paper'
-import { isRefusal, messageOf } from '@/api/apiError'
-import { useOffline } from '@/state/connection'
+import { ActivityIndicator } from 'react-native-paper'
+import { isLost, isRefusal, messageOf } from '@/api/apiError'
+import { Button } from './Button'
 import { Callout } from './Callout'
 import { EmptyState } from './EmptyState'
 import { layout } from './layout'
@@ -20,7 +20,7 @@ export function Loaded<Data>({
     children,
 }: LoadedProps<Data>): ReactNode {
     const { t } = useTranslation()
-    const offline = useOffline()
+
     const retry = { label: t('common.retry'), onPress: () => void refetch() }
 
     if (isRefusal(error))
@@ -41,7 +41,7 @@ export function Loaded<Data>({
     }
     return (
         <>
-            {error && !offline && (
+            {error && !isLost(error) && (
                 <View style={layout.padded}>
                     <Callout tone="error" text={messageOf(error)}>
                         <Button onPress={retry.onPress}>{retry.label}</Button>

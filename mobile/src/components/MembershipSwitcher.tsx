@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react'
-import { useEmployments, useMembership } from '@/context/me'
+import {
+    chooseMembership,
+    useEmployments,
+    useMe,
+    useMembership,
+} from '@/context/me'
 import { useFormats } from '@/i18n/language'
-import { useWorkspace } from '@/state/workspace'
 import { Chips } from './Chips'
+import { StoreName } from './StoreName'
 
-/** Draws nothing for an employee of one store. */
 export function MembershipSwitcher(): ReactNode {
     const format = useFormats()
     const employments = useEmployments()
     const current = useMembership()
-    if (!current || employments.length < 2) return null
+    const me = useMe()
+    if (!current) return null
+    if (employments.length < 2) return <StoreName name={current.storeName} />
     return (
         <Chips
             strip
@@ -20,8 +26,8 @@ export function MembershipSwitcher(): ReactNode {
                     : storeName,
             }))}
             selected={[current.id]}
-            onPress={(membershipId) => {
-                useWorkspace.setState({ membershipId })
+            onPress={(id) => {
+                chooseMembership(me, id)
             }}
         />
     )

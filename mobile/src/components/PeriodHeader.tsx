@@ -2,7 +2,9 @@ import { monthOf } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button, IconButton, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
+import { Button } from './Button'
+import { IconButton } from './IconButton'
 import { useFormats } from '@/i18n/language'
 import type { Period } from '@/state/usePeriod'
 import { layout } from './layout'
@@ -30,7 +32,6 @@ export function PeriodHeader({ period }: PeriodHeaderProps): ReactNode {
                     onPress={() => {
                         period.step(-1)
                     }}
-                    style={styles.arrow}
                 />
                 <Text
                     role="heading"
@@ -45,7 +46,6 @@ export function PeriodHeader({ period }: PeriodHeaderProps): ReactNode {
                     onPress={() => {
                         period.step(1)
                     }}
-                    style={styles.arrow}
                 />
                 <Button
                     compact
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
         paddingRight: 16,
         paddingVertical: 4,
     },
-    arrow: { margin: 0, width: 44, height: 44, borderRadius: 22 },
+
     current: { marginHorizontal: 14 },
 })

@@ -67,6 +67,7 @@ export function Screen({
             <Appbar.Header mode="small">
                 {kind === 'tab' && (
                     <Appbar.Action
+                        style={layout.thumb}
                         icon="menu"
                         isLeading
                         accessibilityLabel={t('common.menu')}
@@ -77,6 +78,7 @@ export function Screen({
                 )}
                 {kind === 'page' && (
                     <Appbar.BackAction
+                        style={layout.thumb}
                         accessibilityLabel={t('common.back')}
                         onPress={goBack}
                     />

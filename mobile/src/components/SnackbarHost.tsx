@@ -15,7 +15,13 @@ export function SnackbarHost(): ReactNode {
         <Portal key={current.text}>
             <Snackbar
                 visible
-                action={current.action}
+                action={
+                    current.action && {
+                        ...current.action,
+                        contentStyle: styles.action,
+                    }
+                }
+                contentStyle={styles.content}
                 duration={(current.action ? 7 : 4) * SECOND}
                 onDismiss={dismiss}
                 wrapperStyle={[styles.wrapper, { bottom: clearance }]}
@@ -30,6 +36,9 @@ export function SnackbarHost(): ReactNode {
 
 const styles = StyleSheet.create({
     wrapper: { alignItems: 'center' },
+    // Without this, a long unbroken word is as wide as it likes, and pushes the action out.
+    content: { minWidth: 0 },
+    action: { minHeight: 44 },
     bar: { width: '94%', maxWidth: 560 },
     untouchable: { pointerEvents: 'none' },
 })

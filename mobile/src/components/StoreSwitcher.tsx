@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useMe, useStore, useStoreFilter } from '@/context/me'
 import { useWorkspace } from '@/state/workspace'
 import { Chips } from './Chips'
+import { StoreName } from './StoreName'
 
 const ALL = 'all'
 
@@ -11,7 +12,6 @@ interface StoreSwitcherProps {
     readonly combinable?: boolean
 }
 
-/** Draws nothing for an owner of one store. */
 export function StoreSwitcher({
     combinable = false,
 }: StoreSwitcherProps): ReactNode {
@@ -19,7 +19,7 @@ export function StoreSwitcher({
     const { stores } = useMe()
     const store = useStore()
     const filter = useStoreFilter()
-    if (stores.length < 2) return null
+    if (stores.length < 2) return <StoreName name={store.name} />
     const choices = stores.map(({ id, name }) => ({ value: id, label: name }))
     return (
         <Chips

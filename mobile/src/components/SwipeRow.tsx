@@ -1,68 +1,133 @@
-import { useRef, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Swipeable, {
-    type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable'
-import { Icon, IconButton, useTheme } from 'react-native-paper'
+import { useState, type ReactNode } from 'react'
+import { Animated, StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Icon, useTheme } from 'react-native-paper'
 import { useOffline } from '@/state/connection'
+import { IconButton } from './IconButton'
 import { layout } from './layout'
 
-interface SwipeRowProps {
+export interface RowAction {
     readonly icon: string
     /** Names the action and its object, for screen readers. */
     readonly label: string
     /** Asks for confirmation itself, if the action needs one. */
     readonly onAction: () => void
+}
+
+interface SwipeRowProps {
+    /** By a swipe to the right. */
+    readonly change?: RowAction
+    /** By a swipe to the left. */
+    readonly remove?: RowAction
+    /** Off where the same actions are on show beside the row. */
+    readonly withButtons?: boolean
     readonly children: ReactNode
 }
 
-/** A row with one write action, by a swipe to the left or by the button at its end. */
+const REACH = 72
+
+/** A row with write actions, each by a swipe or by a button at its end. */
 export function SwipeRow({
-    icon,
-    label,
-    onAction,
+    change,
+    remove,
+    withButtons = true,
     children,
 }: SwipeRowProps): ReactNode {
     const { colors } = useTheme()
     const offline = useOffline()
-    const row = useRef<SwipeableMethods>(null)
+    const [translateX] = useState(() => new Animated.Value(0))
+    const [isSwiping, setSwiping] = useState(false)
+    // It starts sooner than the swipe that turns a period, so a row wins over its page.
+    const swipe = Gesture.Pan()
+        .runOnJS(true)
+        .enabled(!offline && (change ?? remove) !== undefined)
+        .activeOffsetX([-12, 12])
+        .failOffsetY([-12, 12])
+        .onStart(() => {
+            setSwiping(true)
+        })
+        .onUpdate(({ translationX }) => {
+            translateX.setValue(
+                Math.max(
+                    remove ? -REACH : 0,
+                    Math.min(change ? REACH : 0, translationX),
+                ),
+            )
+        })
+        .onEnd(({ translationX }, isDone) => {
+            if (isDone && Math.abs(translationX) >= REACH)
+                (translationX > 0 ? change : remove)?.onAction()
+            Animated.timing(translateX, {
+                toValue: 0,
+                duration: 150,
+                useNativeDriver: false,
+            }).start(() => {
+                setSwiping(false)
+            })
+        })
+    const behind = (
+        action: RowAction | undefined,
+        backgroundColor: string,
+        color: string,
+    ): ReactNode => (
+        <View style={[styles.behind, { backgroundColor }]}>
+            {action && <Icon source={action.icon} size={24} color={color} />}
+        </View>
+    )
     return (
-        <Swipeable
-            ref={row}
-            enabled={!offline}
-            onSwipeableOpen={() => {
-                row.current?.close()
-                onAction()
-            }}
-            renderRightActions={() => (
-                <View
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+            <View collapsable={false} style={styles.frame}>
+                {isSwiping && (
+                    <View style={[StyleSheet.absoluteFill, styles.ends]}>
+                        {behind(
+                            change,
+                            colors.primaryContainer,
+                            colors.onPrimaryContainer,
+                        )}
+                        {behind(
+                            remove,
+                            colors.errorContainer,
+                            colors.onErrorContainer,
+                        )}
+                    </View>
+                )}
+                <Animated.View
                     style={[
-                        styles.behind,
-                        { backgroundColor: colors.errorContainer },
+                        styles.row,
+                        {
+                            backgroundColor: colors.background,
+                            transform: [{ translateX }],
+                        },
                     ]}
                 >
-                    <Icon
-                        source={icon}
-                        size={24}
-                        color={colors.onErrorContainer}
-                    />
-                </View>
-            )}
-        >
-            <View style={[styles.row, { backgroundColor: colors.background }]}>
-                <View style={layout.grow}>{children}</View>
-                <IconButton
-                    icon={icon}
-                    accessibilityLabel={label}
-                    disabled={offline}
-                    onPress={onAction}
-                />
+                    <View
+                        style={[layout.grow, isSwiping && styles.untouchable]}
+                    >
+                        {children}
+                    </View>
+                    {withButtons &&
+                        [change, remove].map(
+                            (action) =>
+                                action && (
+                                    <IconButton
+                                        key={action.icon}
+                                        icon={action.icon}
+                                        accessibilityLabel={action.label}
+                                        disabled={offline}
+                                        onPress={action.onAction}
+                                    />
+                                ),
+                        )}
+                </Animated.View>
             </View>
-        </Swipeable>
+        </GestureDetector>
     )
 }
 
 const styles = StyleSheet.create({
+    frame: { overflow: 'hidden' },
     row: { flexDirection: 'row', alignItems: 'center' },
-    behind: { width: 80, alignItems: 'center', justifyContent: 'center' },
+    ends: { flexDirection: 'row', justifyContent: 'space-between' },
+    behind: { width: REACH, alignItems: 'center', justifyContent: 'center' },
+    untouchable: { pointerEvents: 'none' },
 })

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { Switch, Text, useTheme } from 'react-native-paper'
 import { layout } from './layout'
 
@@ -21,7 +21,15 @@ export function SwitchRow({
     const { colors } = useTheme()
     return (
         <View>
-            <View style={[layout.row, styles.line]}>
+            {/* The whole line takes the tap, since a switch alone is smaller than a thumb. */}
+            <Pressable
+                accessible={false}
+                disabled={disabled}
+                style={[layout.row, styles.line]}
+                onPress={() => {
+                    onChange(!value)
+                }}
+            >
                 <Text variant="bodyLarge" style={layout.grow}>
                     {label}
                 </Text>
@@ -31,7 +39,7 @@ export function SwitchRow({
                     disabled={disabled}
                     onValueChange={onChange}
                 />
-            </View>
+            </Pressable>
             {hint !== undefined && (
                 <Text
                     variant="bodySmall"

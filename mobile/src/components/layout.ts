@@ -13,7 +13,19 @@ export const layout = StyleSheet.create({
         gap: 8,
     },
     grow: { flex: 1 },
+    /** Shares out what is left of a line that wraps. */
+    spread: { flexGrow: 1 },
     card: { marginHorizontal: 16, marginVertical: 8 },
+    /** A round control of 44 points. */
+    thumb: { width: 44, height: 44, borderRadius: 22, margin: 2 },
+    /** A row of buttons at the end of a card. */
+    actions: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        flexWrap: 'wrap',
+        gap: 8,
+    },
     centered: { textAlign: 'center' },
     /** Digits of one width, so that amounts line up. */
     figure: { fontVariant: ['tabular-nums'] },

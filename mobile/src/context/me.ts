@@ -1,9 +1,8 @@
 import type { Me, MyMembership } from '@staff/core/contract/account'
 import type { Store } from '@staff/core/contract/stores'
-import { createContext, use } from 'react'
+import { createContext, use, useState } from 'react'
 import { useWorkspace } from '@/state/workspace'
 
-/** Paper's Portal leaves this context behind: call these hooks outside a dialog, not in its children. */
 export const MeContext = createContext<Me | null>(null)
 
 export function useMe(): Me {
@@ -19,6 +18,13 @@ export function useStore(): Store {
     const store = stores.find(({ id }) => id === storeId) ?? stores[0]
     if (!store) throw new Error("useStore needs an owner's screen")
     return store
+}
+
+/** The store with which a form was opened. A notice can choose another while it is open. */
+export function useStoreAtOpening(): Store {
+    const current = useStore()
+    const [id] = useState(current.id)
+    return useMe().stores.find((store) => store.id === id) ?? current
 }
 
 /** For the screens that can combine stores: the chosen store's id, or none for all of them. */
@@ -37,9 +43,24 @@ export function useEmployments(): MyMembership[] {
     )
 }
 
-/** The membership that an employee's screen shows; none until an owner has taken them on. */
+const presentJobsOf = ({ memberships }: Me): string =>
+    memberships
+        .filter(({ state }) => state === 'active')
+        .map(({ id }) => id)
+        .join()
+
+export function chooseMembership(me: Me, id: string): void {
+    useWorkspace.setState({ membership: { id, among: presentJobsOf(me) } })
+}
+
+/** The membership that all of an employee's screens show. A choice lasts until a job begins or ends. */
 export function useMembership(): MyMembership | undefined {
+    const me = useMe()
     const employments = useEmployments()
-    const membershipId = useWorkspace((workspace) => workspace.membershipId)
-    return employments.find(({ id }) => id === membershipId) ?? employments[0]
+    const chosen = useWorkspace(({ membership }) => membership)
+    return (
+        employments.find(
+            ({ id }) => id === chosen?.id && chosen.among === presentJobsOf(me),
+        ) ?? employments[0]
+    )
 }

@@ -1,8 +1,7 @@
 // Notifications that the phone raises by itself. No push service is involved.
-import { NoticeTarget } from '@staff/core/contract/inbox'
 import * as Notifications from 'expo-notifications'
 import { i18n } from '@/i18n/i18n'
-import type { LocalNotification } from './localNotification'
+import { TapTarget, type LocalNotification } from './localNotification'
 
 const channelId = 'notices'
 
@@ -54,13 +53,13 @@ export async function withdrawAllNotifications(): Promise<void> {
 
 /** Reports taps, the one that launched the app included. Returns how to stop. */
 export function onNotificationTap(
-    open: (target: NoticeTarget) => void,
+    open: (target: TapTarget) => void,
 ): () => void {
     function handle(tap: Notifications.NotificationResponse | null): void {
         if (!tap) return
         Notifications.clearLastNotificationResponse()
         const { data } = tap.notification.request.content
-        const target = NoticeTarget.safeParse(data).data
+        const target = TapTarget.safeParse(data).data
         if (target) open(target)
     }
     handle(Notifications.getLastNotificationResponse())

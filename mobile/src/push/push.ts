@@ -1,13 +1,10 @@
-// The port that the app runs on. It polls our own server, since no push vendor is used.
-import { SECOND } from '@staff/core/time/seoul'
+// The port that the app runs on. Our own server's change feed drives it, since no push vendor is used.
 import { randomUUID } from 'expo-crypto'
-import { AppState } from 'react-native'
-import { fetchNewNotices, useDelivery } from './delivery'
+import { onInboxChange } from '@/api/changeFeed'
 import { startBackgroundPoll } from './backgroundPoll'
+import { fetchNewNotices, useDelivery } from './delivery'
 import { askToNotify } from './notifications'
 import type { PushPort } from './PushPort'
-
-const POLL_EVERY = 3 * SECOND
 
 export const push: PushPort = {
     register: async () => {
@@ -20,23 +17,18 @@ export const push: PushPort = {
     },
 
     onMessage: (cb) => {
-        let round: Promise<unknown> | undefined
-        function poll(): void {
-            if (AppState.currentState === 'background') return
-            round ??= fetchNewNotices()
+        // One after the other, or two fetches could announce the same notice.
+        let rounds = Promise.resolve()
+        function fetchNews(): void {
+            rounds = rounds
+                .then(fetchNewNotices)
                 .then((notices) => {
                     for (const notice of notices) cb(notice)
                 })
-                // The offline banner says so, and the next round tries again.
+                // The offline banner says so, and the line's return tries again.
                 .catch(() => undefined)
-                .finally(() => (round = undefined))
         }
-        poll()
-        const timer = setInterval(poll, POLL_EVERY)
-        const onReturn = AppState.addEventListener('change', poll)
-        return () => {
-            clearInterval(timer)
-            onReturn.remove()
-        }
+        fetchNews()
+        return onInboxChange(fetchNews)
     },
 }

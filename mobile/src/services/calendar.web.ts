@@ -1,5 +1,4 @@
 import { MINUTE } from '@staff/core/time/seoul'
-import ical from 'ical-generator'
 import type { CalendarEntries, CalendarOutcome } from './calendarEntries'
 import { shareFile } from './files'
 
@@ -8,8 +7,11 @@ export async function writeToCalendar({
     entries,
     readAt,
 }: CalendarEntries): Promise<CalendarOutcome> {
+    if (entries.length === 0) return 'nothing'
     // An importer replaces an event that has the same id and a lower sequence.
     const sequence = Math.floor(readAt / MINUTE)
+    // Loaded only here, so that the first visit does without it.
+    const { default: ical } = await import('ical-generator')
     const calendar = ical({
         events: entries.map(({ id, title, start, end }) => ({
             id,
@@ -22,7 +24,8 @@ export async function writeToCalendar({
     await shareFile({
         name: 'shifts.ics',
         type: 'text/calendar',
-        bytes: new TextEncoder().encode(calendar.toString()),
+        // RFC 5545 ends the last line too, and the library does not.
+        bytes: new TextEncoder().encode(`${calendar.toString()}\r\n`),
     })
     return 'downloaded'
 }

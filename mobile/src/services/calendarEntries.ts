@@ -15,4 +15,5 @@ export interface CalendarEntries extends Interval {
     readonly entries: readonly CalendarEntry[]
 }
 
-export type CalendarOutcome = 'written' | 'downloaded' | 'denied' | 'noCalendar'
+export type CalendarOutcome =
+    'written' | 'nothing' | 'downloaded' | 'denied' | 'noCalendar'

@@ -1,4 +1,7 @@
-import { Contact, requestPermissionsAsync } from 'expo-contacts'
+import {
+    presentContactPickerAsync,
+    requestPermissionsAsync,
+} from 'expo-contacts/legacy'
 import * as SMS from 'expo-sms'
 
 export type TextOutcome =
@@ -15,9 +18,10 @@ export const textContact:
     ((message: string) => Promise<TextOutcome>) | null = async (message) => {
     if (!(await SMS.isAvailableAsync())) return 'noSms'
     if (!(await requestPermissionsAsync()).granted) return 'refused'
-    const contact = await Contact.presentPicker()
+    // The newer picker gives only an id, which cannot be looked up under iOS's limited access.
+    const contact = await presentContactPickerAsync()
     if (!contact) return 'cancelled'
-    const numbers = (await contact.getPhones()).flatMap(
+    const numbers = (contact.phoneNumbers ?? []).flatMap(
         ({ number }) => number ?? [],
     )
     const number = numbers.find(isKoreanMobile) ?? numbers[0]

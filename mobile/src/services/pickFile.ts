@@ -1,5 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { launchImageLibraryAsync } from 'expo-image-picker'
+import {
+    launchImageLibraryAsync,
+    UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker'
 import { readPicked } from './readPicked'
 
 export type FileKind = 'photo' | 'pdf'
@@ -22,9 +25,14 @@ export async function pickFile(
             ? { name: pdf.name, bytes: await readPicked(pdf, maxBytes) }
             : null
     }
-    // Recompressed, since a camera's original can be over the limit.
+    // Recompressed, since a camera's original can be over the limit; and as JPEG, since most browsers cannot draw an iPhone's HEIC.
     const photo = (
-        await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 0.8 })
+        await launchImageLibraryAsync({
+            mediaTypes: ['images'],
+            quality: 0.8,
+            preferredAssetRepresentationMode:
+                UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        })
     ).assets?.[0]
     return photo
         ? {

@@ -4,12 +4,14 @@ import { create } from 'zustand'
 interface Connection {
     /** The last request got no answer. */
     readonly offline: boolean
+    readonly inBackground: boolean
     /** How far the server's clock is ahead of the device's. */
     readonly clockSkew: number
 }
 
 export const useConnection = create<Connection>(() => ({
     offline: false,
+    inBackground: false,
     clockSkew: 0,
 }))
 

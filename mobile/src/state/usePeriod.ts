@@ -30,19 +30,16 @@ function bounds(unit: PeriodUnit, day: Day, weekStartDay: number): [Day, Day] {
     return [first, addDays(first, 6)]
 }
 
-/** The day, week or month on show. It starts at `openAt`, and returns there when that changes, as a link does. */
+/** The day, week or month on show. It is that of `openAt` until the user turns to another. */
 export function usePeriod(
     unit: PeriodUnit,
     { weekStartDay = 1, openAt }: { weekStartDay?: number; openAt?: Day } = {},
 ): Period {
     const today = useToday()
-    const [chosen, setChosen] = useState<{ day: Day | null; after?: Day }>()
-    const day =
-        (chosen && chosen.after === openAt ? chosen.day : openAt) ?? today
+    const [chosen, show] = useState<Day | null>()
+    const day = (chosen === undefined ? openAt : chosen) ?? today
     const [first, last] = bounds(unit, day, weekStartDay)
-    const show = (next: Day | null): void => {
-        setChosen({ day: next, after: openAt })
-    }
+
     return {
         unit,
         first,

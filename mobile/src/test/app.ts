@@ -18,7 +18,10 @@ import { useHeldInvite } from '@/state/heldInvite'
 import { usePreferences } from '@/state/preferences'
 import { useSignIn } from '@/state/signIn'
 import { useSnackbar } from '@/state/snackbar'
+import { useTapGuard } from '@/state/tapGuard'
 import { createDouble, type Double } from './double'
+
+import type { ReactTestInstance } from 'react-test-renderer'
 
 let running: Double | undefined
 let lastTestEnded = 0
@@ -30,6 +33,7 @@ afterEach(async () => {
         usePreferences.setState(usePreferences.getInitialState())
         useConnection.setState(useConnection.getInitialState())
         useSnackbar.setState(useSnackbar.getInitialState())
+        useTapGuard.setState(useTapGuard.getInitialState())
     })
     // The cache's throttled save must finish, or it would never save again.
     await passTime(2000)
@@ -91,31 +95,68 @@ export async function restartApp(path = '/'): Promise<void> {
     await passTime(0)
 }
 
+const textsOnScreen = (): string =>
+    screen
+        .queryAllByText(/[\p{L}\d]/u)
+        .map((node) =>
+            node.children.filter((child) => typeof child === 'string').join(''),
+        )
+        .join(' | ')
+
+/** Waits for something on screen. A failure lists the screen's texts, which say more than its tree. */
+async function topmost(
+    what: string | RegExp,
+    find: () => ReactTestInstance | undefined,
+): Promise<ReactTestInstance> {
+    for (let tries = 0; tries < 50; tries++) {
+        const found = find()
+        if (found) return found
+        await passTime(100)
+    }
+    throw new Error(
+        `${String(what)} is not there to use. On screen: ${textsOnScreen()}`,
+    )
+}
+
+function takesPress(control: ReactTestInstance): boolean {
+    for (
+        let node: ReactTestInstance | null = control;
+        node;
+        node = node.parent
+    ) {
+        const isGuarded =
+            node.props.pointerEvents === 'none' && 'loading' in node.props
+        if (node.props.disabled === true || isGuarded) return false
+    }
+    return true
+}
+
 /** Presses the topmost enabled control with this label or text, once it is there. */
 export async function press(name: string | RegExp): Promise<void> {
-    const control = await waitFor(() => {
-        const found =
-            screen.queryAllByRole('button', { name, disabled: false }).at(-1) ??
-            screen.queryAllByLabelText(name).at(-1) ??
-            screen.getAllByText(name).at(-1)
-        if (!found) throw new Error(`No control is named ${String(name)}`)
-        for (let node: typeof found | null = found; node; node = node.parent) {
-            if (node.props.disabled === true)
-                throw new Error(`${String(name)} is disabled`)
-        }
-        return found
-    })
-    fireEvent.press(control)
+    fireEvent.press(
+        await topmost(name, () => {
+            const found =
+                screen
+                    .queryAllByRole('button', { name, disabled: false })
+                    .at(-1) ??
+                screen.queryAllByLabelText(name).at(-1) ??
+                screen.queryAllByText(name).at(-1)
+            return found && takesPress(found) ? found : undefined
+        }),
+    )
     await passTime(0)
 }
 
 export async function type(label: string, text: string): Promise<void> {
-    fireEvent.changeText(await screen.findByLabelText(label), text)
+    fireEvent.changeText(
+        await topmost(label, () => screen.queryAllByLabelText(label).at(-1)),
+        text,
+    )
     await passTime(0)
 }
 
 export async function expectText(text: string | RegExp): Promise<void> {
-    await screen.findAllByText(text)
+    await topmost(text, () => screen.queryAllByText(text).at(-1))
 }
 
 export async function expectNoText(text: string | RegExp): Promise<void> {

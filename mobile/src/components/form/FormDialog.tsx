@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from 'react-native-paper'
 import type { FormStatus } from '@/api/useApiForm'
 import { AppDialog } from '../AppDialog'
+import { Button } from '../Button'
+import { FormNotice } from './FormNotice'
 import { SubmitButton } from './SubmitButton'
 
 interface FormDialogProps {
@@ -26,10 +27,13 @@ export function FormDialog({
             title={title}
             onClose={onClose}
             dismissable={!form.dirty}
-            failure={form.failure}
+            busy={form.pending}
+            notice={<FormNotice form={form} />}
             actions={
                 <>
-                    <Button onPress={onClose}>{t('common.cancel')}</Button>
+                    <Button disabled={form.pending} onPress={onClose}>
+                        {t('common.cancel')}
+                    </Button>
                     <SubmitButton form={form} label={submitLabel} />
                 </>
             }

@@ -1,23 +1,25 @@
-import { useNavigation } from 'expo-router'
+import { useIsFocused, useNavigation } from 'expo-router'
 import {
     usePreventRemove,
     type NavigationAction,
 } from 'expo-router/react-navigation'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import type { FormStatus } from '@/api/useApiForm'
+import { report } from '@/state/snackbar'
 import { AppDialog } from '../AppDialog'
-import { Callout } from '../Callout'
+import { Button } from '../Button'
 import { layout } from '../layout'
 import { Screen } from '../Screen'
+import { FormNotice } from './FormNotice'
 import { SubmitButton } from './SubmitButton'
 
 interface FormScreenProps {
     readonly title: string
-    /** Its save function leaves the screen; any other way out asks first. */
     readonly form: FormStatus
+    /** Leaves the screen once it is saved and in front. Any other way out asks first. */
+    readonly leave?: () => void
     readonly submitLabel?: string
     readonly children: ReactNode
 }
@@ -25,15 +27,24 @@ interface FormScreenProps {
 export function FormScreen({
     title,
     form,
+    leave,
     submitLabel,
     children,
 }: FormScreenProps): ReactNode {
     const { t } = useTranslation()
     const navigation = useNavigation()
     const [leaving, setLeaving] = useState<NavigationAction | null>(null)
-    usePreventRemove(form.dirty && !form.pending && !form.saved, ({ data }) => {
-        setLeaving(data.action)
-    })
+    const isDone = useIsFocused() && form.saved
+    usePreventRemove(
+        (form.dirty || form.pending) && !form.saved,
+        ({ data }) => {
+            if (form.pending) report(t('common.stillSaving'))
+            else setLeaving(data.action)
+        },
+    )
+    useEffect(() => {
+        if (isDone) leave?.()
+    }, [isDone, leave])
     const stay = (): void => {
         setLeaving(null)
     }
@@ -43,9 +54,7 @@ export function FormScreen({
             title={title}
             footer={
                 <>
-                    {form.failure !== null && (
-                        <Callout tone="error" text={form.failure} />
-                    )}
+                    <FormNotice form={form} />
                     <SubmitButton form={form} label={submitLabel} />
                 </>
             }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import DateTimePicker from 'react-native-modal-datetime-picker'
-import { IconButton, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
+import { IconButton } from '../IconButton'
 import { PICKER_ICONS, type PickerButtonProps } from './picker'
 
 /** The picker works in the phone's zone, so only the digits on its face are carried over. */

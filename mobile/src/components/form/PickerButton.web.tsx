@@ -1,6 +1,7 @@
 import { useRef, type CSSProperties, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { IconButton, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
+import { IconButton } from '../IconButton'
 import { PICKER_ICONS, type PickerButtonProps } from './picker'
 
 /** Opens the browser's own picker, from an input that is never seen. */

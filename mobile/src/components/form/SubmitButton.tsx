@@ -10,13 +10,17 @@ interface SubmitButtonProps {
 
 export function SubmitButton({ form, label }: SubmitButtonProps): ReactNode {
     const { t } = useTranslation()
+    const usual =
+        form.doubt === null
+            ? (label ?? t('common.save'))
+            : t('common.saveAnyway')
     return (
         <WriteButton
             mode="contained"
             loading={form.pending}
             onPress={form.submit}
         >
-            {form.canRetry ? t('common.retry') : (label ?? t('common.save'))}
+            {form.canRetry ? t('common.retry') : usual}
         </WriteButton>
     )
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
-import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
+import { layout } from '../layout'
 import type { FieldProps } from './field'
 import { FieldNote } from './FieldNote'
 
@@ -22,6 +23,8 @@ export interface TextFieldProps<Values extends FieldValues>
         > {
     /** Shown after the value: won, min. */
     readonly unit?: string
+    /** Shows how many of this many characters are used. */
+    readonly limit?: number
     readonly style?: StyleProp<ViewStyle>
 }
 
@@ -31,6 +34,8 @@ export function TextField<Values extends FieldValues>({
     label,
     hint,
     unit,
+    limit,
+    onEdited,
     style,
     ...input
 }: Readonly<TextFieldProps<Values>>): ReactNode {
@@ -48,7 +53,10 @@ export function TextField<Values extends FieldValues>({
                 // On the web, Paper's label is not the field's accessible name.
                 accessibilityLabel={label}
                 value={String(typed ?? '')}
-                onChangeText={onChange}
+                onChangeText={(text) => {
+                    onChange(text)
+                    onEdited?.(text)
+                }}
                 onBlur={onBlur}
                 error={error !== undefined}
                 right={
@@ -58,7 +66,18 @@ export function TextField<Values extends FieldValues>({
                 }
                 {...input}
             />
-            <FieldNote error={error?.message} hint={hint} />
+            <View style={styles.notes}>
+                <View style={layout.grow}>
+                    <FieldNote error={error?.message} hint={hint} />
+                </View>
+                {limit !== undefined && (
+                    <FieldNote
+                        hint={`${String(typed ?? '').length}/${limit}`}
+                    />
+                )}
+            </View>
         </View>
     )
 }
+
+const styles = StyleSheet.create({ notes: { flexDirection: 'row' } })

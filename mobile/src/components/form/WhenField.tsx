@@ -38,7 +38,10 @@ export function WhenField<Values extends FieldValues>({
                         mode === 'date' ? 'common.pickDate' : 'common.pickTime',
                     )}
                     value={rule.safeParse(value).data ?? example}
-                    onPick={onChange}
+                    onPick={(picked) => {
+                        onChange(picked)
+                        props.onEdited?.(picked)
+                    }}
                 />
             </View>
         </View>
@@ -46,5 +49,5 @@ export function WhenField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-    picker: { position: 'absolute', top: 5, right: -2 },
+    picker: { position: 'absolute', top: 7, right: 0 },
 })

@@ -5,4 +5,6 @@ export interface FieldProps<Values extends FieldValues> {
     readonly name: Path<Values>
     readonly label: string
     readonly hint?: string
+    /** Called when the user changes it, as well as the form being told. */
+    readonly onEdited?: (text: string) => void
 }

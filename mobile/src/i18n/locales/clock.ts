@@ -32,16 +32,16 @@ export const en = {
     ownerWillCheck:
         'Your time is recorded, and is paid once the owner accepts it. You need not press again.',
     outside:
-        'You are {{metres, number}} m from the store, so nothing was recorded. Press again when you are there.',
+        'You are {{metres, number}} m from {{storeName}}, so nothing was recorded. Press again when you are there.',
     notRecorded: 'Nothing was recorded',
     noAnswer: 'No answer from the server',
     nothingQueued:
-        'There is no connection, and a press is never sent later. Try again when you are back online.',
+        'There is no connection, and a press is never sent later. Once you are online, Home shows whether it was recorded, and lets you ask for this time.',
     pressAgain:
         'That press is too old to send. Check Home, and press again if need be.',
     afterBadCode: {
         qr_off: 'Use the button on Home instead.',
-        qr_expired: "Scan the code that is on the owner's screen now.",
+        qr_expired: "Scan the code that is on the store's screen now.",
         qr_unknown:
             'Ask the owner for the current code, or use the button on Home.',
     },
@@ -68,6 +68,22 @@ export const en = {
             'The camera is not allowed. Allow it in the settings, or go back and use the button.',
         broken: 'The camera could not start. Go back and use the button.',
     },
+    off: {
+        title: 'Location is turned off',
+        text: 'Turn location on in the phone’s settings, then press again.',
+    },
+    gotThrough: 'Your press was recorded after all.',
+    noteTime: 'Note the time',
+    timeNoted:
+        'Nothing was recorded. Once you are online, you can ask the owner for this time.',
+    failed: {
+        in: 'You could not clock in at {{time, moment}}.',
+        out: 'You could not clock out at {{time, moment}}.',
+        clockInFirst: 'If you are still at work, clock in first.',
+        dismiss: 'No need',
+    },
+    sendAndClockIn: 'Send and clock in',
+    stillAtWork: 'I am still at work: clock out now',
 }
 
 export const ko: typeof en = {
@@ -103,20 +119,20 @@ export const ko: typeof en = {
     },
     openSettings: '설정 열기',
     goOn: '위치 없이 계속',
-    goOnHint: '시각은 기록되고, 사장님이 승인하면 급여에 반영돼요.',
+    goOnHint: '시각은 기록되고, 사장님이 인정하면 급여에 반영돼요.',
     ownerWillCheck:
-        '시각은 기록되었고, 사장님이 승인하면 급여에 반영돼요. 다시 누르지 않아도 돼요.',
+        '시각은 기록되었고, 사장님이 인정하면 급여에 반영돼요. 다시 누르지 않아도 돼요.',
     outside:
-        '매장에서 {{metres, number}}m 떨어져 있어 기록하지 않았어요. 매장에서 다시 눌러 주세요.',
+        '{{storeName}}에서 {{metres, number}}m 떨어져 있어 기록하지 않았어요. 매장에서 다시 눌러 주세요.',
     notRecorded: '기록되지 않았어요',
     noAnswer: '서버가 응답하지 않아요',
     nothingQueued:
-        '인터넷에 연결되지 않았어요. 나중에 자동으로 보내지 않으니, 연결되면 다시 시도해 주세요.',
+        '인터넷에 연결되지 않았어요. 나중에 자동으로 보내지는 않아요. 연결되면 홈에서 기록 여부를 보고, 이 시각으로 정정을 요청할 수 있어요.',
     pressAgain:
         '누른 지 오래되어 보낼 수 없어요. 홈에서 상태를 보고 다시 눌러 주세요.',
     afterBadCode: {
         qr_off: '홈의 버튼을 이용해 주세요.',
-        qr_expired: '사장님 화면에 지금 떠 있는 코드를 스캔해 주세요.',
+        qr_expired: '매장 화면에 지금 떠 있는 코드를 스캔해 주세요.',
         qr_unknown: '사장님께 새 코드를 요청하거나 홈의 버튼을 이용해 주세요.',
     },
     forgot: '퇴근을 깜빡했어요',
@@ -142,4 +158,20 @@ export const ko: typeof en = {
             '카메라 권한이 꺼져 있어요. 설정에서 허용하거나, 돌아가서 버튼을 이용해 주세요.',
         broken: '카메라를 켤 수 없어요. 돌아가서 버튼을 이용해 주세요.',
     },
+    off: {
+        title: '휴대폰의 위치 기능이 꺼져 있어요',
+        text: '휴대폰 설정에서 위치를 켠 뒤 다시 눌러 주세요.',
+    },
+    gotThrough: '아까 누른 것이 정상적으로 기록되었어요.',
+    noteTime: '지금 시각 적어 두기',
+    timeNoted:
+        '기록되지 않았어요. 연결되면 이 시각으로 정정을 요청할 수 있어요.',
+    failed: {
+        in: '{{time, moment}}에 누른 출근이 기록되지 않았어요.',
+        out: '{{time, moment}}에 누른 퇴근이 기록되지 않았어요.',
+        clockInFirst: '아직 근무 중이면 먼저 출근을 눌러 주세요.',
+        dismiss: '필요 없어요',
+    },
+    sendAndClockIn: '보내고 출근하기',
+    stillAtWork: '계속 근무했어요, 지금 퇴근',
 }

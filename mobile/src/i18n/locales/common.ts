@@ -32,6 +32,10 @@ export const en = {
     },
     next: { day: 'Next day', week: 'Next week', month: 'Next month' },
     current: { day: 'Today', week: 'This week', month: 'This month' },
+    undo: 'Undo',
+    saveAnyway: 'Save anyway',
+    stillSaving: 'Still saving. One moment.',
+    showHidden: 'Show more ({{hidden}})',
 }
 
 export const ko: typeof en = {
@@ -49,8 +53,8 @@ export const ko: typeof en = {
     deleted: '삭제했어요',
     loading: '불러오는 중',
     showMore: '더 보기',
-    exportCsv: 'CSV 내보내기',
-    offline: '오프라인이에요. 마지막으로 불러온 내용이에요.',
+    exportCsv: '엑셀(CSV)로 내보내기',
+    offline: '인터넷 연결이 끊겼어요. 마지막으로 불러온 내용이에요.',
     checkFields: '위에 표시된 항목을 확인해 주세요.',
     discardTitle: '입력한 내용을 버릴까요?',
     discard: '버리기',
@@ -64,4 +68,8 @@ export const ko: typeof en = {
     previous: { day: '전날', week: '지난주', month: '지난달' },
     next: { day: '다음 날', week: '다음 주', month: '다음 달' },
     current: { day: '오늘', week: '이번 주', month: '이번 달' },
+    undo: '되돌리기',
+    saveAnyway: '그래도 저장',
+    stillSaving: '저장하는 중이에요. 잠시만 기다려 주세요.',
+    showHidden: '더 보기 ({{hidden}})',
 }

@@ -18,17 +18,23 @@ export const en = {
     tooLarge: 'That file is over {{limit}} MB. Choose a smaller one.',
     type: 'Type',
     expiresOn: 'Valid until',
-    expiresHint: 'Optional. A warning shows once this day has passed.',
+    expiresHint:
+        'A health certificate needs it. A warning shows once this day has passed.',
     deleteNamed: 'Delete {{name}}',
     deleteTitle: 'Delete this document?',
     deleteText:
         '{{name}} is deleted for both the employee and the owner. This cannot be undone.',
+    byOwner: 'Added by the owner, {{date, fullDay}}',
+    byEmployee: 'Added by the employee, {{date, fullDay}}',
+    renewed: 'Ended {{expiresOn, fullDay}}, and renewed',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
 }
 
 export const ko: typeof en = {
     types: { contract: '근로계약서', health_cert: '보건증', other: '기타' },
     whoSees: '나와 {{store}} 사장님만 열어 볼 수 있어요.',
-    pending: '사장님이 합류를 승인하면 서류를 올릴 수 있어요.',
+    pending: '사장님이 직원으로 등록하면 서류를 올릴 수 있어요.',
     empty: '아직 서류가 없어요. 근로계약서나 보건증을 올려 보세요.',
     validUntil: '{{expiresOn, fullDay}}까지 유효',
     expired: '{{expiresOn, fullDay}} 만료',
@@ -41,9 +47,14 @@ export const ko: typeof en = {
     tooLarge: '{{limit}}MB가 넘는 파일이에요. 더 작은 파일을 골라 주세요.',
     type: '종류',
     expiresOn: '만료일',
-    expiresHint: '비워 둬도 돼요. 이날이 지나면 경고가 표시돼요.',
+    expiresHint: '보건증은 꼭 입력해 주세요. 이날이 지나면 경고가 표시돼요.',
     deleteNamed: '{{name}} 삭제',
     deleteTitle: '이 서류를 삭제할까요?',
     deleteText:
         '{{name}} 파일이 직원과 사장님 모두에게서 삭제돼요. 되돌릴 수 없어요.',
+    byOwner: '{{date, fullDay}} 사장님이 올림',
+    byEmployee: '{{date, fullDay}} 직원이 올림',
+    renewed: '{{expiresOn, fullDay}} 만료, 갱신함',
+    zoomIn: '확대',
+    zoomOut: '축소',
 }

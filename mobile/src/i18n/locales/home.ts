@@ -12,7 +12,8 @@ export const en = {
     ends: 'Ends',
     elapsed: 'So far',
     inAwaitsReview: 'The owner will check your clock-in.',
-    overdue: 'You have been clocked in since {{start, moment}}.',
+    overdue:
+        'You have been clocked in since {{start, moment}}. The button asks when you left.',
     thisWeek: 'This week',
     noShiftsThisWeek:
         'You have no shifts this week. They appear here when the owner publishes them.',
@@ -30,13 +31,7 @@ export const en = {
     inviteStaff: 'Invite staff',
     inviteStaffHint: 'Send a link, or choose from your contacts.',
     flagged: 'Flagged records',
-    poorReception: '{{records}} have only a poor or missing location.',
-    acceptAll: 'Accept all',
-    acceptedAll_one: 'One record accepted',
-    acceptedAll_other: '{{count}} records accepted',
-    marked: 'Accepted, location not confirmed',
-    clearMarks: 'Mark seen',
-    showMore: 'Show more ({{hidden}})',
+    marked: 'Accepted, and worth a look',
     roster: "Today's roster",
     emptyRoster:
         'Nobody is scheduled today. Publish shifts in Schedule, and they appear here.',
@@ -47,6 +42,19 @@ export const en = {
     request: {
         day_off: 'Day off · {{date, day}} {{shiftName}}',
         substitute: 'Substitute · {{date, day}} {{shiftName}}',
+    },
+    withdraw: 'Withdraw',
+    minimum: {
+        below_one:
+            'One person is paid less than the {{year}} minimum wage of {{minimum, won}}.',
+        below_other:
+            '{{count}} people are paid less than the {{year}} minimum wage of {{minimum, won}}.',
+        raise: 'Raise them all',
+        title: 'Raise to {{minimum, won}} an hour?',
+        text: 'From 1 January {{year}}. Earlier work is paid as before.',
+        confirm: 'Raise',
+        done_one: 'One person raised',
+        done_other: '{{count}} people raised',
     },
 }
 
@@ -62,41 +70,49 @@ export const ko: typeof en = {
     nextShift: '다음 근무',
     starts: '시작',
     ends: '종료',
-    elapsed: '경과',
+    elapsed: '근무 시간',
     inAwaitsReview: '이 출근 기록은 사장님이 확인할 거예요.',
-    overdue: '{{start, moment}}에 출근한 뒤 퇴근 기록이 없어요.',
+    overdue:
+        '{{start, moment}}에 출근한 뒤 퇴근 기록이 없어요. 아래 버튼을 누르면 퇴근 시각부터 물어봐요.',
     thisWeek: '이번 주 근무',
     noShiftsThisWeek:
         '이번 주에는 근무가 없어요. 사장님이 근무표를 게시하면 여기에 나타나요.',
     latestAnnouncement: '최근 공지',
     pending:
-        '{{storeName}}에 합류를 요청했어요. 사장님이 승인하면 출근할 수 있어요.',
+        '{{storeName}}에 직원 등록을 요청했어요. 사장님이 승인하면 출근할 수 있어요.',
     notStartedYet:
         '{{storeName}}에는 {{joinedAt, fullDay}}부터 출근할 수 있어요.',
     leaving: '{{storeName}}의 마지막 근무일은 {{leftAt, fullDay}}이에요.',
     former: '지금 근무하는 매장이 없어요. 급여명세서와 기록은 계속 볼 수 있어요.',
-    joinAnother: '매장에 합류하기',
+    joinAnother: '매장에 직원으로 등록하기',
     setUp: '매장 준비하기',
     addShiftTypes: '근무 유형 추가',
     addShiftTypesHint: '오픈, 미들, 마감처럼 만들어 보세요.',
     inviteStaff: '직원 초대',
     inviteStaffHint: '링크를 보내거나 연락처에서 고르세요.',
     flagged: '확인할 기록',
-    poorReception: '위치 수신 불량 {{records}}건',
-    acceptAll: '모두 승인',
-    acceptedAll_one: '{{count}}건을 승인했어요',
-    acceptedAll_other: '{{count}}건을 승인했어요',
-    marked: '위치 확인 없이 인정된 기록',
-    clearMarks: '확인했어요',
-    showMore: '더 보기 ({{hidden}})',
+    marked: '인정되었지만 살펴볼 기록',
     roster: '오늘 근무',
     emptyRoster: '오늘은 근무가 없어요. 근무표를 게시하면 여기에 나타나요.',
     overdueBy: '{{lateMin, minutes}} 지남',
     noClockOut: '퇴근 누락',
     requests: '대기 중인 요청 ({{total}})',
-    wantsToJoin: '합류를 요청했어요',
+    wantsToJoin: '직원 등록을 요청했어요',
     request: {
         day_off: '휴무 · {{date, day}} {{shiftName}}',
         substitute: '대타 · {{date, day}} {{shiftName}}',
+    },
+    withdraw: '요청 취소',
+    minimum: {
+        below_one:
+            '{{year}}년 최저임금 {{minimum, won}}보다 적게 받는 직원이 {{count}}명 있어요.',
+        below_other:
+            '{{year}}년 최저임금 {{minimum, won}}보다 적게 받는 직원이 {{count}}명 있어요.',
+        raise: '모두 올리기',
+        title: '시급 {{minimum, won}}에 맞춰 올릴까요?',
+        text: '{{year}}년 1월 1일부터 적용돼요. 그 전 근무는 이전대로 계산해요.',
+        confirm: '올리기',
+        done_one: '{{count}}명의 급여를 올렸어요',
+        done_other: '{{count}}명의 급여를 올렸어요',
     },
 }

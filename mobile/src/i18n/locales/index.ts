@@ -3,6 +3,8 @@ import * as announcements from './announcements'
 import * as attendance from './attendance'
 import * as clock from './clock'
 import * as common from './common'
+import * as corrections from './corrections'
+import * as severance from './severance'
 import * as documents from './documents'
 import * as failure from './failure'
 import * as home from './home'
@@ -32,6 +34,7 @@ const features = {
     attendance,
     clock,
     common,
+    corrections,
     documents,
     failure,
     home,
@@ -45,6 +48,7 @@ const features = {
     sales,
     schedule,
     settings,
+    severance,
     signIn,
     staff,
     start,

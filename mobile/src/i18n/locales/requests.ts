@@ -25,12 +25,19 @@ export const en = {
     sent: 'The owner has been asked.',
     approve: 'Approve',
     approveTitle: 'Approve this request?',
-    approveText: 'The shift is removed from the schedule.',
+    approveText:
+        'The shift leaves the schedule. As paid leave, it is still paid.',
     reject: 'Reject',
     rejectTitle: 'Reject this request?',
     rejectText: 'The shift stays, and the employee is notified.',
     cancel: 'Cancel request',
     cancelled: 'Request cancelled',
+    asPaidLeave: 'Paid leave',
+    paidLeaveHint: 'The owner decides whether it is paid.',
+    cancelledBy: {
+        employee: 'Cancelled by the employee',
+        schedule: 'Cancelled by the owner’s change to the schedule',
+    },
 }
 
 export const ko: typeof en = {
@@ -60,10 +67,17 @@ export const ko: typeof en = {
     sent: '사장님께 요청을 보냈어요.',
     approve: '승인',
     approveTitle: '요청을 승인할까요?',
-    approveText: '이 근무가 근무표에서 빠져요.',
+    approveText:
+        '이 근무가 근무표에서 빠져요. 유급 휴가로 하면 급여는 그대로 나가요.',
     reject: '거절',
     rejectTitle: '요청을 거절할까요?',
     rejectText: '근무는 그대로 두고, 직원에게 알려요.',
     cancel: '요청 취소',
     cancelled: '요청을 취소했어요',
+    asPaidLeave: '유급 휴가(연차)로',
+    paidLeaveHint: '유급으로 할지는 사장님이 정해요.',
+    cancelledBy: {
+        employee: '직원이 취소함',
+        schedule: '사장님이 근무표를 바꿔서 취소됨',
+    },
 }

@@ -19,6 +19,8 @@ export const en = {
         'Refunds are more than gross sales. Check them; you can still save.',
     delete: 'Delete this entry',
     deleteTitle: 'Delete the sales of {{date, shortDay}}?',
+    changedElsewhere: 'This date’s sales were changed on another device.',
+    showNewer: 'Show the new figures',
 }
 
 export const ko: typeof en = {
@@ -42,4 +44,6 @@ export const ko: typeof en = {
         '환불·할인이 총매출보다 많아요. 확인해 주세요. 이대로 저장할 수도 있어요.',
     delete: '이날 매출 삭제',
     deleteTitle: '{{date, shortDay}} 매출을 삭제할까요?',
+    changedElsewhere: '다른 기기에서 이날 매출을 바꿨어요.',
+    showNewer: '바뀐 금액 불러오기',
 }

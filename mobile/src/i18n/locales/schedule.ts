@@ -9,6 +9,12 @@ export const en = {
         breakMin: 'Break',
         minutes: 'min',
         overnight: 'An earlier end means the next day.',
+        breakStart: 'Break from',
+        breakStartHint: 'If blank, in the middle',
+        length: '{{minutes, minutes}} in all',
+        lengthOvernight: '{{minutes, minutes}} in all, ending the next day',
+        unusuallyLong:
+            'That is {{minutes, minutes}} in one stretch. Check the times: 6 in the evening is 18:00.',
     },
     types: {
         empty: 'Name the shifts that your store runs, such as Open, Middle and Closing.',
@@ -19,6 +25,7 @@ export const en = {
         color: 'Colour',
         delete: 'Delete {{name}}',
         shiftsStay: 'Shifts already on the schedule stay as they are.',
+        sameName: 'There is already a shift type named {{name}}.',
     },
     colors: {
         blue: 'Blue',
@@ -40,14 +47,11 @@ export const en = {
         draftHint: 'Dashed shifts are drafts, which staff cannot see yet.',
         addShift: 'Add a shift',
         removeDraft: 'Remove {{name}}',
+        addAnyway: 'Add it anyway',
     },
     copy: {
         action: 'Copy last week',
-        text: 'Last week’s shifts are added to {{week, week}} as drafts.',
-        confirm: 'Copy',
         nothing: 'Last week has no shifts.',
-        done: 'Shifts copied: {{copied}}',
-        partly: 'Shifts copied: {{copied}}. Skipped, as the person is already scheduled, off or no longer employed: {{skipped}}',
     },
     publish: {
         action: 'Publish',
@@ -68,6 +72,13 @@ export const en = {
         removeText:
             'The employee is notified, and a waiting request for it is cancelled.',
         removed: 'Shift removed',
+        busy: '{{name}} (busy)',
+        why: 'Why',
+        asCover: 'Cover for a colleague',
+        coverHint: 'Cover is paid, but is no part of the taker’s agreed hours.',
+        worked: 'This shift was worked. The clock records stay.',
+        workedChangesPay:
+            'This shift was worked. Without it, their pay changes by {{difference, won}}.',
     },
     mine: {
         own: 'My shifts',
@@ -86,6 +97,41 @@ export const en = {
         noCalendar:
             'There is no calendar to write to. Add one in your calendar app.',
         settings: 'Settings',
+        nothing: 'You have no shifts to add.',
+    },
+    marks: {
+        cover: 'Cover',
+        requested: 'Asked',
+        dayOff: 'Off',
+        substitute: 'Swap',
+        paidLeave: 'Leave',
+        closed: 'Shut',
+    },
+    causes: {
+        dayOff: 'Day off',
+        substitute: 'Handed to a colleague',
+        paidLeave: 'Paid leave',
+        closed: 'Store closed',
+        planChanged: 'The plan changed',
+    },
+    removal: {
+        closed: 'The store was closed or did not need them',
+        planChanged: 'The plan changed',
+        paidLeave: 'They are on paid leave',
+    },
+    fill: {
+        action: 'Fill from agreed weeks',
+        nothing:
+            'Nobody has an agreed week yet. Set one in their pay, under Staff.',
+    },
+    added: {
+        title_one: 'One draft shift added',
+        title_other: '{{count}} draft shifts added',
+        skipped:
+            'Skipped: {{skipped}}, where the day was taken, the person is off or gone, or the shift type was deleted.',
+        allSkipped:
+            'Nothing was added. Those days are already planned, or cannot take a shift.',
+        keep: 'Keep',
     },
 }
 
@@ -100,6 +146,12 @@ export const ko: typeof en = {
         breakMin: '휴게 시간',
         minutes: '분',
         overnight: '종료가 시작보다 이르면 다음 날 끝나요.',
+        breakStart: '휴게 시작',
+        breakStartHint: '비우면 근무 중간',
+        length: '총 {{minutes, minutes}}',
+        lengthOvernight: '총 {{minutes, minutes}}, 다음 날 끝나요',
+        unusuallyLong:
+            '한 번에 {{minutes, minutes}} 근무예요. 시각이 맞나요? 저녁 6시는 18:00이에요.',
     },
     types: {
         empty: '오픈, 미들, 마감처럼 매장에서 쓰는 근무 이름을 만들어 주세요.',
@@ -110,6 +162,7 @@ export const ko: typeof en = {
         color: '색상',
         delete: '{{name}} 삭제',
         shiftsStay: '이미 근무표에 넣은 근무는 바뀌지 않아요.',
+        sameName: '‘{{name}}’ 근무 유형이 이미 있어요.',
     },
     colors: {
         blue: '파랑',
@@ -131,14 +184,11 @@ export const ko: typeof en = {
         draftHint: '점선 근무는 게시 전이라 직원에게 보이지 않아요.',
         addShift: '근무 추가',
         removeDraft: '{{name}} 빼기',
+        addAnyway: '그래도 넣기',
     },
     copy: {
         action: '지난주 복사',
-        text: '지난주 근무를 {{week, week}}에 게시 전 상태로 넣어요.',
-        confirm: '복사',
         nothing: '지난주에는 근무가 없어요.',
-        done: '근무 {{copied}}개를 복사했어요.',
-        partly: '근무 {{copied}}개를 복사했어요. 이미 근무가 있거나 휴무, 퇴사인 {{skipped}}개는 건너뛰었어요.',
     },
     publish: {
         action: '게시',
@@ -158,6 +208,14 @@ export const ko: typeof en = {
         remove: '근무 빼기',
         removeText: '직원에게 알림이 가고, 대기 중인 요청은 취소돼요.',
         removed: '근무를 뺐어요',
+        busy: '{{name}} (일정 있음)',
+        why: '넘기는 이유',
+        asCover: '대타 근무',
+        coverHint:
+            '대타 근무는 급여는 나가지만, 대신한 사람의 계약 근무 시간에는 들어가지 않아요.',
+        worked: '이미 근무한 일정이에요. 출퇴근 기록은 그대로 남아요.',
+        workedChangesPay:
+            '이미 근무한 일정이에요. 이 일정을 빼면 급여가 {{difference, won}} 달라져요.',
     },
     mine: {
         own: '내 근무',
@@ -175,5 +233,40 @@ export const ko: typeof en = {
         denied: '휴대폰 설정에서 캘린더 접근을 허용해 주세요.',
         noCalendar: '쓸 수 있는 캘린더가 없어요. 캘린더 앱에서 추가해 주세요.',
         settings: '설정',
+        nothing: '캘린더에 넣을 근무가 없어요.',
+    },
+    marks: {
+        cover: '대타',
+        requested: '요청',
+        dayOff: '휴무',
+        substitute: '넘김',
+        paidLeave: '유급',
+        closed: '휴업',
+    },
+    causes: {
+        dayOff: '휴무',
+        substitute: '대타에게 넘김',
+        paidLeave: '유급 휴가',
+        closed: '매장 휴업',
+        planChanged: '일정 변경',
+    },
+    removal: {
+        closed: '매장 사정으로 쉬게 했어요',
+        planChanged: '일정이 바뀌었어요',
+        paidLeave: '유급 휴가예요',
+    },
+    fill: {
+        action: '계약대로 채우기',
+        nothing:
+            '계약 근무 시간을 정한 직원이 없어요. 직원 메뉴의 급여에서 정해 주세요.',
+    },
+    added: {
+        title_one: '근무 {{count}}개를 넣었어요',
+        title_other: '근무 {{count}}개를 넣었어요',
+        skipped:
+            '이미 근무가 있거나 휴무, 퇴사, 삭제된 근무 유형인 {{skipped}}개는 건너뛰었어요.',
+        allSkipped:
+            '새로 넣을 근무가 없어요. 이미 정해졌거나 넣을 수 없는 날이에요.',
+        keep: '확인',
     },
 }

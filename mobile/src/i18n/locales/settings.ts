@@ -4,7 +4,8 @@ export const en = {
     theme: 'Theme',
     themes: { auto: 'Device theme', light: 'Light', dark: 'Dark' },
     version: 'Version',
-    licencesIntro: 'The app is built with these open-source packages.',
+    licencesIntro:
+        'The app is built with these open-source packages. Open one to read its licence.',
     consented:
         'On {{day, fullDay}} you agreed to your location being read when you clock in or out on this device.',
     noConsent:
@@ -17,7 +18,7 @@ export const en = {
         },
         kept: {
             title: 'What is kept',
-            text: 'Your Kakao or Naver account id and name, and a phone number if you give one. At each store: your legal name, dates of employment, wage, shifts, requests, clock records, pay stubs and documents. For an owner: the store’s business details, sales and announcements.',
+            text: 'Your Kakao or Naver account id and name, and a phone number if you give one. At each store: your legal name, duties, dates of employment, wage, agreed hours, number of dependants for tax, shifts, requests, clock records, correction requests, pay stubs and documents. For an owner: the store’s business details, sales, announcements and counter displays.',
         },
         seen: {
             title: 'Who sees it',
@@ -29,7 +30,7 @@ export const en = {
         },
         device: {
             title: 'On this device',
-            text: 'Your sign-in, and what was last loaded, so that it can be shown offline. Signing out clears both.',
+            text: 'Your sign-in, what was last loaded, so that it can be shown offline, and the time of a press that could not be sent. Signing out clears these, and leaves only the phone’s random id.',
         },
         server: {
             title: 'Where it goes',
@@ -38,6 +39,10 @@ export const en = {
         deletion: {
             title: 'Deleting your account',
             text: 'You can delete your account in Profile. That removes your sign-in, phone number, saved coordinates and personal documents. Your legal name, contract, work records and pay stubs stay with the store, which by law must keep them for at least three years.',
+        },
+        phone: {
+            title: 'Which phone',
+            text: 'The app makes a random id when it is installed, and sends it with each press. It is no hardware id, and the server keeps only its hash. The owner is shown a press from a colleague’s phone or from a new one, and one for which you withheld your location. The app cannot tell who is holding a phone.',
         },
     },
 }
@@ -48,7 +53,8 @@ export const ko: typeof en = {
     theme: '화면 모드',
     themes: { auto: '기기 설정', light: '라이트', dark: '다크' },
     version: '버전',
-    licencesIntro: '이 앱은 아래 오픈 소스 패키지로 만들었어요.',
+    licencesIntro:
+        '이 앱은 아래 오픈 소스 패키지로 만들었어요. 누르면 라이선스 전문이 나와요.',
     consented:
         '{{day, fullDay}}에 이 기기에서 출퇴근할 때 위치를 확인하는 데 동의했어요.',
     noConsent:
@@ -61,7 +67,7 @@ export const ko: typeof en = {
         },
         kept: {
             title: '보관하는 정보',
-            text: '카카오·네이버 계정의 식별자와 이름, 직접 입력한 전화번호를 보관해요. 매장마다 실명, 재직 기간, 급여 조건, 근무 일정, 요청, 출퇴근 기록, 급여명세서, 서류를 보관해요. 사장님은 사업자 정보, 매출, 공지도 보관돼요.',
+            text: '카카오·네이버 계정의 식별자와 이름, 직접 입력한 전화번호를 보관해요. 매장마다 실명, 담당 업무, 재직 기간, 급여 조건, 계약 근무 시간, 세금 계산용 부양가족 수, 근무 일정, 요청, 출퇴근 기록, 정정 요청, 급여명세서, 서류를 보관해요. 사장님은 사업자 정보, 매출, 공지, 카운터 화면도 보관돼요.',
         },
         seen: {
             title: '볼 수 있는 사람',
@@ -73,7 +79,7 @@ export const ko: typeof en = {
         },
         device: {
             title: '이 기기에 저장하는 정보',
-            text: '로그인 정보와, 오프라인에서 보여 줄 마지막으로 불러온 내용을 저장해요. 로그아웃하면 둘 다 지워져요.',
+            text: '로그인 정보, 연결이 끊겼을 때 보여 줄 마지막 내용, 보내지 못한 출퇴근 시각을 저장해요. 로그아웃하면 모두 지워지고 휴대폰 구분 번호만 남아요.',
         },
         server: {
             title: '정보가 가는 곳',
@@ -82,6 +88,10 @@ export const ko: typeof en = {
         deletion: {
             title: '계정 삭제',
             text: '프로필에서 계정을 삭제할 수 있어요. 로그인 정보, 전화번호, 저장된 좌표, 개인 서류가 지워져요. 실명, 근로계약서, 근무 기록, 급여명세서는 법에 따라 매장이 3년 이상 보관해야 해서 남아요.',
+        },
+        phone: {
+            title: '휴대폰 구분',
+            text: '앱을 설치할 때 임의의 번호를 만들어 출퇴근을 누를 때마다 함께 보내요. 기기 고유 번호가 아니며, 서버에는 되돌릴 수 없게 바꾼 값(해시)만 저장해요. 동료의 휴대폰이나 새 휴대폰에서 누른 기록, 위치 제공을 거부한 기록은 사장님에게 표시돼요. 누가 휴대폰을 들고 있는지는 알 수 없어요.',
         },
     },
 }

@@ -30,15 +30,13 @@ export const en = {
     renew: 'Replace code',
 
     joinRequest: 'Request to join',
-    askedToJoin:
-        '{{name}} asked to join. Set their details and wage to take them on.',
+    askedToJoin: '{{name}} asked to join {{storeName}}.',
     legalName: 'Legal name',
     legalNameHint: 'Printed on pay stubs, so not a nickname.',
     joinedAt: 'Hire date',
     joinedAtHint:
         'Their real first workday, even if it was long ago. Records begin on it.',
     fixedWeekdays: 'Fixed workdays',
-    pay: 'Pay',
     activate: 'Take on',
     activated: '{{name}} is on the staff',
     decline: 'Decline',
@@ -64,11 +62,24 @@ export const en = {
     keepOn: 'Keep on staff',
     rejoinHint:
         'To work here again, they join with the store code. They keep their staff number.',
+    workedHere: 'They worked here until {{workedUntil, fullDay}}.',
+    duties: 'Duties',
+    dutiesHint: 'Optional. It goes in the wage ledger.',
+    earlier: 'Worked here before',
+    paidLeave: 'Paid leave used',
+    paidLeaveDays: 'Days this year: {{thisYear}}; in all: {{total}}',
+    accountDeleted: 'Account deleted',
+    accountDeletedText:
+        'They deleted their account, so they cannot clock in or be notified. Set their last day, and give them their stubs as PDFs.',
+    remove: 'They never started',
+    removeTitle: 'Remove {{name}}?',
+    removeText:
+        'They leave the staff list, with their shifts and documents, and are told.',
 }
 
 export const ko: typeof en = {
-    states: { pending: '합류 요청', active: '재직 중', left: '퇴사' },
-    empty: '아직 합류한 직원이 없어요. 직원을 초대하면 합류 요청이 여기에 나타나요.',
+    states: { pending: '직원 등록 요청', active: '재직 중', left: '퇴사' },
+    empty: '아직 직원이 없어요. 직원을 초대하면 등록 요청이 여기에 나타나요.',
     waiting: '승인을 기다리고 있어요',
     since: '{{joinedAt, fullDay}} 입사',
     leavesOn: '{{leftAt, fullDay}}까지 근무',
@@ -78,7 +89,7 @@ export const ko: typeof en = {
     invite: '직원 초대',
     codeOf: '{{store}} 매장 코드',
     howJoiningWorks:
-        '직원이 링크를 열거나 앱에 코드를 입력해 합류를 요청해요. 사장님이 급여를 정하고 승인하기 전에는 매장 기록을 볼 수 없어요.',
+        '직원이 링크를 열거나 앱에 코드를 입력해 직원 등록을 요청해요. 사장님이 급여를 정하고 승인하기 전에는 매장 기록을 볼 수 없어요.',
     invitation:
         '{{store}}에서 알바 관리 앱으로 초대했어요.\n{{link}}\n매장 코드: {{code}}',
     shareLink: '링크 공유',
@@ -94,21 +105,19 @@ export const ko: typeof en = {
     renewCode: '코드 새로 만들기',
     renewTitle: '매장 코드를 새로 만들까요?',
     renewText:
-        '지금 코드와 이미 보낸 링크는 쓸 수 없게 돼요. 합류했거나 합류를 요청한 직원은 그대로예요.',
+        '지금 코드와 이미 보낸 링크는 쓸 수 없게 돼요. 등록했거나 등록을 요청한 직원은 그대로예요.',
     renew: '새로 만들기',
 
-    joinRequest: '합류 요청',
-    askedToJoin:
-        '{{name}} 님이 합류를 요청했어요. 근무 정보와 급여를 정하고 승인해 주세요.',
+    joinRequest: '직원 등록 요청',
+    askedToJoin: '{{name}} 님이 {{storeName}}에 직원 등록을 요청했어요.',
     legalName: '실명',
     legalNameHint: '급여명세서에 들어가니 별명이 아닌 실명을 써 주세요.',
     joinedAt: '입사일',
     joinedAtHint:
         '오래전이어도 실제 첫 근무일을 입력해 주세요. 이날부터 기록해요.',
     fixedWeekdays: '고정 근무 요일',
-    pay: '급여',
-    activate: '승인',
-    activated: '{{name}} 님을 승인했어요',
+    activate: '직원으로 등록',
+    activated: '{{name}} 님을 직원으로 등록했어요',
     decline: '거절',
     declineTitle: '{{name}} 님의 요청을 거절할까요?',
     declineText:
@@ -131,5 +140,18 @@ export const ko: typeof en = {
         '끊김 없이 계속 재직한 것으로 돼요. 삭제된 근무 일정은 돌아오지 않아요.',
     keepOn: '계속 근무',
     rejoinHint:
-        '다시 일하려면 직원이 매장 코드로 합류를 요청하면 돼요. 사번은 그대로예요.',
+        '다시 일하려면 직원이 매장 코드로 등록을 요청하면 돼요. 사번은 그대로예요.',
+    workedHere: '{{workedUntil, fullDay}}까지 이 매장에서 일했던 직원이에요.',
+    duties: '담당 업무',
+    dutiesHint: '비워 둬도 돼요. 임금대장에 들어가요.',
+    earlier: '이전 근무',
+    paidLeave: '쓴 유급 휴가',
+    paidLeaveDays: '올해 {{thisYear}}일, 전체 {{total}}일',
+    accountDeleted: '계정 삭제됨',
+    accountDeletedText:
+        '계정을 삭제한 직원이라 출근할 수도 알림을 받을 수도 없어요. 퇴사 처리하고 명세서는 PDF로 전해 주세요.',
+    remove: '출근 전 채용 취소',
+    removeTitle: '{{name}} 님의 채용을 취소할까요?',
+    removeText:
+        '직원 목록에서 빠지고 근무 일정과 서류도 삭제돼요. 본인에게 알림이 가요.',
 }

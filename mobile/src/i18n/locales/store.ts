@@ -19,7 +19,7 @@ export const en = {
     address: 'Address',
     area: 'Where staff can clock in',
     areaHint:
-        'Stand in the store and use your location, or type its coordinates.',
+        'Stand in the store and use your location, or paste its coordinates from a map.',
     lat: 'Latitude',
     lng: 'Longitude',
     useMyLocation: 'Use my location',
@@ -30,6 +30,7 @@ export const en = {
         approximate:
             'Only your approximate location is allowed. Allow precise location, or type the coordinates.',
         noFix: 'Your location was not found. Try again near a window, or type the coordinates.',
+        off: 'Location is turned off. Turn it on, or type the coordinates.',
     },
     radius: 'Radius',
     metres: '{{value}} m',
@@ -39,10 +40,14 @@ export const en = {
     weekStartDay: 'The pay week starts on',
     payday: 'Payday',
     paydayHint:
-        'The day of the next month on which you pay. 31 means its last day.',
+        'Pay runs by calendar month, from the 1st to the last day. Enter the day of the next month on which you pay; 31 means its last.',
     fivePlusStaff: 'Five or more staff',
     fivePlusHint:
         'This is the average number at work each day, without the owner. It is not the number of names on the payroll. When on, overtime, night and holiday work earn 50% more.',
+    outsideKorea:
+        'This pin is outside Korea. Are the latitude and the longitude the right way round?',
+    sameBusiness:
+        'You already have a store with this name and business number.',
 }
 
 export const ko: typeof en = {
@@ -65,7 +70,8 @@ export const ko: typeof en = {
     },
     address: '주소',
     area: '출퇴근할 수 있는 범위',
-    areaHint: '매장 안에서 현재 위치를 쓰거나 좌표를 입력해 주세요.',
+    areaHint:
+        '매장 안에서 현재 위치를 쓰거나, 지도 앱의 좌표를 붙여 넣어 주세요.',
     lat: '위도',
     lng: '경도',
     useMyLocation: '현재 위치 사용',
@@ -76,6 +82,7 @@ export const ko: typeof en = {
         approximate:
             '대략적인 위치만 허용되어 있어요. 정확한 위치를 허용하거나 좌표를 입력해 주세요.',
         noFix: '위치를 찾지 못했어요. 창가에서 다시 시도하거나 좌표를 입력해 주세요.',
+        off: '휴대폰의 위치 기능이 꺼져 있어요. 켜거나 좌표를 입력해 주세요.',
     },
     radius: '반경',
     metres: '{{value}}m',
@@ -84,8 +91,11 @@ export const ko: typeof en = {
     pay: '급여',
     weekStartDay: '한 주의 시작 요일',
     payday: '급여일',
-    paydayHint: '다음 달 며칠에 급여를 주는지 입력해 주세요. 31은 말일이에요.',
+    paydayHint:
+        '급여는 매달 1일부터 말일까지 일한 것으로 계산해요. 다음 달 며칠에 주는지 입력해 주세요. 31은 말일이에요.',
     fivePlusStaff: '상시 근로자 5인 이상',
     fivePlusHint:
         '사장님을 빼고 하루에 평균 몇 명이 일하는지가 기준이에요. 명단에 있는 직원 수가 아니에요. 켜면 연장·야간·휴일 근로에 50%를 더 지급해요.',
+    outsideKorea: '위치가 한국 밖이에요. 위도와 경도가 바뀌지 않았나요?',
+    sameBusiness: '이름과 사업자등록번호가 같은 매장이 이미 있어요.',
 }

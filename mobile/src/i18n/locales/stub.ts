@@ -15,7 +15,7 @@ export const ko: typeof en = {
     title: '급여명세서',
     list: '급여명세서',
     none: '아직 명세서가 없어요. 사장님이 보내면 알림과 함께 여기에 나타나요.',
-    notHired: '사장님이 합류를 승인하면 여기에서 급여를 볼 수 있어요.',
+    notHired: '사장님이 직원으로 등록하면 여기에서 급여를 볼 수 있어요.',
     paidOn: '지급일 {{payDate, day}}',
     corrected: '정정됨',
     replaced: '정정 명세서로 대체됨',

@@ -3,7 +3,9 @@ import { dayOf } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button, Card, IconButton, Text, useTheme } from 'react-native-paper'
+import { Card, Text, useTheme } from 'react-native-paper'
+import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
 import { useRead } from '@/api/useRead'
 import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
@@ -121,9 +123,6 @@ export function AnnouncementPages({
 
 const styles = StyleSheet.create({
     delete: {
-        width: 44,
-        height: 44,
-        margin: 0,
         marginRight: -8,
         alignSelf: 'flex-start',
     },

@@ -6,15 +6,19 @@ import { Card, Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { WriteButton } from '@/components/WriteButton'
 import { useFormats } from '@/i18n/language'
-import type { SessionToAdd } from './AddSessionDialog'
+import type { SessionToAdd } from './WorkDialogs'
 
 interface AbsenceCardProps {
     readonly absence: LogShift
-    /** The owner's view: it names the worker, and offers to add the work. */
-    readonly onAdd?: (session: SessionToAdd) => void
+    readonly isOwn: boolean
+    readonly onAdd: (session: SessionToAdd) => void
 }
 
-export function AbsenceCard({ absence, onAdd }: AbsenceCardProps): ReactNode {
+export function AbsenceCard({
+    absence,
+    isOwn,
+    onAdd,
+}: AbsenceCardProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const { colors } = useTheme()
@@ -25,22 +29,20 @@ export function AbsenceCard({ absence, onAdd }: AbsenceCardProps): ReactNode {
             <View style={[layout.row, styles.content]}>
                 <View style={layout.grow}>
                     <Text variant="titleSmall">
-                        {onAdd ? `${name} · ${work}` : work}
+                        {isOwn ? work : `${name} · ${work}`}
                     </Text>
                     <Text variant="labelLarge" style={{ color: colors.error }}>
                         {t('attendance.shiftStatus.absent')}
                     </Text>
                 </View>
-                {onAdd && (
-                    <WriteButton
-                        compact
-                        onPress={() => {
-                            onAdd({ membershipId, name, when: shift })
-                        }}
-                    >
-                        {t('attendance.didWork')}
-                    </WriteButton>
-                )}
+                <WriteButton
+                    compact
+                    onPress={() => {
+                        onAdd({ membershipId, name, when: shift })
+                    }}
+                >
+                    {t(isOwn ? 'corrections.iWorked' : 'attendance.didWork')}
+                </WriteButton>
             </View>
         </Card>
     )

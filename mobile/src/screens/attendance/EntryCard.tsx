@@ -1,4 +1,4 @@
-import type { LogEntry } from '@staff/core/contract/attendance'
+import type { ClockRecord, LogEntry } from '@staff/core/contract/attendance'
 import type { Day } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,7 +7,7 @@ import { Card, Divider, Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import type { Tone } from '@/components/SummaryCard'
 import { useFormats, useSharedWords } from '@/i18n/language'
-import { RecordRow } from './RecordRow'
+import { OwnersRecord, OwnRecord } from './LoggedRecord'
 
 interface EntryProps {
     readonly entry: LogEntry
@@ -47,10 +47,10 @@ function Between({ entry }: EntryProps): ReactNode {
 
 interface EntryCardProps extends EntryProps {
     readonly date: Day
-    readonly named: boolean
+    readonly isOwn: boolean
 }
 
-export function EntryCard({ entry, date, named }: EntryCardProps): ReactNode {
+export function EntryCard({ entry, date, isOwn }: EntryCardProps): ReactNode {
     const { t } = useTranslation()
     const words = useSharedWords()
     const format = useFormats()
@@ -59,7 +59,25 @@ export function EntryCard({ entry, date, named }: EntryCardProps): ReactNode {
     const work = shift
         ? `${shift.name} ${format.span(shift)}`
         : state && words('clock.unscheduled')
-    const title = [named && name, work].filter(Boolean).join(' · ')
+    const title = [!isOwn && name, work].filter(Boolean).join(' · ')
+    const Row = isOwn ? OwnRecord : OwnersRecord
+    const row = (
+        record: ClockRecord | null,
+        partner: ClockRecord | null,
+    ): ReactNode =>
+        record && (
+            <Row
+                record={{
+                    ...record,
+                    name,
+                    shift,
+                    partner,
+                    awaitsReview:
+                        record.status === 'flagged' && state !== 'void',
+                }}
+                date={date}
+            />
+        )
     return (
         <Card mode="outlined" style={styles.card}>
             {title !== '' && (
@@ -77,9 +95,9 @@ export function EntryCard({ entry, date, named }: EntryCardProps): ReactNode {
                     )}
                 </View>
             )}
-            {entry.in && <RecordRow record={entry.in} date={date} />}
+            {row(entry.in, entry.out)}
             <Between entry={entry} />
-            {entry.out && <RecordRow record={entry.out} date={date} />}
+            {row(entry.out, entry.in)}
             {state !== null && !entry.out && <View style={styles.foot} />}
         </Card>
     )

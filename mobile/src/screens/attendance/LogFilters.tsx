@@ -2,7 +2,7 @@ import type { Member } from '@staff/core/contract/staff'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { AppDialog } from '@/components/AppDialog'
 import { Chips } from '@/components/Chips'
 import { PickerButton } from '@/components/form/PickerButton'
@@ -42,7 +42,7 @@ export function LogFilters({
                     setChoosing('member')
                 }}
             >
-                {member?.name ?? t('attendance.everyone')}
+                {member?.listedName ?? t('attendance.everyone')}
             </Button>
             <Button
                 icon="menu-down"

@@ -1,7 +1,8 @@
 import type { Member } from '@staff/core/contract/staff'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { AppDialog } from '@/components/AppDialog'
 import { Chips } from '@/components/Chips'
 import { useFormats } from '@/i18n/language'
@@ -30,7 +31,7 @@ export function MemberDialog({
     const choices = ['active', 'left'].flatMap((state) =>
         members
             .filter((member) => member.state === state)
-            .map(({ id, name, leftAt }) => ({
+            .map(({ id, listedName: name, leftAt }) => ({
                 value: id,
                 label: leftAt ? `${name} (–${format.fullDay(leftAt)})` : name,
             })),

@@ -1,42 +1,52 @@
 import { reviewOptions } from '@staff/core/attendance/review'
-import type { RecordInContext } from '@staff/core/contract/attendance'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { useTask } from '@/api/useTask'
 import { useWrite } from '@/api/useWrite'
 import { layout } from '@/components/layout'
 import { WriteButton } from '@/components/WriteButton'
-import { report } from '@/state/snackbar'
-import { RecordDialog, type RecordQuestion } from './RecordDialog'
+import {
+    RecordDialog,
+    type RecordQuestion,
+    type ReviewedRecord,
+} from './RecordDialog'
+import { useDecision } from './useDecision'
 
 interface RecordActionsProps {
-    readonly record: RecordInContext
+    readonly record: ReviewedRecord
     /** Only what settles a review; the rest is on the record's own page. */
     readonly brief?: boolean
+    /** The last change to it was to accept or reject it. */
+    readonly undoable?: boolean
 }
 
 export function RecordActions({
     record,
     brief = false,
+    undoable = false,
 }: RecordActionsProps): ReactNode {
     const { t } = useTranslation()
     const [question, setQuestion] = useState<RecordQuestion | null>(null)
     const task = useTask()
-    const writes = {
-        accepted: useWrite('acceptRecord'),
-        rejected: useWrite('rejectRecord'),
-    }
+    const decideOn = useDecision(record.id)
+    const undo = useWrite('undoDecision')
     const { accept, edit, addPartner, reject } = reviewOptions(record)
 
-    function decide(outcome: keyof typeof writes): void {
-        task.start(async () => {
-            await writes[outcome]({ recordId: record.id })
-            report(t(`attendance.${outcome}`))
-        })
+    function decide(
+        outcome: 'accepted' | 'rejected',
+        allowPhone?: boolean,
+    ): void {
+        task.start(() => decideOn(outcome, { allowPhone }))
     }
 
     const buttons = [
+        undoable && {
+            label: t('attendance.undoDecision'),
+            onPress: () => {
+                task.start(() => undo({ recordId: record.id }))
+            },
+        },
         reject && {
             label: t('attendance.reject'),
             onPress: () => {
@@ -59,6 +69,13 @@ export function RecordActions({
                     setQuestion('addPartner')
                 },
             },
+        accept &&
+            record.flagReason === 'shared_phone' && {
+                label: t('attendance.allowPhone'),
+                onPress: () => {
+                    decide('accepted', true)
+                },
+            },
         accept && {
             label: t('attendance.accept'),
             isMain: true,
@@ -69,7 +86,7 @@ export function RecordActions({
     ].filter((button) => !!button)
 
     return (
-        <View style={[layout.wrap, styles.buttons]}>
+        <View style={layout.actions}>
             {buttons.map(({ label, isMain, onPress }) => (
                 <WriteButton
                     key={label}
@@ -90,5 +107,3 @@ export function RecordActions({
         </View>
     )
 }
-
-const styles = StyleSheet.create({ buttons: { justifyContent: 'flex-end' } })

@@ -1,14 +1,24 @@
-import type { RecordInContext } from '@staff/core/contract/attendance'
+import type {
+    ClockRecord,
+    RecordInContext,
+} from '@staff/core/contract/attendance'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
+import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
+import { report } from '@/state/snackbar'
 import { RejectDialog } from './RejectDialog'
 import { TimeDialog } from './TimeDialog'
 
 export type RecordQuestion = 'edit' | 'addPartner' | 'rightTime' | 'reason'
 
+/** A record with what the owner's dialogs need around it. */
+export type ReviewedRecord = ClockRecord &
+    Pick<RecordInContext, 'name' | 'shift' | 'partner' | 'awaitsReview'>
+
 interface RecordDialogProps {
-    readonly record: RecordInContext
+    readonly record: ReviewedRecord
     readonly question: RecordQuestion
     readonly onChange: (question: RecordQuestion | null) => void
 }
@@ -20,57 +30,54 @@ export function RecordDialog({
 }: RecordDialogProps): ReactNode {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const { id, kind, name, time, shift } = record
+    const isAdding = question === 'addPartner'
+    const write = useWrite(isAdding ? 'addMissingRecord' : 'editRecord')
+    const { id: recordId, kind, name, time, shift, partner, status } = record
     const onClose = (): void => {
         onChange(null)
     }
-    const common = {
-        recordId: id,
-        text: t('attendance.recordOf', {
-            name,
-            kind: t(`attendance.kind.${kind}`),
-            time,
-        }),
-        onClose,
-    }
-    switch (question) {
-        case 'reason':
-            return <RejectDialog record={record} onClose={onClose} />
-        case 'edit':
-            return (
-                <TimeDialog
-                    {...common}
-                    route="editRecord"
-                    title={t('attendance.editTime')}
-                    suggested={time}
-                />
-            )
-        case 'addPartner':
-            return (
-                <TimeDialog
-                    {...common}
-                    route="addMissingRecord"
-                    title={t(`attendance.addPartner.${kind}`)}
-                    suggested={shift?.[kind === 'in' ? 'end' : 'start'] ?? time}
-                />
-            )
-        case 'rightTime':
-            return (
-                <TimeDialog
-                    {...common}
-                    route="editRecord"
-                    title={t('attendance.rightTimeTitle')}
-                    suggested={Math.min(shift?.end ?? time, time)}
+    if (question === 'reason')
+        return <RejectDialog record={record} onClose={onClose} />
+
+    const asked = {
+        edit: { title: t('attendance.editTime'), suggested: time },
+        addPartner: {
+            title: t(`attendance.addPartner.${kind}`),
+            suggested: shift?.[kind === 'in' ? 'end' : 'start'] ?? time,
+        },
+        rightTime: {
+            title: t('attendance.rightTimeTitle'),
+            suggested: Math.min(shift?.end ?? time, time),
+        },
+    }[question]
+    const accepts = status === 'flagged' && !isAdding
+    return (
+        <TimeDialog
+            {...asked}
+            text={t('attendance.recordOf', {
+                name,
+                kind: t(`attendance.kind.${kind}`),
+                time,
+            })}
+            otherEnd={isAdding ? time : partner?.time}
+            reasonHint={t('attendance.reasonHint')}
+            submitLabel={accepts ? t('attendance.saveAndAccept') : undefined}
+            onSave={async (change) => {
+                await write({ recordId, ...change })
+                report(t(accepts ? 'attendance.accepted' : 'common.saved'))
+            }}
+            onClose={onClose}
+        >
+            {question === 'rightTime' && (
+                <Button
+                    textColor={colors.error}
+                    onPress={() => {
+                        onChange('reason')
+                    }}
                 >
-                    <Button
-                        textColor={colors.error}
-                        onPress={() => {
-                            onChange('reason')
-                        }}
-                    >
-                        {t('attendance.leaveUnpaid')}
-                    </Button>
-                </TimeDialog>
-            )
-    }
+                    {t('attendance.leaveUnpaid')}
+                </Button>
+            )}
+        </TimeDialog>
+    )
 }

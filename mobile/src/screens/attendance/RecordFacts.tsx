@@ -10,10 +10,15 @@ import { KIND_ICONS } from './recordLook'
 
 interface RecordFactsProps {
     readonly record: RecordInContext
+    /** Off under a heading that names it. */
+    readonly withCause?: boolean
 }
 
 /** Why a record is doubted, where it was made, its shift and the other half of its session. */
-export function RecordFacts({ record }: RecordFactsProps): ReactNode {
+export function RecordFacts({
+    record,
+    withCause = true,
+}: RecordFactsProps): ReactNode {
     const { t } = useTranslation()
     const words = useSharedWords()
     const format = useFormats()
@@ -27,7 +32,14 @@ export function RecordFacts({ record }: RecordFactsProps): ReactNode {
         accuracyM !== null &&
             t('attendance.accuracy', { metres: Math.ceil(accuracyM) }),
     ].filter(Boolean)
+    const { sharedWith, sameCauseCount } = record
     const facts = {
+        cellphone:
+            sharedWith !== null &&
+            t('attendance.sharedWith', { name: sharedWith }),
+        repeat:
+            sameCauseCount > 1 &&
+            t('attendance.sameCause', { times: sameCauseCount }),
         'map-marker-outline': place.join(' · '),
         'calendar-outline': shift
             ? `${shift.name} ${format.span(shift)}`
@@ -46,7 +58,7 @@ export function RecordFacts({ record }: RecordFactsProps): ReactNode {
     )
     return (
         <View style={styles.facts}>
-            {cause && (
+            {cause && withCause && (
                 <View style={layout.row}>
                     <Icon
                         source="flag-outline"

@@ -58,12 +58,11 @@ export function RecordRow({ record, date }: RecordRowProps): ReactNode {
                         </Text>
                     )}
                 </View>
-                <Icon source="chevron-right" size={20} color={colors.outline} />
             </View>
         </TouchableRipple>
     )
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: 48, gap: 12, paddingHorizontal: 16, paddingVertical: 8 },
+    row: { minHeight: 48, gap: 12, paddingLeft: 16, paddingVertical: 8 },
 })

@@ -1,3 +1,4 @@
+import { obstacleToAction } from '@staff/core/attendance/review'
 import type { RecordChange } from '@staff/core/contract/attendance'
 import type { ReplyOf } from '@staff/core/contract/routes'
 import { useLocalSearchParams } from 'expo-router'
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { List, Text, useTheme } from 'react-native-paper'
 import { useRead } from '@/api/useRead'
+import { DialogButton } from '@/components/DialogButton'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
@@ -15,12 +17,14 @@ import { useFormats, useSharedWords } from '@/i18n/language'
 import { RecordActions } from './RecordActions'
 import { RecordFacts } from './RecordFacts'
 import { STATUS_TONES } from './recordLook'
+import { AskToChangeDialog } from './TimeDialog'
 
 const CHANGE_ICONS: Record<RecordChange['action'], string> = {
     added: 'plus',
     edited: 'pencil-outline',
     accepted: 'check',
     rejected: 'close',
+    undone: 'undo',
 }
 
 interface RecordProps {
@@ -94,7 +98,28 @@ function RecordDetails({ record }: RecordProps): ReactNode {
                     </Text>
                 </View>
                 <RecordFacts record={record} />
-                {isOwner && <RecordActions record={record} />}
+                {isOwner ? (
+                    <RecordActions
+                        record={record}
+                        undoable={['accepted', 'rejected'].includes(
+                            record.history.at(-1)?.action ?? '',
+                        )}
+                    />
+                ) : (
+                    obstacleToAction('edit', record) === null && (
+                        <DialogButton
+                            mode="outlined"
+                            label={t('corrections.askToChange')}
+                        >
+                            {(onClose) => (
+                                <AskToChangeDialog
+                                    record={record}
+                                    onClose={onClose}
+                                />
+                            )}
+                        </DialogButton>
+                    )
+                )}
             </View>
             <SectionTitle title={t('attendance.history')} />
             <History record={record} />

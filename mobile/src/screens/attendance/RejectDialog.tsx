@@ -1,3 +1,4 @@
+import { rejectingNeedsReason } from '@staff/core/attendance/review'
 import { Reason, type RecordInContext } from '@staff/core/contract/attendance'
 import { orBlank } from '@staff/core/contract/fields'
 import type { ReactNode } from 'react'
@@ -5,15 +6,14 @@ import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
 import { z } from 'zod'
 import { useApiForm } from '@/api/useApiForm'
-import { useWrite } from '@/api/useWrite'
 import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
-import { report } from '@/state/snackbar'
+import { useDecision } from './useDecision'
 
 const RejectInput = z.object({ reason: orBlank(Reason) })
 
 interface RejectDialogProps {
-    readonly record: RecordInContext
+    readonly record: Pick<RecordInContext, 'id' | 'name' | 'flagReason'>
     readonly onClose: () => void
 }
 
@@ -22,10 +22,9 @@ export function RejectDialog({
     onClose,
 }: RejectDialogProps): ReactNode {
     const { t } = useTranslation()
-    const reject = useWrite('rejectRecord')
+    const decide = useDecision(record.id)
     const form = useApiForm(RejectInput, { reason: '' }, async ({ reason }) => {
-        await reject({ recordId: record.id, reason })
-        report(t('attendance.rejected'))
+        await decide('rejected', { reason })
         onClose()
     })
     return (
@@ -42,9 +41,9 @@ export function RejectDialog({
                 control={form.control}
                 name="reason"
                 label={t(
-                    record.flagReason
-                        ? 'attendance.optionalReason'
-                        : 'attendance.reason',
+                    rejectingNeedsReason(record)
+                        ? 'attendance.reason'
+                        : 'attendance.optionalReason',
                 )}
                 hint={t('attendance.reasonHint')}
             />

@@ -2,7 +2,8 @@ import type { RecordInContext } from '@staff/core/contract/attendance'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Card, IconButton, Text } from 'react-native-paper'
+import { Card, Text } from 'react-native-paper'
+import { IconButton } from '@/components/IconButton'
 import { layout } from '@/components/layout'
 import { useFormats } from '@/i18n/language'
 import { RecordActions } from './RecordActions'
@@ -13,10 +14,15 @@ interface ReviewCardProps {
     readonly record: RecordInContext
     /** For a list that mixes stores. */
     readonly storeName?: string
+    readonly withCause?: boolean
 }
 
 /** One flagged or marked record, with Accept and Reject. */
-export function ReviewCard({ record, storeName }: ReviewCardProps): ReactNode {
+export function ReviewCard({
+    record,
+    storeName,
+    withCause,
+}: ReviewCardProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const { name, kind, time } = record
@@ -42,7 +48,7 @@ export function ReviewCard({ record, storeName }: ReviewCardProps): ReactNode {
                         }}
                     />
                 </View>
-                <RecordFacts record={record} />
+                <RecordFacts record={record} withCause={withCause} />
                 <RecordActions brief record={record} />
             </View>
         </Card>

@@ -1,13 +1,15 @@
 import type { PressReply } from '@staff/core/contract/clock'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { AppDialog } from '@/components/AppDialog'
 import { Callout } from '@/components/Callout'
 import { useSharedWords } from '@/i18n/language'
 
 interface AnswerDialogProps {
     readonly reply: PressReply
+    readonly storeName: string
     readonly onScan?: () => void
     readonly onForgot?: () => void
     readonly onClose: () => void
@@ -16,6 +18,7 @@ interface AnswerDialogProps {
 /** A press that was flagged or rejected: what happened, and what to do next. */
 export function AnswerDialog({
     reply: { kind, time, flagReason, rejectReason, distanceM },
+    storeName,
     onScan,
     onForgot,
     onClose,
@@ -66,7 +69,10 @@ export function AnswerDialog({
             actions={close}
         >
             <Text variant="bodyMedium">
-                {t('clock.outside', { metres: Math.ceil(distanceM ?? 0) })}
+                {t('clock.outside', {
+                    storeName,
+                    metres: Math.ceil(distanceM ?? 0),
+                })}
             </Text>
             {onScan && (
                 <Button mode="outlined" onPress={onScan}>

@@ -2,11 +2,14 @@ import { openSettings } from 'expo-linking'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
-import { Button, Text } from 'react-native-paper'
-import { ApiError, isRefusal, messageOf } from '@/api/apiError'
+import { Text } from 'react-native-paper'
+import { isLost, isRefusal, messageOf } from '@/api/apiError'
 import { AppDialog } from '@/components/AppDialog'
+import { Button } from '@/components/Button'
 import { layout } from '@/components/layout'
 import { WriteButton } from '@/components/WriteButton'
+import { useMe } from '@/context/me'
+import { useOffline } from '@/state/connection'
 import { AnswerDialog } from './AnswerDialog'
 import type { ClockFlow, ClockStep } from './useClockFlow'
 
@@ -100,7 +103,7 @@ function NoLocationDialog({
 function FailureDialog({ flow, step }: StepProps<'failed'>): ReactNode {
     const { t } = useTranslation()
     const { error, press } = step
-    const wasOffline = error instanceof ApiError && error.kind === 'offline'
+    const wasOffline = useOffline() && isLost(error)
     const otherTitle = isRefusal(error) ? 'clock.notRecorded' : 'clock.noAnswer'
     return (
         <AppDialog
@@ -135,6 +138,7 @@ function FailureDialog({ flow, step }: StepProps<'failed'>): ReactNode {
 export function ClockDialogs(props: ClockDialogsProps): ReactNode {
     const { flow, onScan, onForgot } = props
     const { step } = flow
+    const { memberships } = useMe()
     switch (step.name) {
         case 'consent':
             return <ConsentDialog {...props} step={step} />
@@ -146,6 +150,11 @@ export function ClockDialogs(props: ClockDialogsProps): ReactNode {
             return (
                 <AnswerDialog
                     reply={step.reply}
+                    storeName={
+                        memberships.find(
+                            ({ storeId }) => storeId === step.storeId,
+                        )?.storeName ?? ''
+                    }
                     onScan={onScan}
                     onForgot={onForgot}
                     onClose={flow.close}

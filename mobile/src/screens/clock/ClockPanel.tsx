@@ -1,38 +1,58 @@
 import type { MyMembership } from '@staff/core/contract/account'
 import type { OpenSession } from '@staff/core/contract/home'
+import { SECOND } from '@staff/core/time/seoul'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { WriteButton } from '@/components/WriteButton'
+import { useEmployments } from '@/context/me'
+import { serverNow } from '@/state/connection'
+import { report } from '@/state/snackbar'
+import { useNow } from '@/state/useNow'
 import { ClockButton } from './ClockButton'
 import { ClockDialogs } from './ClockDialogs'
+import { ForgotDialog } from './ForgotDialog'
+import { noteFailedPress } from './sendPress'
 import { useClockFlow } from './useClockFlow'
 import { dismissShortcut, useShortcutAsked } from './useClockShortcut'
 
 interface ClockPanelProps {
-    readonly post: MyMembership
+    /** Where a clock-in would go; none if the worker cannot clock in at the store on show. */
+    readonly workplace: MyMembership | undefined
     readonly session: OpenSession | null
-    readonly onForgot: () => void
 }
 
 /** The foot of the employee's Home: the large button, and the other ways to clock. */
-export function ClockPanel({
-    post,
-    session,
-    onForgot,
-}: ClockPanelProps): ReactNode {
+export function ClockPanel({ workplace, session }: ClockPanelProps): ReactNode {
     const { t } = useTranslation()
-    const flow = useClockFlow()
+    const now = useNow(15 * SECOND)
+    const due = session ? 'out' : 'in'
+    const flow = useClockFlow(due)
     const shortcutAsked = useShortcutAsked()
-    const { storeId, storeName, qrEnabled } = post
-    const kind = session ? 'out' : 'in'
+    const [asking, setAsking] = useState<{
+        session: OpenSession
+        isArriving: boolean
+    }>()
+    const workingAt = useEmployments().find(
+        ({ storeId }) => storeId === session?.storeId,
+    )
+    const place = workingAt ?? workplace
+    if (!place) return null
+
+    const { storeId, storeName, qrEnabled } = place
+    const mayBeArriving =
+        session !== null &&
+        workplace !== undefined &&
+        now >= session.newArrivalFrom
+    const kind = mayBeArriving && now > session.overdueAt ? 'in' : due
     const isIdle = flow.step.name === 'idle'
 
     function press(): void {
-        flow.start({ kind, storeId })
+        if (mayBeArriving) setAsking({ session, isArriving: true })
+        else flow.start({ kind, storeId })
     }
     function scan(): void {
         flow.close()
@@ -40,12 +60,20 @@ export function ClockPanel({
     }
     function forgot(): void {
         flow.close()
-        onForgot()
+        if (session) setAsking({ session, isArriving: false })
     }
 
     return (
         <>
-            <ClockButton kind={kind} step={flow.step} onPress={press} />
+            <ClockButton
+                kind={kind}
+                step={flow.step}
+                onPress={press}
+                onPressOffline={() => {
+                    noteFailedPress({ kind, storeId }, serverNow())
+                    report(t('clock.timeNoted'))
+                }}
+            />
             {(qrEnabled || session) && (
                 <View style={layout.wrap}>
                     {qrEnabled && (
@@ -77,6 +105,29 @@ export function ClockPanel({
                 onScan={qrEnabled ? scan : undefined}
                 onForgot={session ? forgot : undefined}
             />
+            {asking && (
+                <ForgotDialog
+                    session={asking.session}
+                    arrival={
+                        asking.isArriving && workplace
+                            ? {
+                                  clockIn: () => {
+                                      flow.start({
+                                          kind: 'in',
+                                          storeId: workplace.storeId,
+                                      })
+                                  },
+                                  stillAtWork: () => {
+                                      flow.start({ kind: 'out', storeId })
+                                  },
+                              }
+                            : undefined
+                    }
+                    onClose={() => {
+                        setAsking(undefined)
+                    }}
+                />
+            )}
             {shortcutAsked && (
                 <ConfirmDialog
                     title={storeName}

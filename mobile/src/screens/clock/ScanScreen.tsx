@@ -1,31 +1,51 @@
 import { readQrText } from '@staff/core/attendance/qrText'
 import type { ClockKind } from '@staff/core/contract/clock'
-import { useRef, useState, type ReactNode } from 'react'
+import type { OpenSession } from '@staff/core/contract/home'
+import { useIsFocused } from 'expo-router'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Text } from 'react-native-paper'
-import { useRead } from '@/api/useRead'
+import { Text } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { useEmployments } from '@/context/me'
+import { serverNow } from '@/state/connection'
 import { goBack } from '@/utils/goBack'
 import { ClockDialogs } from './ClockDialogs'
+import { ForgotDialog } from './ForgotDialog'
 import { useClockFlow } from './useClockFlow'
+import { useEmployeeHome } from './useEmployeeHome'
 import { Viewfinder } from './Viewfinder'
 
 export function ScanScreen(): ReactNode {
     const { t } = useTranslation()
     const employments = useEmployments()
-    const home = useRead('employeeHome', {})
-    const kind: ClockKind = home.data?.openSession ? 'out' : 'in'
+    const home = useEmployeeHome()
+    const session = home.data?.openSession
+    const kind: ClockKind = session ? 'out' : 'in'
+    // Asked before the scan, since a live code would expire while the time is typed.
+    const [openedAt] = useState(serverNow)
+    const [asked, setAsked] = useState<OpenSession>()
+    if (!asked && session && openedAt >= session.newArrivalFrom)
+        setAsked(session)
+    const [stage, setStage] = useState<'opened' | 'answered' | 'over'>('opened')
+    const goOn = (): void => {
+        setStage('answered')
+    }
+    // It waits to be in front, or a late answer would close whatever a notice has opened since.
+    const isOver = useIsFocused() && stage === 'over'
+    useEffect(() => {
+        if (isOver) goBack()
+    }, [isOver])
     // Locked from the first read until the worker asks to scan again.
     const isLocked = useRef(false)
     const [stop, setStop] = useState<
         'foreignCode' | 'otherStore' | 'notRecorded' | null
     >(null)
-    const flow = useClockFlow((recorded) => {
-        if (recorded) goBack()
+    const flow = useClockFlow(kind, (recorded) => {
+        if (recorded) setStage('over')
         else setStop('notRecorded')
     })
 
@@ -63,7 +83,22 @@ export function ScanScreen(): ReactNode {
 
     return (
         <Screen title={t('clock.scan')} scroll={false} footer={footer}>
-            <Loaded query={home}>{() => <Viewfinder onRead={read} />}</Loaded>
+            <Loaded query={home}>
+                {() =>
+                    (!asked || stage === 'answered') && (
+                        <Viewfinder onRead={read} />
+                    )
+                }
+            </Loaded>
+            {asked && stage === 'opened' && (
+                <ForgotDialog
+                    session={asked}
+                    arrival={{ clockIn: goOn, stillAtWork: goOn }}
+                    onClose={() => {
+                        setStage('over')
+                    }}
+                />
+            )}
             <ClockDialogs flow={flow} />
         </Screen>
     )

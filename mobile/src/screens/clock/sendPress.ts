@@ -3,12 +3,15 @@ import {
     type ClockKind,
     type PressReply,
 } from '@staff/core/contract/clock'
+import { HOUR, type Instant } from '@staff/core/time/seoul'
 import { Platform } from 'react-native'
-import { ApiError } from '@/api/apiError'
+import { isLost } from '@/api/apiError'
 import { call } from '@/api/client'
 import { newIdempotencyKey } from '@/api/idempotencyKey'
 import { queryClient } from '@/api/queryClient'
-import type { Reading } from '@/services/location'
+import type { Reading } from '@/services/reading'
+import { installId } from '@/state/installId'
+import { useWorkspace } from '@/state/workspace'
 
 export const platform = ClockPlatform.safeParse(Platform.OS).data
 
@@ -19,31 +22,31 @@ export interface Intent {
     readonly code?: string
 }
 
+/** A reading, or why there is none. */
+export type Place = Reading | { readonly withheld: boolean }
+
 /** One press. Its key goes with it, so that sending it again can never make a second record. */
 export interface Outgoing {
     readonly intent: Intent
-    readonly reading: Reading | null
+    readonly place: Place
     readonly idempotencyKey: string
     readonly madeAt: number
 }
 
-export const newPress = (
-    intent: Intent,
-    reading: Reading | null,
-): Outgoing => ({
+export const newPress = (intent: Intent, place: Place): Outgoing => ({
     intent,
-    reading,
+    place,
     idempotencyKey: newIdempotencyKey(),
     madeAt: Date.now(),
 })
 
 function post({
     intent,
-    reading,
+    place,
     idempotencyKey,
 }: Outgoing): Promise<PressReply> {
     const { code, ...where } = intent
-    const body = { ...where, ...reading, platform }
+    const body = { ...where, ...place, platform, phone: installId() }
     return code === undefined
         ? call('clock', { ...body, method: 'gps' }, { idempotencyKey })
         : call('clockByQr', { ...body, code }, { idempotencyKey })
@@ -53,14 +56,33 @@ function post({
 export async function sendPress(press: Outgoing): Promise<PressReply> {
     try {
         const reply = await post(press).catch((error: unknown) => {
-            if (error instanceof ApiError && error.kind === 'timeout')
-                return post(press)
+            // It may have been recorded with only the answer lost, and the key makes asking again safe.
+            if (isLost(error)) return post(press)
             throw error
         })
-        await queryClient.invalidateQueries()
+        // The button waits for the new state, and for nothing else.
+        void queryClient.invalidateQueries()
+        await queryClient.refetchQueries(
+            { queryKey: ['employeeHome'], type: 'active' },
+            { cancelRefetch: false },
+        )
         return reply
     } catch (error) {
         void queryClient.invalidateQueries()
         throw error
     }
+}
+
+/** Keeps the first of several tries, which is when the worker came or left. */
+export function noteFailedPress(
+    { kind, storeId }: Intent,
+    time: Instant,
+): void {
+    const earlier = useWorkspace.getState().failedPress
+    const isRepeat =
+        earlier?.kind === kind &&
+        earlier.storeId === storeId &&
+        time - earlier.time < HOUR
+    if (!isRepeat)
+        useWorkspace.setState({ failedPress: { kind, storeId, time } })
 }

@@ -1,18 +1,29 @@
 import { isLiveCode } from '@staff/core/attendance/qrText'
-import type { PressReply } from '@staff/core/contract/clock'
-import { MINUTE } from '@staff/core/time/seoul'
-import { useRef, useState } from 'react'
+import type { ClockKind, PressReply } from '@staff/core/contract/clock'
+import { MINUTE, SECOND } from '@staff/core/time/seoul'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { readLocation, type Reading } from '@/services/location'
+import { isRefusal } from '@/api/apiError'
+import { readLocation } from '@/services/location'
 import { serverNow } from '@/state/connection'
 import { report } from '@/state/snackbar'
 import { useWorkspace } from '@/state/workspace'
-import { newPress, sendPress, type Intent, type Outgoing } from './sendPress'
+import {
+    newPress,
+    noteFailedPress,
+    sendPress,
+    type Intent,
+    type Outgoing,
+    type Place,
+} from './sendPress'
 
 /** Later, the reading no longer says where the worker is. */
 const RETRY_WITHIN = MINUTE
 
-export type Obstacle = 'declined' | 'refused' | 'approximate'
+/** A live code counts without a reading, and expires within a minute. */
+const WAIT_WITH_LIVE_CODE = 3 * SECOND
+
+export type Obstacle = 'declined' | 'refused' | 'approximate' | 'off'
 
 export type ClockStep =
     | { readonly name: 'idle' | 'locating' | 'sending' }
@@ -22,7 +33,11 @@ export type ClockStep =
           readonly intent: Intent
           readonly obstacle: Obstacle
       }
-    | { readonly name: 'answered'; readonly reply: PressReply }
+    | {
+          readonly name: 'answered'
+          readonly reply: PressReply
+          readonly storeId: string
+      }
     | {
           readonly name: 'failed'
           readonly press: Outgoing
@@ -38,8 +53,11 @@ export interface ClockFlow {
     readonly close: () => void
 }
 
-/** From a press to its answer: consent, one reading, one call. `onEnd` learns whether work was recorded. */
-export function useClockFlow(onEnd?: (recorded: boolean) => void): ClockFlow {
+/** From a press to its answer: consent, one reading, one call. `due` is the press that the server's state calls for; `onEnd` learns whether work was recorded. */
+export function useClockFlow(
+    due: ClockKind,
+    onEnd?: (recorded: boolean) => void,
+): ClockFlow {
     const { t } = useTranslation()
     const [step, setStep] = useState<ClockStep>({ name: 'idle' })
     // A second tap can land before the screen has been drawn again.
@@ -49,6 +67,25 @@ export function useClockFlow(onEnd?: (recorded: boolean) => void): ClockFlow {
         setStep({ name: 'idle' })
         onEnd?.(recorded)
     }
+
+    // The server's state shows that a press with no answer was recorded after all.
+    const gotThrough =
+        step.name === 'failed' &&
+        !isRefusal(step.error) &&
+        step.press.intent.kind !== due
+    const endAsRecorded = useEffectEvent(() => {
+        useWorkspace.setState({ failedPress: null })
+        report(t('clock.gotThrough'))
+        onEnd?.(true)
+    })
+    const [endedLate, setEndedLate] = useState(0)
+    if (gotThrough) {
+        setStep({ name: 'idle' })
+        setEndedLate(endedLate + 1)
+    }
+    useEffect(() => {
+        if (endedLate > 0) endAsRecorded()
+    }, [endedLate])
 
     function exclusively(work: () => Promise<void>): void {
         if (isBusy.current) return
@@ -63,39 +100,49 @@ export function useClockFlow(onEnd?: (recorded: boolean) => void): ClockFlow {
         return sendPress(press).then(
             (reply) => {
                 if (reply.status !== 'accepted') {
-                    setStep({ name: 'answered', reply })
+                    setStep({
+                        name: 'answered',
+                        reply,
+                        storeId: press.intent.storeId,
+                    })
                     return
                 }
                 report(t(`clock.done.${reply.kind}`, { time: reply.time }))
                 end(true)
             },
             (error: unknown) => {
+                if (!isRefusal(error))
+                    noteFailedPress(
+                        press.intent,
+                        serverNow() - (Date.now() - press.madeAt),
+                    )
                 setStep({ name: 'failed', press, error })
             },
         )
     }
 
-    const sendWith = (intent: Intent, reading: Reading | null): Promise<void> =>
-        send(newPress(intent, reading))
+    const sendWith = (intent: Intent, place: Place): Promise<void> =>
+        send(newPress(intent, place))
 
-    /** A scanned poster counts without a location, so only the button stops to ask. */
+    /** A scanned code counts without a location, so only the button stops to ask. */
     async function meet(intent: Intent, obstacle: Obstacle): Promise<void> {
         if (intent.code === undefined)
             setStep({ name: 'noLocation', intent, obstacle })
-        else await sendWith(intent, null)
+        else await sendWith(intent, { withheld: true })
     }
 
     async function begin(intent: Intent): Promise<void> {
-        if (isLiveCode(intent.code ?? '')) return sendWith(intent, null)
         if (useWorkspace.getState().locationConsentAt === null) {
             setStep({ name: 'consent', intent })
             return
         }
         setStep({ name: 'locating' })
-        const result = await readLocation()
+        const result = await readLocation(
+            isLiveCode(intent.code ?? '') ? WAIT_WITH_LIVE_CODE : undefined,
+        )
         if (result.outcome === 'read') return sendWith(intent, result.reading)
         return result.outcome === 'noFix'
-            ? sendWith(intent, null)
+            ? sendWith(intent, { withheld: false })
             : meet(intent, result.outcome)
     }
 
@@ -112,7 +159,7 @@ export function useClockFlow(onEnd?: (recorded: boolean) => void): ClockFlow {
             )
         },
         goOnWithoutLocation: (intent) => {
-            exclusively(() => sendWith(intent, null))
+            exclusively(() => sendWith(intent, { withheld: true }))
         },
         retry: (press) => {
             if (Date.now() - press.madeAt <= RETRY_WITHIN) {

@@ -23,10 +23,14 @@ export function DocumentList({ membershipId }: DocumentListProps): ReactNode {
         document.deletable ? (
             <SwipeRow
                 key={document.id}
-                icon="delete-outline"
-                label={t('documents.deleteNamed', { name: document.fileName })}
-                onAction={() => {
-                    setDeleting(document)
+                remove={{
+                    icon: 'delete-outline',
+                    label: t('documents.deleteNamed', {
+                        name: document.fileName,
+                    }),
+                    onAction: () => {
+                        setDeleting(document)
+                    },
                 }}
             >
                 <DocumentRow document={document} />

@@ -1,13 +1,14 @@
 import type { StaffDocument } from '@staff/core/contract/documents'
 import type { FileContent } from '@staff/core/contract/route'
+import { dayOf } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator, List, Text } from 'react-native-paper'
 import { call } from '@/api/client'
 import { useTask } from '@/api/useTask'
-import { shareFile } from '@/services/files'
 import { ExpiryBadge } from '@/components/ExpiryBadge'
+import { shareFile } from '@/services/files'
 import { canPreview, PhotoDialog } from './PhotoDialog'
 
 interface DocumentRowProps {
@@ -18,7 +19,17 @@ export function DocumentRow({ document }: DocumentRowProps): ReactNode {
     const { t } = useTranslation()
     const task = useTask()
     const [photo, setPhoto] = useState<FileContent | null>(null)
-    const { id, type, fileName, contentType, expiresOn, expired } = document
+    const {
+        id,
+        type,
+        fileName,
+        contentType,
+        expiresOn,
+        expired,
+        renewed,
+        filedByOwner,
+        uploadedAt,
+    } = document
     const title = t(`documents.types.${type}`)
     const icon =
         contentType === 'application/pdf' ? 'file-pdf-box' : 'image-outline'
@@ -43,7 +54,20 @@ export function DocumentRow({ document }: DocumentRowProps): ReactNode {
                         >
                             {fileName}
                         </Text>
-                        {expired && (
+                        <Text variant="bodySmall" style={{ color }}>
+                            {t(
+                                filedByOwner
+                                    ? 'documents.byOwner'
+                                    : 'documents.byEmployee',
+                                { date: dayOf(uploadedAt) },
+                            )}
+                        </Text>
+                        {renewed && (
+                            <Text variant="bodyMedium" style={{ color }}>
+                                {t('documents.renewed', { expiresOn })}
+                            </Text>
+                        )}
+                        {expired && !renewed && (
                             <ExpiryBadge
                                 text={t('documents.expired', { expiresOn })}
                             />

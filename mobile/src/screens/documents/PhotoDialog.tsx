@@ -1,10 +1,12 @@
 import type { FileContent } from '@staff/core/contract/route'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Image, StyleSheet } from 'react-native'
-import { Button } from 'react-native-paper'
+import { Image, ScrollView, StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Appbar, Modal, Portal, useTheme } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
-import { AppDialog } from '@/components/AppDialog'
+import { IconButton } from '@/components/IconButton'
+import { layout } from '@/components/layout'
 import { shareFile } from '@/services/files'
 
 /** Most browsers cannot draw HEIC. */
@@ -28,41 +30,104 @@ interface PhotoDialogProps {
     readonly onClose: () => void
 }
 
+const MOST_ZOOM = 6
+
+/** Fills the screen and zooms, by a pinch or by its buttons, so that a photographed contract can be read. */
 export function PhotoDialog({
     title,
     photo,
     onClose,
 }: PhotoDialogProps): ReactNode {
     const { t } = useTranslation()
+    const { colors } = useTheme()
     const task = useTask()
+    const [zoom, setZoom] = useState(1)
+    const [frame, setFrame] = useState({ width: 0, height: 0 })
+    const zoomBy = (factor: number): void => {
+        setZoom((last) => Math.min(MOST_ZOOM, Math.max(1, last * factor)))
+    }
+    const pinch = Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange }) => {
+            zoomBy(scaleChange)
+        })
     return (
-        <AppDialog
-            title={title}
-            onClose={onClose}
-            actions={
-                <>
-                    <Button
-                        onPress={() => {
-                            task.start(() => shareFile(photo))
-                        }}
-                    >
-                        {t('documents.share')}
-                    </Button>
-                    <Button onPress={onClose}>{t('common.close')}</Button>
-                </>
-            }
-        >
-            <Image
-                accessible
-                accessibilityLabel={photo.name}
-                source={{ uri: dataUriOf(photo) }}
-                resizeMode="contain"
-                style={styles.photo}
-            />
-        </AppDialog>
+        <Portal>
+            <Modal
+                visible
+                onDismiss={onClose}
+                style={styles.screen}
+                contentContainerStyle={[
+                    layout.grow,
+                    { backgroundColor: colors.background },
+                ]}
+            >
+                <View
+                    role="dialog"
+                    aria-label={title}
+                    aria-modal
+                    style={layout.grow}
+                >
+                    <Appbar.Header mode="small">
+                        <IconButton
+                            icon="close"
+                            accessibilityLabel={t('common.close')}
+                            onPress={onClose}
+                        />
+                        <Appbar.Content title={title} />
+                        <IconButton
+                            icon="magnify-minus-outline"
+                            accessibilityLabel={t('documents.zoomOut')}
+                            disabled={zoom === 1}
+                            onPress={() => {
+                                zoomBy(1 / 2)
+                            }}
+                        />
+                        <IconButton
+                            icon="magnify-plus-outline"
+                            accessibilityLabel={t('documents.zoomIn')}
+                            disabled={zoom === MOST_ZOOM}
+                            onPress={() => {
+                                zoomBy(2)
+                            }}
+                        />
+                        <IconButton
+                            icon="share-variant-outline"
+                            accessibilityLabel={t('documents.share')}
+                            onPress={() => {
+                                task.start(() => shareFile(photo))
+                            }}
+                        />
+                    </Appbar.Header>
+                    <GestureDetector gesture={pinch} touchAction="manipulation">
+                        <View
+                            collapsable={false}
+                            style={layout.grow}
+                            onLayout={({ nativeEvent }) => {
+                                setFrame(nativeEvent.layout)
+                            }}
+                        >
+                            <ScrollView>
+                                <ScrollView horizontal>
+                                    <Image
+                                        accessible
+                                        accessibilityLabel={photo.name}
+                                        source={{ uri: dataUriOf(photo) }}
+                                        resizeMode="contain"
+                                        resizeMethod="none"
+                                        style={{
+                                            width: frame.width * zoom,
+                                            height: frame.height * zoom,
+                                        }}
+                                    />
+                                </ScrollView>
+                            </ScrollView>
+                        </View>
+                    </GestureDetector>
+                </View>
+            </Modal>
+        </Portal>
     )
 }
 
-const styles = StyleSheet.create({
-    photo: { width: '100%', aspectRatio: 3 / 4 },
-})
+const styles = StyleSheet.create({ screen: { marginTop: 0, marginBottom: 0 } })

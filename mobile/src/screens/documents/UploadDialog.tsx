@@ -4,14 +4,15 @@ import {
     MAX_DOCUMENT_BYTES,
     MAX_DOCUMENT_MB,
 } from '@staff/core/contract/documents'
+import { problem } from '@staff/core/contract/fields'
 import { useState, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { useApiForm } from '@/api/useApiForm'
 import { useTask } from '@/api/useTask'
 import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { FieldNote } from '@/components/form/FieldNote'
 import { FormDialog } from '@/components/form/FormDialog'
@@ -19,6 +20,12 @@ import { WhenField } from '@/components/form/WhenField'
 import { layout } from '@/components/layout'
 import { pickFile, type FileKind, type PickedFile } from '@/services/pickFile'
 import { report } from '@/state/snackbar'
+
+/** A certificate with no date would never be warned of. */
+const DatedDocument = DocumentInput.refine(
+    ({ type, expiresOn }) => type !== 'health_cert' || expiresOn !== null,
+    problem('required', 'expiresOn'),
+)
 
 interface UploadDialogProps {
     readonly membershipId: string
@@ -35,7 +42,7 @@ export function UploadDialog({
     // The bytes stay out of the form, which copies and compares its values.
     const [picked, setPicked] = useState<PickedFile | null>(null)
     const form = useApiForm(
-        DocumentInput,
+        DatedDocument,
         { type: 'contract', expiresOn: '', fileName: '' },
         async ({ expiresOn, ...fields }) => {
             await upload(

@@ -4,18 +4,16 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { List } from 'react-native-paper'
 import { SectionTitle } from '@/components/SectionTitle'
-import { useEmployments } from '@/context/me'
-import { useWorkspace } from '@/state/workspace'
 
 interface LatestAnnouncementProps {
     readonly announcement: NonNullable<EmployeeHome['announcement']>
 }
 
 export function LatestAnnouncement({
-    announcement: { storeId, title, body },
+    announcement: { title, body },
 }: LatestAnnouncementProps): ReactNode {
     const { t } = useTranslation()
-    const membership = useEmployments().find((each) => each.storeId === storeId)
+
     return (
         <>
             <SectionTitle title={t('home.latestAnnouncement')} />
@@ -28,8 +26,6 @@ export function LatestAnnouncement({
                     <List.Icon {...props} icon="bullhorn-outline" />
                 )}
                 onPress={() => {
-                    if (membership)
-                        useWorkspace.setState({ membershipId: membership.id })
                     router.push('/employee/announcements')
                 }}
             />

@@ -4,9 +4,11 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useWrite } from '@/api/useWrite'
 import { Callout } from '@/components/Callout'
 import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
+import { TaskButton } from '@/components/TaskButton'
 import { useMe } from '@/context/me'
 
 interface MembershipNotesProps {
@@ -21,6 +23,7 @@ export function MembershipNotes({
 }: MembershipNotesProps): ReactNode {
     const { t } = useTranslation()
     const { memberships } = useMe()
+    const withdraw = useWrite('withdrawApplication')
 
     function noteOn({
         state,
@@ -55,7 +58,16 @@ export function MembershipNotes({
         return (
             text !== null && (
                 <View key={membership.id} style={layout.padded}>
-                    <Callout tone="info" text={text} />
+                    <Callout tone="info" text={text}>
+                        {membership.state === 'pending' && (
+                            <TaskButton
+                                label={t('home.withdraw')}
+                                work={() =>
+                                    withdraw({ membershipId: membership.id })
+                                }
+                            />
+                        )}
+                    </Callout>
                 </View>
             )
         )

@@ -1,5 +1,6 @@
 import type { EmployeeHome } from '@staff/core/contract/home'
-import type { ReactNode } from 'react'
+import type { Shift } from '@staff/core/contract/schedule'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
@@ -7,6 +8,7 @@ import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useMe } from '@/context/me'
 import { useFormats } from '@/i18n/language'
+import { AskToAddDialog } from '@/screens/attendance/WorkDialogs'
 import { ShiftRow } from '@/screens/shifts/ShiftRow'
 import { StateTag } from './StateTag'
 
@@ -20,6 +22,7 @@ export function MyWeek({ week }: MyWeekProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const { memberships } = useMe()
+    const [missed, setMissed] = useState<Shift>()
     const storeNames = new Map(
         memberships
             .filter(({ state }) => state === 'active')
@@ -48,6 +51,12 @@ export function MyWeek({ week }: MyWeekProps): ReactNode {
                             ]
                                 .filter(Boolean)
                                 .join(' · ')}
+                            {...(status === 'absent' && {
+                                note: t('corrections.workedHint'),
+                                onPress: () => {
+                                    setMissed(shift)
+                                },
+                            })}
                         />
                     </View>
                     {status !== 'pending' && (
@@ -58,6 +67,15 @@ export function MyWeek({ week }: MyWeekProps): ReactNode {
                     )}
                 </View>
             ))}
+            {missed && (
+                <AskToAddDialog
+                    membershipId={missed.membershipId}
+                    when={missed}
+                    onClose={() => {
+                        setMissed(undefined)
+                    }}
+                />
+            )}
         </>
     )
 }

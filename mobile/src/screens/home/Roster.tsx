@@ -1,23 +1,26 @@
+import { minutesOverdue } from '@staff/core/attendance/roster'
 import type { RosterEntry } from '@staff/core/contract/home'
-import { dayOf, type Day } from '@staff/core/time/seoul'
+import { dayOf, SECOND, type Instant } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { List, Text } from 'react-native-paper'
 import { layout } from '@/components/layout'
+import { Paged } from '@/components/Paged'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useFormats, useSharedWords } from '@/i18n/language'
-import { useToday } from '@/state/useNow'
+import { linkTo } from '@/state/useLinkedDay'
+import { useNow } from '@/state/useNow'
 import { openAtStore, useStoreLabel } from './ownerStores'
-import { Paged } from './Paged'
 import { StateTag } from './StateTag'
 
 interface RosterRowProps {
     readonly entry: RosterEntry
-    readonly today: Day
+    readonly now: Instant
 }
 
-function RosterRow({ entry, today }: RosterRowProps): ReactNode {
+function RosterRow({ entry, now }: RosterRowProps): ReactNode {
+    const today = dayOf(now)
     const { t } = useTranslation()
     const words = useSharedWords()
     const format = useFormats()
@@ -30,9 +33,12 @@ function RosterRow({ entry, today }: RosterRowProps): ReactNode {
         state,
         arrival,
         leftAt,
-        lateMin,
         overlong,
     } = entry
+    const lateMin =
+        shift && state === 'notStarted'
+            ? minutesOverdue(shift, now)
+            : entry.lateMin
     const clocked = (
         kind: 'in' | 'out',
         time: number | null,
@@ -76,7 +82,7 @@ function RosterRow({ entry, today }: RosterRowProps): ReactNode {
             onPress={() => {
                 openAtStore(storeId, {
                     pathname: '/owner/attendance',
-                    params: { date, membershipId },
+                    params: linkTo({ date, membershipId }),
                 })
             }}
         />
@@ -89,7 +95,7 @@ interface RosterProps {
 
 export function Roster({ roster }: RosterProps): ReactNode {
     const { t } = useTranslation()
-    const today = useToday()
+    const now = useNow(15 * SECOND)
     return (
         <>
             <SectionTitle title={t('home.roster')} />
@@ -110,7 +116,7 @@ export function Roster({ roster }: RosterProps): ReactNode {
                             ].join()
                         }
                         entry={entry}
-                        today={today}
+                        now={now}
                     />
                 )}
             </Paged>

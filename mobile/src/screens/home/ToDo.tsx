@@ -5,7 +5,7 @@ import { Card, List } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { openAtStore, useStoreLabel } from './ownerStores'
-import { Paged } from './Paged'
+import { Paged } from '@/components/Paged'
 
 interface Errand {
     readonly storeId: string

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { SummaryCard } from '@/components/SummaryCard'
+import { useEmployments } from '@/context/me'
 import { useFormats } from '@/i18n/language'
 import { useNow } from '@/state/useNow'
 
@@ -27,6 +28,10 @@ export function WorkStateCard({ home }: WorkStateCardProps): ReactNode {
     const { colors } = useTheme()
     const now = useNow(SECOND)
     const { openSession: session, nextShift } = home
+    const employments = useEmployments()
+    const storeName = employments.find(
+        ({ storeId }) => storeId === session?.storeId,
+    )?.storeName
     const timeOf = (instant: number | null | undefined): string =>
         typeof instant === 'number' ? format.time(instant) : NONE
 
@@ -64,7 +69,12 @@ export function WorkStateCard({ home }: WorkStateCardProps): ReactNode {
                 },
                 { label: t('home.ends'), value: timeOf(session.scheduledEnd) },
             ]}
-            status={t('home.state.working')}
+            status={[
+                t('home.state.working'),
+                employments.length > 1 && storeName,
+            ]
+                .filter(Boolean)
+                .join(' · ')}
             statusTone="primary"
         >
             {session.flagged && (

@@ -2,21 +2,14 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList } from 'react-native'
-import { Button } from 'react-native-paper'
 import { call } from '@/api/client'
-import { queryClient } from '@/api/queryClient'
 import { useRead } from '@/api/useRead'
+import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { NoticeRow } from './NoticeRow'
-
-/** Only the bell is refreshed, so what was new stays marked while the list is open. */
-async function markRead(upTo: string): Promise<void> {
-    await call('markInboxRead', { upTo })
-    await queryClient.invalidateQueries({ queryKey: ['unreadNotices'] })
-}
 
 export function NotificationsScreen(): ReactNode {
     const { t } = useTranslation()
@@ -24,11 +17,18 @@ export function NotificationsScreen(): ReactNode {
     const inbox = useRead('inbox', { before })
     const newestUnread = inbox.data?.notices.find(({ read }) => !read)?.id
     const isFocused = useIsFocused()
-
+    // What was new stays marked while the list is open.
+    const [wereNew, setWereNew] = useState<readonly string[]>([])
+    const unseen =
+        inbox.data?.notices.filter(
+            ({ id, read }) => !read && !wereNew.includes(id),
+        ) ?? []
+    if (unseen.length > 0)
+        setWereNew([...wereNew, ...unseen.map(({ id }) => id)])
     useEffect(() => {
         // If this fails the badge stays, and the next visit tries again.
         if (newestUnread && isFocused)
-            markRead(newestUnread).catch(() => undefined)
+            call('markInboxRead', { upTo: newestUnread }).catch(() => undefined)
     }, [newestUnread, isFocused])
 
     const turnTo = (label: string, id?: string): ReactNode => (
@@ -53,7 +53,14 @@ export function NotificationsScreen(): ReactNode {
                     <FlatList
                         key={before}
                         data={notices}
-                        renderItem={({ item }) => <NoticeRow notice={item} />}
+                        renderItem={({ item }) => (
+                            <NoticeRow
+                                notice={{
+                                    ...item,
+                                    read: !wereNew.includes(item.id),
+                                }}
+                            />
+                        )}
                         ListEmptyComponent={
                             <EmptyState
                                 icon="bell-outline"

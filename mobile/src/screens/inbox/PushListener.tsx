@@ -1,29 +1,30 @@
-import type { Notice, NoticeTarget } from '@staff/core/contract/inbox'
+import type { Notice } from '@staff/core/contract/inbox'
 import { usePathname } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppState } from 'react-native'
 import { call } from '@/api/client'
-import { queryClient } from '@/api/queryClient'
 import { useMe } from '@/context/me'
-import { notificationOf } from '@/push/localNotification'
+import { notificationOf, type TapTarget } from '@/push/localNotification'
 import { onNotificationTap, showNotification } from '@/push/notifications'
 import { push } from '@/push/push'
 import { report } from '@/state/snackbar'
 import { openNotice } from './openNotice'
 
-/** While someone is signed in, a message refreshes the screens and is announced. */
+/** While someone is signed in, each message is announced. */
 export function PushListener(): null {
     const { t } = useTranslation()
     const me = useMe()
     const hasStore = me.stores.length + me.memberships.length > 0
 
-    const open = useEffectEvent((target: NoticeTarget) => {
+    const open = useEffectEvent((target: TapTarget) => {
         openNotice(target, me)
+        // If this fails, the notice only stays unread.
+        if (target.id)
+            call('markNoticeRead', { notice: target.id }).catch(() => undefined)
     })
 
     const receive = useEffectEvent((notice: Notice) => {
-        void queryClient.invalidateQueries()
         if (AppState.currentState === 'background') {
             showNotification(notificationOf(notice)).catch(() => undefined)
             return

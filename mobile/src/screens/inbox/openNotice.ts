@@ -1,6 +1,8 @@
 import type { Me } from '@staff/core/contract/account'
 import type { Destination, NoticeTarget } from '@staff/core/contract/inbox'
 import { router } from 'expo-router'
+import { chooseMembership } from '@/context/me'
+import { linkTo } from '@/state/useLinkedDay'
 import { useWorkspace, type Role } from '@/state/workspace'
 
 interface Way {
@@ -67,16 +69,18 @@ export const ways: Readonly<Record<Destination, Way>> = {
     },
 }
 
-function switchTo(role: Role, storeId: string, { memberships }: Me): void {
+function switchTo(role: Role, storeId: string, me: Me): void {
     if (role === 'owner') {
         useWorkspace.setState({ role, storeId, allStores: false })
         return
     }
-    const latest = memberships
+    const latest = me.memberships
         .filter((spell) => spell.storeId === storeId)
         .filter(({ state }) => state !== 'pending')
         .at(-1)
-    if (latest) useWorkspace.setState({ role, membershipId: latest.id })
+    if (!latest) return
+    useWorkspace.setState({ role })
+    chooseMembership(me, latest.id)
 }
 
 /** Goes to the screen that a notice is about, in its store and role. */
@@ -88,7 +92,7 @@ export function openNotice(
     switchTo(role, storeId, me)
     const href = {
         pathname: `/${role}${path}`,
-        params: param && subject ? { [param]: subject } : {},
+        params: param && subject ? linkTo({ [param]: subject }) : {},
     }
     if (!isTab) {
         router.push(href)

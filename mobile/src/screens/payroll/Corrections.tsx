@@ -1,17 +1,19 @@
 import type { StubReview } from '@staff/core/contract/payroll'
+import { stillToPay } from '@staff/core/pay/paidSoFar'
 import { dayOf } from '@staff/core/time/seoul'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
-import { layout } from '@/components/layout'
-import { useSharedWords } from '@/i18n/language'
 import { DialogButton } from '@/components/DialogButton'
+import { layout } from '@/components/layout'
 import { TaskButton } from '@/components/TaskButton'
+import { useSharedWords } from '@/i18n/language'
+import { PaidSoFarDialog } from './DraftDialogs'
 
 interface StubProps {
     readonly stub: StubReview
@@ -48,7 +50,18 @@ export function CorrectionNotice({ stub }: StubProps): ReactNode {
     if (correctsId === null) return null
     return (
         <View style={layout.padded}>
-            <Callout tone="info" text={t('payroll.correction.draft')}>
+            <Callout
+                tone="info"
+                text={t('payroll.correction.draft', {
+                    paidSoFar: stub.paidSoFar,
+                    toPay: stillToPay(stub),
+                })}
+            >
+                <DialogButton label={t('payroll.correction.changePaid')}>
+                    {(onClose) => (
+                        <PaidSoFarDialog stub={stub} onClose={onClose} />
+                    )}
+                </DialogButton>
                 <TurnButton
                     stubId={correctsId}
                     label={t('payroll.correction.openEarlier')}
@@ -154,9 +167,10 @@ export function SentNotice({ stub }: StubProps): ReactNode {
         <View style={layout.padded}>
             <Callout
                 tone="warning"
-                text={t(`payroll.correction.${driftKey(outOfDateBy)}`, {
-                    difference: Math.abs(outOfDateBy),
-                })}
+                text={t(
+                    `payroll.correction.${driftKey(outOfDateBy - stub.settled)}`,
+                    { difference: Math.abs(outOfDateBy - stub.settled) },
+                )}
             >
                 <SettleButton stub={stub} />
                 <TaskButton

@@ -1,12 +1,21 @@
-import { DeductionsInput, OwnLineInput } from '@staff/core/contract/payDraft'
-import { PayDateInput, type StubReview } from '@staff/core/contract/payroll'
+import {
+    DeductionsInput,
+    OwnLineInput,
+    OwnLineType,
+} from '@staff/core/contract/payDraft'
+import {
+    PaidSoFarInput,
+    PayDateInput,
+    type StubReview,
+} from '@staff/core/contract/payroll'
 import { ItemisedKind } from '@staff/core/contract/payStatement'
 import type { ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native-paper'
 import { z } from 'zod'
 import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
-import { Callout } from '@/components/Callout'
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
@@ -20,15 +29,19 @@ interface DialogProps {
 }
 
 // A phone's number pad has no minus sign.
-const LineForm = OwnLineInput.extend({ direction: z.enum(['more', 'less']) })
+const LineForm = OwnLineInput.extend({
+    direction: z.enum(['more', 'meal', 'less', 'advance']),
+})
 
 interface LineDialogProps extends DialogProps {
     readonly name?: string
+    readonly onAdded?: () => Promise<unknown>
 }
 
 export function LineDialog({
     stub,
     name = '',
+    onAdded,
     onClose,
 }: LineDialogProps): ReactNode {
     const { t } = useTranslation()
@@ -40,9 +53,11 @@ export function LineDialog({
             await addLine({
                 ...line,
                 stubId: stub.id,
+                type: OwnLineType.safeParse(direction).data ?? 'pay',
                 amount:
                     direction === 'less' ? -Math.abs(line.amount) : line.amount,
             })
+            await onAdded?.()
             onClose()
         },
     )
@@ -64,6 +79,9 @@ export function LineDialog({
                 control={control}
                 name="direction"
                 label={t('payroll.line.direction')}
+                hint={t(
+                    `payroll.line.hints.${useWatch({ control, name: 'direction' })}`,
+                )}
                 choices={LineForm.shape.direction.options.map((value) => ({
                     value,
                     label: t(`payroll.line.${value}`),
@@ -84,6 +102,15 @@ export function DeductionsDialog({ stub, onClose }: DialogProps): ReactNode {
     const setDeductions = useWrite('setStubDeductions')
     const entered = (kind: string) =>
         stub.choices.deductions?.find((item) => item.kind === kind)
+    const isItemised = stub.statement.ledger?.deductionType === 'itemised'
+    const calculated = (kind: string): string | undefined => {
+        const item = stub.statement.deductionItems.find(
+            (each) => each.kind === kind,
+        )
+        return isItemised && item && !entered(kind)
+            ? t('payroll.realDeductions.calculated', { amount: item.amount })
+            : undefined
+    }
     const amounts = Object.fromEntries(
         ItemisedKind.options.map((kind) => [kind, entered(kind)?.amount ?? '']),
     )
@@ -101,17 +128,20 @@ export function DeductionsDialog({ stub, onClose }: DialogProps): ReactNode {
             form={form}
             onClose={onClose}
         >
-            {/* The form is longer than a phone, so a failure is shown at its top as well as its foot. */}
-            <Callout
-                tone={form.failure === null ? 'info' : 'error'}
-                text={form.failure ?? t('payroll.realDeductions.hint')}
-            />
+            <Text variant="bodyMedium">
+                {t(
+                    isItemised
+                        ? 'payroll.realDeductions.itemisedHint'
+                        : 'payroll.realDeductions.hint',
+                )}
+            </Text>
             {ItemisedKind.options.map((kind) => (
                 <WonField
                     key={kind}
                     control={form.control}
                     name={kind}
                     label={words(`pay.deductions.${kind}`)}
+                    hint={calculated(kind)}
                 />
             ))}
             <TextField
@@ -147,6 +177,34 @@ export function PayDateDialog({ stub, onClose }: DialogProps): ReactNode {
                 mode="date"
                 label={words('pay.statement.payDate')}
                 hint={t('payroll.payDate.hint')}
+            />
+        </FormDialog>
+    )
+}
+
+export function PaidSoFarDialog({ stub, onClose }: DialogProps): ReactNode {
+    const { t } = useTranslation()
+    const words = useSharedWords()
+    const adjust = useWrite('adjustDraft')
+    const form = useApiForm(
+        PaidSoFarInput,
+        { paidSoFar: stub.paidSoFar },
+        async ({ paidSoFar }) => {
+            await adjust({ stubId: stub.id, paidSoFar })
+            onClose()
+        },
+    )
+    return (
+        <FormDialog
+            title={t('payroll.correction.changePaid')}
+            form={form}
+            onClose={onClose}
+        >
+            <WonField
+                control={form.control}
+                name="paidSoFar"
+                label={words('pay.statement.paidSoFar')}
+                hint={t('payroll.correction.paidHint')}
             />
         </FormDialog>
     )

@@ -4,14 +4,16 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
+import { DialogButton } from '@/components/DialogButton'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
-import { DialogButton } from '@/components/DialogButton'
-import { LineDialog } from './DraftDialogs'
 import { TaskButton } from '@/components/TaskButton'
+import { AgreedWeekButton } from '@/screens/terms/PayDialog'
+import { linkTo } from '@/state/useLinkedDay'
+import { LineDialog } from './DraftDialogs'
 
 interface DraftNotesProps {
     readonly stub: StubReview
@@ -29,9 +31,13 @@ function Note({ stub, note }: NoteProps): ReactNode {
         longSession: (
             <Button
                 onPress={() => {
-                    router.navigate(
-                        `/owner/attendance?date=${date}&membershipId=${stub.membershipId}`,
-                    )
+                    router.navigate({
+                        pathname: '/owner/attendance',
+                        params: linkTo({
+                            date,
+                            membershipId: stub.membershipId,
+                        }),
+                    })
                 }}
             >
                 {t('payroll.notes.seeRecords')}
@@ -65,12 +71,61 @@ function Note({ stub, note }: NoteProps): ReactNode {
 /** What a draft points out without holding it up. */
 export function DraftNotes({ stub }: DraftNotesProps): ReactNode {
     const { t } = useTranslation()
-    if (stub.notes.length === 0) return null
+    const itemise = useWrite('itemiseDeductions')
+    const {
+        id: stubId,
+        membershipId,
+        month,
+        notes,
+        itemisedNet,
+        lacksAgreedWeek,
+        missingRates,
+        waitsFor,
+    } = stub
+    const usesEarlierRates =
+        missingRates.length > 0 && !waitsFor.includes('ratesUnknown')
+    if (
+        notes.length === 0 &&
+        itemisedNet === null &&
+        !lacksAgreedWeek &&
+        !usesEarlierRates
+    )
+        return null
     return (
         <>
             <SectionTitle title={t('payroll.notes.title')} />
             <View style={layout.padded}>
-                {stub.notes.map((note, index) => (
+                {itemisedNet !== null && (
+                    <Callout
+                        tone="warning"
+                        text={t('payroll.notes.flatRate', {
+                            itemisedNet,
+                            net: stub.net,
+                        })}
+                    >
+                        <TaskButton
+                            label={t('payroll.notes.itemise')}
+                            work={() => itemise({ stubId })}
+                        />
+                    </Callout>
+                )}
+                {lacksAgreedWeek && (
+                    <Callout tone="info" text={t('terms.week.missing')}>
+                        <AgreedWeekButton
+                            membershipId={membershipId}
+                            label={t('terms.week.set')}
+                        />
+                    </Callout>
+                )}
+                {usesEarlierRates && (
+                    <Callout
+                        tone="info"
+                        text={t('payroll.notes.earlierRates', {
+                            year: month.slice(0, 4),
+                        })}
+                    />
+                )}
+                {notes.map((note, index) => (
                     <Note
                         key={`${note.kind}${index}`}
                         stub={stub}

@@ -4,25 +4,29 @@ import { useTranslation } from 'react-i18next'
 import { TouchableRipple } from 'react-native-paper'
 import { useWrite } from '@/api/useWrite'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
-import { SectionTitle } from '@/components/SectionTitle'
+import { DialogButton } from '@/components/DialogButton'
 import { useFormats } from '@/i18n/language'
 import { useOffline } from '@/state/connection'
 import { AmountRow } from '../stub/AmountRow'
 import { StatementView } from '../stub/StatementView'
-import { DialogButton } from '@/components/DialogButton'
+import { AnsweredDays } from './DayQuestions'
 import { DeductionsDialog, LineDialog, PayDateDialog } from './DraftDialogs'
-import { MissedShiftCard } from './MissedShiftCard'
 
 interface StubProps {
     readonly stub: StubReview
 }
 
-function OwnLines({ stub }: StubProps): ReactNode {
+function OwnLines({
+    stub,
+    advances = false,
+}: StubProps & { readonly advances?: boolean }): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const offline = useOffline()
     const removeLine = useWrite('removeStubLine')
-    const { ownLines } = stub.choices
+    const ownLines = stub.choices.ownLines.filter(
+        ({ type }) => (type === 'advance') === advances,
+    )
     const [removing, setRemoving] = useState<(typeof ownLines)[number]>()
     return (
         <>
@@ -38,7 +42,14 @@ function OwnLines({ stub }: StubProps): ReactNode {
                 >
                     <AmountRow
                         name={line.name}
-                        amount={format.won(line.amount)}
+                        amount={format.won(
+                            advances ? Math.abs(line.amount) : line.amount,
+                        )}
+                        working={
+                            line.type === 'pay'
+                                ? undefined
+                                : t(`payroll.line.${line.type}`)
+                        }
                         icon="delete-outline"
                     />
                 </TouchableRipple>
@@ -63,13 +74,14 @@ function OwnLines({ stub }: StubProps): ReactNode {
 /** The statement as the worker will get it, with the owner's means to change it. */
 export function DraftStatement({ stub }: StubProps): ReactNode {
     const { t } = useTranslation()
-    const absences = stub.missedShifts.filter(({ absent }) => absent)
+
     return (
         <>
             <StatementView
                 statement={stub.statement}
                 editing={{
                     ownLines: <OwnLines stub={stub} />,
+                    advances: <OwnLines stub={stub} advances />,
                     pay: (
                         <DialogButton label={t('payroll.line.add')}>
                             {(onClose) => (
@@ -96,12 +108,7 @@ export function DraftStatement({ stub }: StubProps): ReactNode {
                     ),
                 }}
             />
-            {absences.length > 0 && (
-                <SectionTitle title={t('payroll.settle.absences')} />
-            )}
-            {absences.map((shift) => (
-                <MissedShiftCard key={shift.id} stub={stub} shift={shift} />
-            ))}
+            <AnsweredDays stub={stub} />
         </>
     )
 }

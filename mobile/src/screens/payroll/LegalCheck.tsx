@@ -56,10 +56,19 @@ function FindingItem({ stub, finding }: FindingProps): ReactNode {
                         ].join(' · ')}
                     </Text>
                 </View>
-                <TaskButton
-                    label={t('payroll.legal.undo')}
-                    work={give('open')}
-                />
+                {answer === 'added' && amount > 0 ? (
+                    <TaskButton
+                        label={t('payroll.legal.remove')}
+                        work={give('dismissed')}
+                    />
+                ) : (
+                    <TaskButton
+                        label={t(
+                            amount > 0 ? 'payroll.legal.add' : 'common.undo',
+                        )}
+                        work={give(amount > 0 ? 'added' : 'open')}
+                    />
+                )}
             </View>
         )
     }
@@ -72,7 +81,7 @@ function FindingItem({ stub, finding }: FindingProps): ReactNode {
             />
             <View style={styles.question}>
                 <Text variant="bodySmall">{words(`pay.rules.${kind}`)}</Text>
-                <View style={[layout.wrap, styles.buttons]}>
+                <View style={layout.actions}>
                     <TaskButton
                         label={t('payroll.legal.dismiss')}
                         work={give('dismissed')}
@@ -95,12 +104,12 @@ function FindingItem({ stub, finding }: FindingProps): ReactNode {
 function LowWageNotice({ stub }: StubProps): ReactNode {
     const { t } = useTranslation()
     const adjust = useWrite('adjustDraft')
-    const { lowWage, statement } = stub
+    const { lowWage } = stub
     if (!lowWage) return null
     const { added, shortfall } = lowWage
     const text = [
         t(added ? 'payroll.legal.toppedUp' : 'payroll.legal.lowWage', lowWage),
-        statement.salaried && t('payroll.legal.fullTime'),
+        lowWage.salaryHours !== null && t('payroll.legal.salaryHours', lowWage),
     ]
     return (
         <Callout
@@ -110,9 +119,7 @@ function LowWageNotice({ stub }: StubProps): ReactNode {
             {(added || shortfall > 0) && (
                 <TaskButton
                     label={t(
-                        added
-                            ? 'payroll.legal.undo'
-                            : 'payroll.legal.addShortfall',
+                        added ? 'common.undo' : 'payroll.legal.addShortfall',
                     )}
                     work={() =>
                         adjust({ stubId: stub.id, minimumWageAdded: !added })
@@ -157,6 +164,12 @@ export function LegalCheck({ stub }: StubProps): ReactNode {
                     <LowWageNotice stub={stub} />
                 </View>
             )}
+            <Text
+                variant="bodySmall"
+                style={[styles.intro, { color: colors.onSurfaceVariant }]}
+            >
+                {t('payroll.legal.notCovered')}
+            </Text>
         </>
     )
 }
@@ -165,5 +178,4 @@ const styles = StyleSheet.create({
     intro: { paddingHorizontal: 16 },
     answered: { paddingLeft: 16, paddingRight: 8, paddingVertical: 4 },
     question: { paddingHorizontal: 16, paddingBottom: 12, gap: 8 },
-    buttons: { justifyContent: 'flex-end' },
 })

@@ -1,4 +1,3 @@
-import { MINUTE } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRead } from '@/api/useRead'
@@ -12,11 +11,7 @@ import { useFormats } from '@/i18n/language'
 export function MonthTotalsCard(): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
-    const totals = useRead(
-        'monthTotals',
-        { storeId: useStoreFilter() },
-        { pollEvery: MINUTE },
-    )
+    const totals = useRead('monthTotals', { storeId: useStoreFilter() })
     return (
         <>
             <SectionTitle title={t('payroll.totals.title')} />

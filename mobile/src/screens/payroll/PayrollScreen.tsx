@@ -1,15 +1,14 @@
 import type { PayrollMonth } from '@staff/core/contract/payroll'
+import { addAll } from '@staff/core/pay/answers'
 import { monthToPay } from '@staff/core/pay/payday'
 import { firstDayOf, monthOf } from '@staff/core/time/seoul'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList } from 'react-native'
-import { call } from '@/api/client'
+import { FlatList, View } from 'react-native'
 import { useRead } from '@/api/useRead'
 import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
-import { ExportAction } from '@/components/ExportAction'
 import { Loaded } from '@/components/Loaded'
 import { PeriodHeader } from '@/components/PeriodHeader'
 import { Screen } from '@/components/Screen'
@@ -20,8 +19,10 @@ import { useToday } from '@/state/useNow'
 import { usePeriod } from '@/state/usePeriod'
 import { PayCard } from '../stub/PayCard'
 import { StubRow } from '../stub/StubRow'
+import { AddFindingsButton } from './AddFindingsButton'
+import { LedgerAction } from './LedgerAction'
 import { SendAllButton } from './SendAllButton'
-import { isReady, openStub, useStubLook } from './stubLook'
+import { openStub, useStubLook } from './stubLook'
 
 interface StubListProps {
     readonly payroll: PayrollMonth
@@ -46,7 +47,11 @@ function StubList({ payroll }: StubListProps): ReactNode {
     const sent = stubs.filter(
         ({ state, outOfDateBy }) => state === 'sent' && outOfDateBy === null,
     ).length
-    const ready = stubs.filter(isReady).length
+    const ready = stubs.filter((stub) => stub.ready).length
+    const waiting = stubs.filter(
+        ({ waitsFor, outOfDateBy }) =>
+            waitsFor.length > 0 || outOfDateBy !== null,
+    ).length
     const isDone = sent === stubs.length
     return (
         <FlatList
@@ -60,7 +65,7 @@ function StubList({ payroll }: StubListProps): ReactNode {
                             : t('payroll.progress', {
                                   sent,
                                   ready,
-                                  waiting: stubs.length - sent - ready,
+                                  waiting,
                               })
                     }
                     statusTone={isDone ? 'secondary' : 'onSurfaceVariant'}
@@ -90,18 +95,17 @@ export function PayrollScreen(): ReactNode {
     // Drafting again changes nothing that the owner chose, so it serves as this screen's read.
     const payroll = useRead('draftPayroll', selection)
     const stubs = payroll.data?.stubs ?? []
-    const ready = stubs.filter(isReady)
+    const ready = stubs.filter((stub) => stub.ready)
+    const hasFindings = stubs.some(
+        ({ state, findings }) =>
+            state === 'draft' && addAll(findings).length > 0,
+    )
     return (
         <Screen
             kind="tab"
             title={t('nav.payroll')}
             scroll={false}
-            actions={
-                <ExportAction
-                    disabled={stubs.length === 0}
-                    download={() => call('payrollCsv', selection)}
-                />
-            }
+            actions={<LedgerAction {...selection} />}
             header={
                 <>
                     <StoreSwitcher />
@@ -109,8 +113,13 @@ export function PayrollScreen(): ReactNode {
                 </>
             }
             footer={
-                ready.length > 0 && (
-                    <SendAllButton {...selection} ready={ready} />
+                (ready.length > 0 || hasFindings) && (
+                    <View key={store.id} style={layout.column}>
+                        <AddFindingsButton {...selection} stubs={stubs} />
+                        {ready.length > 0 && (
+                            <SendAllButton {...selection} ready={ready} />
+                        )}
+                    </View>
                 )
             }
         >

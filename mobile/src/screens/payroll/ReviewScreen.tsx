@@ -8,6 +8,7 @@ import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
 import { WriteButton } from '@/components/WriteButton'
 import { useFormats } from '@/i18n/language'
+import { SeveranceSection } from '@/screens/staff/SeveranceSection'
 import { report } from '@/state/snackbar'
 import { PayCard } from '../stub/PayCard'
 import { PdfButtons } from '../stub/PdfButtons'
@@ -16,8 +17,8 @@ import { CorrectionNotice, SentNotice } from './Corrections'
 import { DraftNotes } from './DraftNotes'
 import { DraftStatement } from './DraftStatement'
 import { LegalCheck } from './LegalCheck'
-import { SendDialog, type StubToSend } from './SendDialog'
-import { isReady, useStubLook } from './stubLook'
+import { SendDialog } from './SendDialog'
+import { useStubLook } from './stubLook'
 import { ToSettle } from './ToSettle'
 
 interface StubProps {
@@ -27,32 +28,32 @@ interface StubProps {
 function SendButton({ stub }: StubProps): ReactNode {
     const { t } = useTranslation()
     const sendStub = useWrite('sendStub')
-    const [shown, setShown] = useState<StubToSend>()
+    const [isOpen, setOpen] = useState(false)
     return (
         <>
             <WriteButton
                 mode="contained"
                 icon="send"
                 accessibilityLabel={t('payroll.send.one')}
-                disabled={!isReady(stub)}
+                disabled={stub.waitsFor.length > 0}
                 onPress={() => {
-                    setShown({ ...stub, name: stub.statement.worker.name })
+                    setOpen(true)
                 }}
             >
                 {t('payroll.send.one')}
             </WriteButton>
-            {shown && (
+            {isOpen && (
                 <SendDialog
-                    stubs={[shown]}
-                    onSend={async () => {
+                    stubs={[{ ...stub, name: stub.statement.worker.name }]}
+                    onSend={async ([shown]) => {
                         await sendStub({
-                            stubId: shown.id,
-                            version: shown.version,
+                            stubId: stub.id,
+                            version: shown?.version,
                         })
                         report(t('payroll.send.done', { count: 1 }))
                     }}
                     onClose={() => {
-                        setShown(undefined)
+                        setOpen(false)
                     }}
                 />
             )}
@@ -79,6 +80,9 @@ function Review({ stub }: StubProps): ReactNode {
                 <>
                     <CorrectionNotice stub={stub} />
                     <ToSettle stub={stub} />
+                    {stub.hasSeverance && (
+                        <SeveranceSection membershipId={stub.membershipId} />
+                    )}
                     <LegalCheck stub={stub} />
                     <DraftNotes stub={stub} />
                     <DraftStatement stub={stub} />

@@ -20,7 +20,7 @@ export function SendAllButton({
 }: SendAllButtonProps): ReactNode {
     const { t } = useTranslation()
     const sendReady = useWrite('sendReadyStubs')
-    const [shown, setShown] = useState<readonly ListedStub[]>()
+    const [isOpen, setOpen] = useState(false)
     const label = t('payroll.send.all', { count: ready.length })
     return (
         <>
@@ -29,15 +29,15 @@ export function SendAllButton({
                 icon="send"
                 accessibilityLabel={label}
                 onPress={() => {
-                    setShown(ready)
+                    setOpen(true)
                 }}
             >
                 {label}
             </WriteButton>
-            {shown && (
+            {isOpen && (
                 <SendDialog
-                    stubs={shown}
-                    onSend={async () => {
+                    stubs={ready}
+                    onSend={async (shown) => {
                         const { sent } = await sendReady({
                             storeId,
                             month,
@@ -53,7 +53,7 @@ export function SendAllButton({
                         )
                     }}
                     onClose={() => {
-                        setShown(undefined)
+                        setOpen(false)
                     }}
                 />
             )}

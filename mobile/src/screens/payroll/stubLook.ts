@@ -1,24 +1,26 @@
 import type { ListedStub } from '@staff/core/contract/payroll'
+import { stillToPay } from '@staff/core/pay/paidSoFar'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useSharedWords } from '@/i18n/language'
 import type { StubLook } from '../stub/StubRow'
 
-type Standing = Omit<ListedStub, 'name' | 'findings'>
-
-export const isReady = ({ state, waitsFor }: Standing): boolean =>
-    state === 'draft' && waitsFor.length === 0
+type StubStatus = Omit<ListedStub, 'name' | 'findings'>
 
 export function openStub(stubId: string): void {
     router.push(`/owner/stub/${stubId}`)
 }
 
 /** A stub's state for the owner, as an icon, a colour and words. */
-export function useStubLook(): (stub: Standing) => StubLook {
+export function useStubLook(): (stub: StubStatus) => StubLook {
     const { t } = useTranslation()
     const words = useSharedWords()
     return (stub) => {
         const { sentAt, supersededAt, outOfDateBy, earlierNet, waitsFor } = stub
+        const withCorrection = (status: string): string =>
+            earlierNet === null
+                ? status
+                : `${t('payroll.states.correction', { toPay: stillToPay(stub) })} · ${status}`
         if (supersededAt !== null)
             return {
                 icon: 'history',
@@ -30,11 +32,11 @@ export function useStubLook(): (stub: Standing) => StubLook {
                 icon: 'alert-circle-outline',
                 tone: 'error',
                 status: t(
-                    outOfDateBy === 0
+                    outOfDateBy === stub.settled
                         ? 'payroll.states.changed'
                         : 'payroll.states.outOfDate',
                     {
-                        difference: outOfDateBy,
+                        difference: outOfDateBy - stub.settled,
                     },
                 ),
             }
@@ -42,17 +44,19 @@ export function useStubLook(): (stub: Standing) => StubLook {
             return {
                 icon: 'email-check-outline',
                 tone: 'onSurfaceVariant',
-                status: t('payroll.states.sent', { sentAt }),
+                status: withCorrection(t('payroll.states.sent', { sentAt })),
             }
-        if (isReady(stub))
+        if (stub.ready)
             return {
                 icon: 'check-circle-outline',
                 tone: 'secondary',
-                status: t(
-                    earlierNet === null
-                        ? 'payroll.states.ready'
-                        : 'payroll.states.correctionReady',
-                ),
+                status: withCorrection(t('payroll.states.ready')),
+            }
+        if (waitsFor.length === 0)
+            return {
+                icon: 'timer-sand',
+                tone: 'onSurfaceVariant',
+                status: withCorrection(t('payroll.states.monthNotOver')),
             }
         const causes = waitsFor
             .map((blocker) => words(`payroll.blockers.${blocker}`))
@@ -60,7 +64,7 @@ export function useStubLook(): (stub: Standing) => StubLook {
         return {
             icon: 'alert-outline',
             tone: 'tertiary',
-            status: t('payroll.states.waiting', { causes }),
+            status: withCorrection(t('payroll.states.waiting', { causes })),
         }
     }
 }

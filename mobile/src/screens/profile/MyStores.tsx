@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card, List, Text } from 'react-native-paper'
 import { layout } from '@/components/layout'
-import { useEmployments, useMe } from '@/context/me'
+import { chooseMembership, useEmployments, useMe } from '@/context/me'
+import { AgreedWeekLines } from '@/screens/terms/AgreedWeekLines'
 import { useWorkspace, type Role } from '@/state/workspace'
 import { goHome } from '@/utils/goBack'
 import { employmentLine } from '../staff/employmentLine'
@@ -14,9 +15,7 @@ interface StoreCardProps {
     readonly as: Role
     readonly standing?: string
     /** Makes it the store that the role's screens show. */
-    readonly choice:
-        | { readonly storeId: string; readonly allStores: false }
-        | { readonly membershipId: string }
+    readonly choose: () => void
     readonly children?: ReactNode
 }
 
@@ -24,7 +23,7 @@ function StoreCard({
     name,
     as: role,
     standing,
-    choice,
+    choose,
     children,
 }: StoreCardProps): ReactNode {
     const { t } = useTranslation()
@@ -40,7 +39,8 @@ function StoreCard({
                 right={(props) => <List.Icon {...props} icon="chevron-right" />}
                 style={styles.item}
                 onPress={() => {
-                    useWorkspace.setState({ ...choice, role })
+                    choose()
+                    useWorkspace.setState({ role })
                     goHome()
                 }}
             />
@@ -52,7 +52,8 @@ function StoreCard({
 /** Every store that the user owns or works at. Opening one switches to their role there. */
 export function MyStores(): ReactNode {
     const { t } = useTranslation()
-    const { stores, memberships } = useMe()
+    const me = useMe()
+    const { stores, memberships } = me
     const employments = useEmployments()
     const pending = memberships.filter(({ state }) => state === 'pending')
     return (
@@ -67,7 +68,9 @@ export function MyStores(): ReactNode {
                     key={id}
                     name={name}
                     as="owner"
-                    choice={{ storeId: id, allStores: false }}
+                    choose={() => {
+                        useWorkspace.setState({ storeId: id, allStores: false })
+                    }}
                 />
             ))}
             {[...pending, ...employments].map((membership) => (
@@ -76,10 +79,24 @@ export function MyStores(): ReactNode {
                     name={membership.storeName}
                     as="employee"
                     standing={employmentLine(membership, t)}
-                    choice={{ membershipId: membership.id }}
+                    choose={() => {
+                        chooseMembership(me, membership.id)
+                    }}
                 >
                     {membership.state === 'active' && (
-                        <Workdays weekdays={membership.fixedWeekdays} />
+                        <>
+                            <Workdays weekdays={membership.fixedWeekdays} />
+                            {membership.agreedWeek.length > 0 && (
+                                <View style={styles.week}>
+                                    <Text variant="labelLarge">
+                                        {t('terms.week.title')}
+                                    </Text>
+                                    <AgreedWeekLines
+                                        week={membership.agreedWeek}
+                                    />
+                                </View>
+                            )}
+                        </>
                     )}
                 </StoreCard>
             ))}
@@ -89,5 +106,6 @@ export function MyStores(): ReactNode {
 
 const styles = StyleSheet.create({
     item: { paddingRight: 12 },
+    week: { paddingHorizontal: 16, paddingVertical: 6, gap: 2 },
     foot: { paddingBottom: 10 },
 })

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, List, Text } from 'react-native-paper'
+import { List, Text } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { call } from '@/api/client'
 import { forgetUser } from '@/api/forgetUser'
 import { useTask } from '@/api/useTask'

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
-import { useStore } from '@/context/me'
+import { useStoreAtOpening } from '@/context/me'
 import { useFormats } from '@/i18n/language'
 import { useNow } from '@/state/useNow'
 import { StoreCode } from './StoreCode'
@@ -21,7 +21,7 @@ const TIME_TO_SEND = 5 * SECOND
 export function LiveCodeScreen(): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
-    const { id: storeId, name } = useStore()
+    const { id: storeId, name } = useStoreAtOpening()
     const now = useNow(SECOND)
     // A browser may have refused the lock, and then has none to release.
     useKeepAwake(undefined, { suppressDeactivateWarnings: true })

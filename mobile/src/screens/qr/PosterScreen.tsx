@@ -2,14 +2,15 @@ import { posterHtml } from '@staff/core/attendance/poster'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { useRead } from '@/api/useRead'
 import { useTask } from '@/api/useTask'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
-import { useStore } from '@/context/me'
+import { useStoreAtOpening } from '@/context/me'
 import { shareFile } from '@/services/files'
 import { printPage } from '@/services/print'
 import { StoreCode, type Drawing } from './StoreCode'
@@ -21,7 +22,7 @@ const pngOf = (drawing: Drawing): Promise<string> =>
 
 export function PosterScreen(): ReactNode {
     const { t } = useTranslation()
-    const { id: storeId, name } = useStore()
+    const { id: storeId, name } = useStoreAtOpening()
     const codes = useRead('qrCodes', { storeId }, { secret: true })
     const [drawing, setDrawing] = useState<Drawing | null>(null)
     const task = useTask()

@@ -2,9 +2,9 @@ import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
 import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { SectionTitle } from '@/components/SectionTitle'
@@ -13,6 +13,7 @@ import { WriteButton } from '@/components/WriteButton'
 import { useStore } from '@/context/me'
 import { useOffline } from '@/state/connection'
 import { report } from '@/state/snackbar'
+import { DisplaySection } from './DisplaySection'
 
 /** The QR settings of the chosen store. It has its own title and margins. */
 export function QrSection(): ReactNode {
@@ -81,6 +82,7 @@ export function QrSection(): ReactNode {
                     </View>
                 )}
             </View>
+            {qrEnabled && <DisplaySection storeId={storeId} />}
             {asking && (
                 <ConfirmDialog
                     title={t(`qr.${asking}.title`)}

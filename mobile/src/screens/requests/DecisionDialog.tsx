@@ -6,8 +6,9 @@ import { useRead } from '@/api/useRead'
 import { useWrite } from '@/api/useWrite'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormDialog } from '@/components/form/FormDialog'
-import { report } from '@/state/snackbar'
+import { SwitchField } from '@/components/form/SwitchField'
 import { ColleagueField } from '@/screens/shifts/ColleagueField'
+import { report } from '@/state/snackbar'
 import { RequestSummary } from './RequestSummary'
 
 export interface Decision {
@@ -19,19 +20,27 @@ interface DecisionDialogProps extends Decision {
     readonly onClose: () => void
 }
 
-/** The owner confirms the colleague whom the request names, or picks one. */
-function HandOverDialog({
+/** For a substitute the owner confirms the colleague, or picks one; for a day off, whether it is paid. */
+function ApproveDialog({
     request,
     onClose,
 }: Omit<DecisionDialogProps, 'approves'>): ReactNode {
     const { t } = useTranslation()
-    const colleagues = useRead('shiftColleagues', { shiftId: request.shiftId })
+    const isSubstitute = request.type === 'substitute'
+    const colleagues = useRead(
+        'shiftColleagues',
+        { shiftId: request.shiftId },
+        { enabled: isSubstitute },
+    )
     const approve = useWrite('approveRequest')
     const form = useApiForm(
         ApprovalInput,
-        { substituteMembershipId: request.substituteMembershipId ?? '' },
-        async (values) => {
-            await approve({ ...values, requestId: request.id })
+        {
+            substituteMembershipId: request.substituteMembershipId ?? '',
+            paidLeave: request.paidLeave,
+        },
+        async (values, confirmed) => {
+            await approve({ ...values, confirmed, requestId: request.id })
             report(t('requests.states.approved'))
             onClose()
         },
@@ -44,11 +53,20 @@ function HandOverDialog({
             onClose={onClose}
         >
             <RequestSummary request={request} asker={request.memberName} />
-            <ColleagueField
-                control={form.control}
-                name="substituteMembershipId"
-                colleagues={colleagues}
-            />
+            {isSubstitute ? (
+                <ColleagueField
+                    control={form.control}
+                    name="substituteMembershipId"
+                    colleagues={colleagues}
+                />
+            ) : (
+                <SwitchField
+                    control={form.control}
+                    name="paidLeave"
+                    label={t('requests.asPaidLeave')}
+                    hint={t('requests.approveText')}
+                />
+            )}
         </FormDialog>
     )
 }
@@ -59,18 +77,16 @@ export function DecisionDialog({
     onClose,
 }: DecisionDialogProps): ReactNode {
     const { t } = useTranslation()
-    const decide = useWrite(approves ? 'approveRequest' : 'rejectRequest')
-    if (approves && request.type === 'substitute')
-        return <HandOverDialog request={request} onClose={onClose} />
-    const verb = approves ? 'approve' : 'reject'
+    const reject = useWrite('rejectRequest')
+    if (approves) return <ApproveDialog request={request} onClose={onClose} />
     return (
         <ConfirmDialog
-            title={t(`requests.${verb}Title`)}
-            text={t(`requests.${verb}Text`)}
-            confirmLabel={t(`requests.${verb}`)}
+            title={t('requests.rejectTitle')}
+            text={t('requests.rejectText')}
+            confirmLabel={t('requests.reject')}
             onConfirm={async () => {
-                const { state } = await decide({ requestId: request.id })
-                report(t(`requests.states.${state}`))
+                await reject({ requestId: request.id })
+                report(t('requests.states.rejected'))
             }}
             onClose={onClose}
         >

@@ -8,10 +8,11 @@ import { useRead } from '@/api/useRead'
 import { useWrite } from '@/api/useWrite'
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { FormDialog } from '@/components/form/FormDialog'
+import { SwitchField } from '@/components/form/SwitchField'
 import { TextField } from '@/components/form/TextField'
-import { report } from '@/state/snackbar'
 import { ColleagueField } from '@/screens/shifts/ColleagueField'
 import { ShiftRow } from '@/screens/shifts/ShiftRow'
+import { report } from '@/state/snackbar'
 
 interface RequestDialogProps {
     readonly shift: Shift
@@ -27,7 +28,13 @@ export function RequestDialog({
     const shiftId = shift.id
     const form = useApiForm(
         RequestInput,
-        { type: 'day_off', shiftId, substituteMembershipId: '', reason: '' },
+        {
+            type: 'day_off',
+            shiftId,
+            substituteMembershipId: '',
+            reason: '',
+            paidLeave: false,
+        },
         async (values) => {
             await createRequest(values)
             report(t('requests.sent'))
@@ -59,6 +66,14 @@ export function RequestDialog({
                 name="reason"
                 label={t('requests.reason')}
             />
+            {!enabled && (
+                <SwitchField
+                    control={control}
+                    name="paidLeave"
+                    label={t('requests.asPaidLeave')}
+                    hint={t('requests.paidLeaveHint')}
+                />
+            )}
             {enabled && (
                 <ColleagueField
                     control={control}

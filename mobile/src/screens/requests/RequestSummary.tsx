@@ -34,7 +34,12 @@ export function RequestSummary({
         <View style={styles.lines}>
             <View style={layout.row}>
                 <Text variant="titleMedium" style={layout.grow}>
-                    {[asker, t(`requests.types.${type}`)]
+                    {[
+                        asker,
+                        request.paidLeave
+                            ? t('schedule.causes.paidLeave')
+                            : t(`requests.types.${type}`),
+                    ]
                         .filter(Boolean)
                         .join(' · ')}
                 </Text>
@@ -56,6 +61,11 @@ export function RequestSummary({
                     {name === null
                         ? t('requests.nobodyNamed')
                         : t('requests.takenBy', { name })}
+                </Text>
+            )}
+            {request.cancelledBy && (
+                <Text variant="bodyMedium" style={quiet}>
+                    {t(`requests.cancelledBy.${request.cancelledBy}`)}
                 </Text>
             )}
             {request.reason !== '' && (

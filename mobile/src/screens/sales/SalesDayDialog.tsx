@@ -1,33 +1,38 @@
-import type { MonthSales } from '@staff/core/contract/sales'
-import type { Day } from '@staff/core/time/seoul'
+import { monthOf, type Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
+import { useRead } from '@/api/useRead'
 import { AppDialog } from '@/components/AppDialog'
+import { Button } from '@/components/Button'
 import { useFormats } from '@/i18n/language'
 import { SalesEntryDialog } from './SalesEntryDialog'
 import { SalesRow } from './SalesRow'
 
 interface SalesDayDialogProps {
-    readonly sales: MonthSales
+    /** As it was when the dialog opened; none for all stores. */
+    readonly storeId: string | undefined
     readonly date: Day
     readonly onClose: () => void
 }
 
 /** A date's entry. With the stores combined, it first lists each store's, to choose from. */
 export function SalesDayDialog({
-    sales: { byStore, entries },
+    storeId: filter,
     date,
     onClose,
 }: SalesDayDialogProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
-    const [chosenId, setChosenId] = useState<string>()
-    const store =
-        byStore.length === 1
-            ? byStore[0]
-            : byStore.find(({ storeId }) => storeId === chosenId)
+    const sales = useRead('sales', {
+        month: monthOf(date),
+        storeId: filter,
+    }).data
+    const [chosenId, setChosenId] = useState(filter)
+    if (!sales) return null
+    const { byStore, entries } = sales
+    const store = byStore.find(({ storeId }) => storeId === chosenId)
     const entryOf = (storeId: string) =>
         entries.find(
             (entry) => entry.storeId === storeId && entry.date === date,

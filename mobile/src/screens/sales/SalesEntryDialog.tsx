@@ -1,12 +1,14 @@
 import { SalesInput, type SalesEntry } from '@staff/core/contract/sales'
 import { netSales } from '@staff/core/stores/sales'
 import type { Day } from '@staff/core/time/seoul'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
+import type { z } from 'zod'
 import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormDialog } from '@/components/form/FormDialog'
@@ -38,20 +40,37 @@ export function SalesEntryDialog({
     const save = useWrite('saveSales')
     const remove = useWrite('deleteSales')
     const [deleting, setDeleting] = useState(false)
-    const form = useApiForm(
-        SalesInput,
-        Object.fromEntries(
+    const typedForm = (
+        figures: SalesEntry | undefined,
+    ): z.input<typeof SalesInput> => ({
+        gross: '',
+        ...Object.fromEntries(
             AMOUNTS.map((amount) => [
                 amount,
-                entry ? format.number(entry[amount]) : '',
+                figures ? format.number(figures[amount]) : '',
             ]),
         ),
-        async (amounts) => {
-            await save({ storeId, date, ...amounts })
-            report(t('common.saved'))
-            onClose()
-        },
-    )
+    })
+    // The figures that the form began from. The server refuses to overwrite any others.
+    const [seen, setSeen] = useState(entry)
+    const form = useApiForm(SalesInput, typedForm(entry), async (amounts) => {
+        await save({ storeId, date, ...amounts, seen: seen ?? null })
+        report(t('common.saved'))
+        onClose()
+    })
+    const isOutdated =
+        !form.pending &&
+        !form.saved &&
+        JSON.stringify(typedForm(entry)) !== JSON.stringify(typedForm(seen))
+    function showNewer(): void {
+        setSeen(entry)
+        form.reset(typedForm(entry))
+    }
+    const showUnasked = useEffectEvent(showNewer)
+    const isUntouched = isOutdated && !form.dirty
+    useEffect(() => {
+        if (isUntouched) showUnasked()
+    }, [isUntouched])
     const takings = Takings.safeParse(useWatch({ control: form.control })).data
     const net = takings && netSales(takings)
 
@@ -71,6 +90,15 @@ export function SalesEntryDialog({
     return (
         <FormDialog title={format.day(date)} form={form} onClose={onClose}>
             <Text variant="bodyMedium">{name}</Text>
+            {isOutdated && (
+                <Callout
+                    urgent
+                    tone="warning"
+                    text={t('sales.changedElsewhere')}
+                >
+                    <Button onPress={showNewer}>{t('sales.showNewer')}</Button>
+                </Callout>
+            )}
             {AMOUNTS.map((amount) => (
                 <WonField
                     key={amount}

@@ -109,8 +109,15 @@ export function SalesScreen(): ReactNode {
     const today = useToday()
     const period = usePeriod('month')
     const month = monthOf(period.first)
-    const query = useRead('sales', { month, storeId: useStoreFilter() })
-    const [opened, setOpened] = useState<Day | null>(null)
+    const storeId = useStoreFilter()
+    const query = useRead('sales', { month, storeId })
+    const [opened, setOpened] = useState<{
+        date: Day
+        storeId: string | undefined
+    }>()
+    const open = (date: Day): void => {
+        setOpened({ date, storeId })
+    }
     return (
         <Screen
             title={t('nav.sales')}
@@ -126,7 +133,7 @@ export function SalesScreen(): ReactNode {
                     icon="pencil-outline"
                     onPress={() => {
                         period.show(today)
-                        setOpened(today)
+                        open(today)
                     }}
                 >
                     {t('sales.enterToday')}
@@ -135,24 +142,17 @@ export function SalesScreen(): ReactNode {
         >
             <Loaded query={query}>
                 {(sales) => (
-                    <>
-                        <SalesOfMonth
-                            sales={sales}
-                            period={period}
-                            onOpen={setOpened}
-                        />
-                        {opened !== null && monthOf(opened) === month && (
-                            <SalesDayDialog
-                                sales={sales}
-                                date={opened}
-                                onClose={() => {
-                                    setOpened(null)
-                                }}
-                            />
-                        )}
-                    </>
+                    <SalesOfMonth sales={sales} period={period} onOpen={open} />
                 )}
             </Loaded>
+            {opened && (
+                <SalesDayDialog
+                    {...opened}
+                    onClose={() => {
+                        setOpened(undefined)
+                    }}
+                />
+            )}
         </Screen>
     )
 }

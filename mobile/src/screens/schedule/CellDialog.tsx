@@ -1,20 +1,29 @@
-import type { Shift, ShiftType } from '@staff/core/contract/schedule'
+import type {
+    ReleasedShift,
+    Shift,
+    ShiftType,
+    WeekSchedule,
+} from '@staff/core/contract/schedule'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button, IconButton } from 'react-native-paper'
-import { messageOf } from '@/api/apiError'
+import { isRefusal } from '@/api/apiError'
+import { useFailure } from '@/api/useFailure'
 import { useWrite } from '@/api/useWrite'
 import { AppDialog } from '@/components/AppDialog'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
+import { IconButton } from '@/components/IconButton'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { SectionTitle } from '@/components/SectionTitle'
-import { useOffline } from '@/state/connection'
+import { WriteButton } from '@/components/WriteButton'
 import { ShiftDialog } from '@/screens/shifts/ShiftDialog'
 import { ShiftRow } from '@/screens/shifts/ShiftRow'
+import { useOffline } from '@/state/connection'
+import { ReleaseRow } from './ReleaseRow'
 import { ShiftTypeRow } from './ShiftTypeRow'
 import type { Cell } from './WeekGrid'
 
@@ -40,8 +49,7 @@ export function NoTypesPrompt({ onLeave }: NoTypesPromptProps): ReactNode {
 
 interface CellDialogProps {
     readonly cell: Cell
-    /** Those of the whole week. */
-    readonly shifts: readonly Shift[]
+    readonly schedule: WeekSchedule
     readonly types: UseQueryResult<ShiftType[]>
     readonly onClose: () => void
 }
@@ -49,7 +57,7 @@ interface CellDialogProps {
 /** One member's day: its shifts to change, and the types to add with one tap. */
 export function CellDialog({
     cell: { member, date },
-    shifts,
+    schedule: { shifts, released, requestedShiftIds },
     types,
     onClose,
 }: CellDialogProps): ReactNode {
@@ -58,21 +66,33 @@ export function CellDialog({
     const remove = useWrite('removeShift')
     const [changing, setChanging] = useState<Shift>()
     const [pending, setPending] = useState(false)
-    const [failure, setFailure] = useState<string>()
+    const [failure, setFailure] = useFailure()
+    // The server asks before it puts a shift over an approved day off.
+    const [asked, setAsked] = useState<{ text: string; shiftTypeId: string }>()
     const disabled = useOffline() || pending
     if (changing) return <ShiftDialog shift={changing} onClose={onClose} />
 
-    function closeAfter(write: Promise<unknown>): void {
+    function closeAfter(write: Promise<unknown>, shiftTypeId = ''): void {
         setPending(true)
+        setAsked(undefined)
         write.then(onClose, (error: unknown) => {
-            setFailure(messageOf(error))
+            const isAsked =
+                isRefusal(error) && error.reply?.confirmable === true
+            if (isAsked) setAsked({ text: error.message, shiftTypeId })
+            setFailure(isAsked ? null : error)
             setPending(false)
         })
     }
 
-    const held = shifts.filter(
-        (shift) => shift.membershipId === member.id && shift.date === date,
-    )
+    function add(shiftTypeId: string, confirmed?: boolean): void {
+        closeAfter(
+            assign({ membershipId: member.id, shiftTypeId, date, confirmed }),
+            shiftTypeId,
+        )
+    }
+
+    const isHere = (shift: Shift | ReleasedShift): boolean =>
+        shift.membershipId === member.id && shift.date === date
     const heldRow = (shift: Shift): ReactNode => (
         <View key={shift.id} style={layout.row}>
             <View style={layout.grow}>
@@ -80,6 +100,11 @@ export function CellDialog({
                     flush
                     shift={shift}
                     title={shift.name}
+                    note={
+                        requestedShiftIds.includes(shift.id)
+                            ? t('requests.requested')
+                            : undefined
+                    }
                     icon="pencil-outline"
                     onPress={() => {
                         setChanging(shift)
@@ -108,8 +133,7 @@ export function CellDialog({
             icon="plus"
             disabled={disabled}
             onPress={() => {
-                const membershipId = member.id
-                closeAfter(assign({ membershipId, shiftTypeId: type.id, date }))
+                add(type.id)
             }}
         />
     )
@@ -118,14 +142,35 @@ export function CellDialog({
         <AppDialog
             title={t('schedule.grid.cell', { name: member.name, date })}
             onClose={onClose}
-            actions={<Button onPress={onClose}>{t('common.close')}</Button>}
+            busy={pending}
+            notice={
+                asked ? (
+                    <Callout urgent tone="warning" text={asked.text}>
+                        <WriteButton
+                            onPress={() => {
+                                add(asked.shiftTypeId, true)
+                            }}
+                        >
+                            {t('schedule.grid.addAnyway')}
+                        </WriteButton>
+                    </Callout>
+                ) : (
+                    failure && <Callout tone="error" text={failure.text} />
+                )
+            }
+            actions={
+                <Button disabled={pending} onPress={onClose}>
+                    {t('common.close')}
+                </Button>
+            }
         >
             <View>
-                {held.map(heldRow)}
+                {shifts.filter(isHere).map(heldRow)}
+                {released.filter(isHere).map((release) => (
+                    <ReleaseRow key={release.id} release={release} />
+                ))}
                 <SectionTitle flush title={t('schedule.grid.addShift')} />
-                {failure !== undefined && (
-                    <Callout tone="error" text={failure} />
-                )}
+
                 <Loaded query={types}>
                     {(all) =>
                         all.length > 0 ? (

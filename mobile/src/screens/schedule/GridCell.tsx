@@ -1,15 +1,16 @@
-import type { Shift } from '@staff/core/contract/schedule'
+import type { ReleasedShift, Shift } from '@staff/core/contract/schedule'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { layout } from '@/components/layout'
+import { Pressable, StyleSheet, Text } from 'react-native'
+import { useTheme } from 'react-native-paper'
 import { useFormats } from '@/i18n/language'
 
 interface GridCellProps {
     /** Whose day it is, for screen readers. */
     readonly label: string
     readonly shifts: readonly Shift[]
+    readonly released: readonly ReleasedShift[]
+    readonly requestedShiftIds: readonly string[]
     readonly onPress?: () => void
 }
 
@@ -18,75 +19,106 @@ const TINT = '40'
 // Seven columns leave no room for more; a screen reader gets the whole label.
 const MAX_TEXT_SCALE = 1.2
 
-export function GridCell({ label, shifts, onPress }: GridCellProps): ReactNode {
+/** A hundred staff make seven hundred of these, so it is built of the plainest parts. */
+export function GridCell({
+    label,
+    shifts,
+    released,
+    requestedShiftIds,
+    onPress,
+}: GridCellProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const { colors } = useTheme()
+    const marksOf = ({ id, cover }: Shift): string[] => [
+        ...(cover ? [t('schedule.marks.cover')] : []),
+        ...(requestedShiftIds.includes(id)
+            ? [t('schedule.marks.requested')]
+            : []),
+    ]
     const described = shifts.map((shift) => {
-        const text = `${shift.name} ${format.span(shift)}`
-        return shift.published ? text : `${text} (${t('schedule.draft')})`
+        const notes = [
+            ...marksOf(shift),
+            ...(shift.published ? [] : [t('schedule.draft')]),
+        ]
+        return [
+            shift.name,
+            format.span(shift),
+            ...notes.map((note) => `(${note})`),
+        ].join(' ')
     })
-    const name = [label, ...described].join(', ')
-    const content = shifts.map(({ id, color, published, ...shift }) => (
-        <View
-            key={id}
-            style={[
-                styles.shift,
-                { borderColor: color },
-                published ? { backgroundColor: color + TINT } : styles.draft,
-            ]}
-        >
-            <Text
-                variant="labelSmall"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                style={layout.centered}
-            >
-                {shift.name}
-            </Text>
-            <Text
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                style={[layout.centered, layout.figure, styles.times]}
-            >
-                {`${format.time(shift.start)}\n${format.time(shift.end)}`}
-            </Text>
-        </View>
-    ))
-
-    if (!onPress) {
-        const hasShifts = shifts.length > 0
-        return (
-            <View
-                accessible={hasShifts}
-                aria-label={hasShifts ? name : undefined}
-                style={[styles.cell, styles.stack]}
-            >
-                {content}
-            </View>
-        )
-    }
+    const isEmpty = shifts.length + released.length === 0
     return (
-        <TouchableRipple
-            borderless
-            accessibilityRole="button"
-            accessibilityLabel={name}
-            style={[
+        <Pressable
+            accessible={onPress !== undefined || !isEmpty}
+            role={onPress && 'button'}
+            aria-label={[
+                label,
+                ...described,
+                ...released.map(({ cause }) => t(`schedule.causes.${cause}`)),
+            ].join(', ')}
+            focusable={onPress !== undefined}
+            style={({ pressed }) => [
                 styles.cell,
-                shifts.length === 0 && {
-                    backgroundColor: colors.elevation.level2,
-                },
+                onPress &&
+                    isEmpty && { backgroundColor: colors.elevation.level2 },
+                onPress && pressed && styles.pressed,
             ]}
             onPress={onPress}
         >
-            <View style={styles.stack}>{content}</View>
-        </TouchableRipple>
+            {shifts.map((shift) => (
+                <Text
+                    key={shift.id}
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    style={[
+                        styles.shift,
+                        { color: colors.onSurface, borderColor: shift.color },
+                        shift.published
+                            ? { backgroundColor: shift.color + TINT }
+                            : styles.draft,
+                    ]}
+                >
+                    {[
+                        shift.name,
+                        format.time(shift.start),
+                        format.time(shift.end),
+                        ...marksOf(shift),
+                    ].join('\n')}
+                </Text>
+            ))}
+            {released.map(({ id, cause }) => (
+                <Text
+                    key={id}
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    style={[
+                        styles.shift,
+                        styles.released,
+                        {
+                            color: colors.onSurfaceVariant,
+                            borderColor: colors.outlineVariant,
+                        },
+                    ]}
+                >
+                    {t(`schedule.marks.${cause}`)}
+                </Text>
+            ))}
+        </Pressable>
     )
 }
 
 const styles = StyleSheet.create({
-    cell: { flex: 1, minWidth: 0, minHeight: 48, borderRadius: 6 },
-    stack: { gap: 2 },
-    shift: { borderWidth: 1, borderRadius: 6, paddingVertical: 2 },
+    cell: { flex: 1, minWidth: 0, minHeight: 48, borderRadius: 6, gap: 2 },
+    pressed: { opacity: 0.6 },
+    shift: {
+        borderWidth: 1,
+        borderRadius: 6,
+        overflow: 'hidden',
+        paddingVertical: 2,
+        fontSize: 11,
+        lineHeight: 14,
+        textAlign: 'center',
+        fontVariant: ['tabular-nums'],
+    },
     draft: { borderStyle: 'dashed' },
-    times: { fontSize: 11, lineHeight: 13 },
+    released: { paddingVertical: 8 },
 })

@@ -8,12 +8,12 @@ import { layout } from '@/components/layout'
 import { MembershipSwitcher } from '@/components/MembershipSwitcher'
 import { Screen } from '@/components/Screen'
 import { useMembership } from '@/context/me'
+import { useLinkedDay } from '@/state/useLinkedDay'
 import { useToday } from '@/state/useNow'
 import { AskButton } from '../requests/AskButton'
 import { CalendarButton } from './CalendarButton'
 import { OwnShifts } from './OwnShifts'
 import { StoreSchedule } from './StoreSchedule'
-import { useLinkedWeek } from './useLinkedWeek'
 
 const VIEWS = ['own', 'store'] as const
 type ScheduleView = (typeof VIEWS)[number]
@@ -77,11 +77,11 @@ function MemberSchedule({
 export function MyScheduleScreen(): ReactNode {
     const { t } = useTranslation()
     const membership = useMembership()
-    const openAt = useLinkedWeek()
+    const { openAt, visit } = useLinkedDay('week')
     if (membership)
         return (
             <MemberSchedule
-                key={openAt}
+                key={visit}
                 membership={membership}
                 openAt={openAt}
             />

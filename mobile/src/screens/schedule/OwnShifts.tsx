@@ -1,6 +1,6 @@
 import type { MyMembership } from '@staff/core/contract/account'
 import type { Shift } from '@staff/core/contract/schedule'
-import { addDays, startOfWeek, type Day } from '@staff/core/time/seoul'
+import { addDays, laterOf, startOfWeek, type Day } from '@staff/core/time/seoul'
 import { scheduledMinutes } from '@staff/core/time/shiftTimes'
 import { sumOf } from '@staff/core/utils/lists'
 import { useState, type ReactNode } from 'react'
@@ -26,8 +26,12 @@ export function OwnShifts({ membership }: OwnShiftsProps): ReactNode {
     const quiet = { color: useTheme().colors.onSurfaceVariant }
     const { query, isRequested, canAskAbout } = useOwnShifts(membership)
     const [asking, setAsking] = useState<Shift>()
+    // Last night's shift, while it is under way, stands with this week's.
     const weekOf = ({ date }: Shift): Day =>
-        startOfWeek(date, membership.weekStartDay)
+        laterOf(
+            startOfWeek(date, membership.weekStartDay),
+            query.data?.from ?? date,
+        )
     const weekNames = [t('common.current.week'), t('schedule.mine.nextWeek')]
 
     const row = (shift: Shift): ReactNode => (

@@ -12,16 +12,19 @@ import { Screen } from '@/components/Screen'
 import { StoreSwitcher } from '@/components/StoreSwitcher'
 import { SwipeToPage } from '@/components/SwipeToPage'
 import { useStore } from '@/context/me'
+import { useLinkedDay } from '@/state/useLinkedDay'
 import { usePeriod } from '@/state/usePeriod'
 import { CellDialog, NoTypesPrompt } from './CellDialog'
-import { useLinkedWeek } from './useLinkedWeek'
 import { WeekActions } from './WeekActions'
 import { WeekGrid, type Cell } from './WeekGrid'
 
 export function ScheduleScreen(): ReactNode {
     const { t } = useTranslation()
     const { id: storeId, weekStartDay } = useStore()
-    const period = usePeriod('week', { weekStartDay, openAt: useLinkedWeek() })
+    const period = usePeriod('week', {
+        weekStartDay,
+        openAt: useLinkedDay('week').openAt,
+    })
     const query = useRead('schedule', { storeId, week: period.first })
     const types = useRead('listShiftTypes', { storeId })
     const [cell, setCell] = useState<Cell>()
@@ -46,6 +49,7 @@ export function ScheduleScreen(): ReactNode {
             scroll={false}
             actions={
                 <Appbar.Action
+                    style={layout.thumb}
                     icon="shape-outline"
                     accessibilityLabel={t('nav.shiftTypes')}
                     onPress={() => {
@@ -60,7 +64,9 @@ export function ScheduleScreen(): ReactNode {
                 </>
             }
             footer={
-                query.data?.members[0] && <WeekActions schedule={query.data} />
+                query.data?.members[0] && (
+                    <WeekActions key={storeId} schedule={query.data} />
+                )
             }
         >
             {types.data?.length === 0 && (
@@ -79,16 +85,17 @@ export function ScheduleScreen(): ReactNode {
                     }
                 </Loaded>
             </SwipeToPage>
-            {cell && query.data && (
-                <CellDialog
-                    cell={cell}
-                    shifts={query.data.shifts}
-                    types={types}
-                    onClose={() => {
-                        setCell(undefined)
-                    }}
-                />
-            )}
+            {cell &&
+                query.data?.members.some(({ id }) => id === cell.member.id) && (
+                    <CellDialog
+                        cell={cell}
+                        schedule={query.data}
+                        types={types}
+                        onClose={() => {
+                            setCell(undefined)
+                        }}
+                    />
+                )}
         </Screen>
     )
 }

@@ -1,4 +1,6 @@
 import { ShiftTypeInput, type ShiftType } from '@staff/core/contract/schedule'
+import { isSameName } from '@staff/core/stores/doubts'
+import { slotOnAnyDay } from '@staff/core/time/shiftTimes'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApiForm } from '@/api/useApiForm'
@@ -6,9 +8,10 @@ import { useWrite } from '@/api/useWrite'
 import { FieldNote } from '@/components/form/FieldNote'
 import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
-import { useStore } from '@/context/me'
-import { ColorField, SHIFT_COLORS } from './ColorField'
+import { useStoreAtOpening } from '@/context/me'
+import { lengthDoubt } from '@/screens/shifts/lengthDoubt'
 import { TimesFields } from '@/screens/shifts/TimesFields'
+import { ColorField, SHIFT_COLORS } from './ColorField'
 
 interface ShiftTypeDialogProps {
     /** The one to edit; none to add one. */
@@ -24,7 +27,7 @@ export function ShiftTypeDialog({
     onClose,
 }: ShiftTypeDialogProps): ReactNode {
     const { t } = useTranslation()
-    const storeId = useStore().id
+    const storeId = useStoreAtOpening().id
     const create = useWrite('createShiftType')
     const update = useWrite('updateShiftType')
     const { value: color } =
@@ -33,13 +36,26 @@ export function ShiftTypeDialog({
         ) ?? SHIFT_COLORS[0]
     const form = useApiForm(
         ShiftTypeInput,
-        type ?? { name: '', start: '', end: '', breakMin: 0, color },
+        type ?? {
+            name: '',
+            start: '',
+            end: '',
+            breakMin: 0,
+            breakStart: '',
+            color,
+        },
         async (values) => {
             await (type
                 ? update({ ...values, shiftTypeId: type.id })
                 : create({ ...values, storeId }))
             onClose()
         },
+        (values) => [
+            lengthDoubt(slotOnAnyDay(values), t),
+            types.some(
+                (other) => other.id !== type?.id && isSameName(other, values),
+            ) && t('schedule.types.sameName', values),
+        ],
     )
     return (
         <FormDialog

@@ -24,10 +24,12 @@ export function ShiftTypesScreen(): ReactNode {
     const row = (type: ShiftType): ReactNode => (
         <SwipeRow
             key={type.id}
-            icon="delete-outline"
-            label={t('schedule.types.delete', { name: type.name })}
-            onAction={() => {
-                setDeleting(type)
+            remove={{
+                icon: 'delete-outline',
+                label: t('schedule.types.delete', { name: type.name }),
+                onAction: () => {
+                    setDeleting(type)
+                },
             }}
         >
             <ShiftTypeRow

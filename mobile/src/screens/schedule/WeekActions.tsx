@@ -1,11 +1,18 @@
-import type { WeekSchedule } from '@staff/core/contract/schedule'
+import type { AddedDrafts, WeekSchedule } from '@staff/core/contract/schedule'
+import type { Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { useTask } from '@/api/useTask'
 import { useWrite } from '@/api/useWrite'
+import { AppDialog } from '@/components/AppDialog'
+import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { DialogButton } from '@/components/DialogButton'
 import { FieldNote } from '@/components/form/FieldNote'
 import { layout } from '@/components/layout'
+import { TaskButton } from '@/components/TaskButton'
 import { WriteButton } from '@/components/WriteButton'
 import { report } from '@/state/snackbar'
 
@@ -17,24 +24,30 @@ export function WeekActions({
     schedule: { storeId, week, shifts },
 }: WeekActionsProps): ReactNode {
     const { t } = useTranslation()
-    const copyLastWeek = useWrite('copyLastWeek')
+    const writes = {
+        copy: useWrite('copyLastWeek'),
+        fill: useWrite('fillFromAgreedWeeks'),
+    }
+    const removeAdded = useWrite('removeAddedDrafts')
     const publishWeek = useWrite('publishWeek')
-    const [asking, setAsking] = useState<'copy' | 'publish'>()
+    const undoing = useTask()
+    const [added, setAdded] = useState<AddedDrafts & { week: Day }>()
     const drafts = shifts.filter(({ published }) => !published).length
+
+    async function add(way: keyof typeof writes): Promise<void> {
+        const result = await writes[way]({ storeId, week })
+        if (result.copied > 0) setAdded({ ...result, week })
+        else
+            report(
+                t(
+                    result.skipped > 0
+                        ? 'schedule.added.allSkipped'
+                        : `schedule.${way}.nothing`,
+                ),
+            )
+    }
     const close = (): void => {
-        setAsking(undefined)
-    }
-
-    async function copy(): Promise<void> {
-        const { copied, skipped } = await copyLastWeek({ storeId, week })
-        if (skipped > 0) report(t('schedule.copy.partly', { copied, skipped }))
-        else if (copied > 0) report(t('schedule.copy.done', { copied }))
-        else report(t('schedule.copy.nothing'))
-    }
-
-    async function publish(): Promise<void> {
-        await publishWeek({ storeId, week })
-        report(t('schedule.publish.done'))
+        setAdded(undefined)
     }
 
     return (
@@ -47,45 +60,79 @@ export function WeekActions({
                 )}
             />
             <View style={layout.wrap}>
-                <WriteButton
+                <TaskButton
                     mode="outlined"
                     style={styles.button}
-                    onPress={() => {
-                        setAsking('copy')
-                    }}
-                >
-                    {t('schedule.copy.action')}
-                </WriteButton>
-                <WriteButton
-                    mode="contained"
-                    disabled={drafts === 0}
+                    label={t('schedule.fill.action')}
+                    work={() => add('fill')}
+                />
+                <TaskButton
+                    mode="outlined"
                     style={styles.button}
-                    onPress={() => {
-                        setAsking('publish')
-                    }}
-                >
-                    {drafts > 0
-                        ? t('schedule.publish.counted', { drafts })
-                        : t('schedule.publish.action')}
-                </WriteButton>
+                    label={t('schedule.copy.action')}
+                    work={() => add('copy')}
+                />
+                {drafts > 0 && (
+                    <DialogButton
+                        mode="contained"
+                        style={styles.button}
+                        label={t('schedule.publish.counted', { drafts })}
+                    >
+                        {(onClose) => (
+                            <ConfirmDialog
+                                title={t('schedule.publish.title', { week })}
+                                text={t('schedule.publish.text')}
+                                confirmLabel={t('schedule.publish.action')}
+                                onConfirm={async () => {
+                                    await publishWeek({ storeId, week })
+                                    report(t('schedule.publish.done'))
+                                }}
+                                onClose={onClose}
+                            />
+                        )}
+                    </DialogButton>
+                )}
             </View>
-            {asking === 'copy' && (
-                <ConfirmDialog
-                    title={t('schedule.copy.action')}
-                    text={t('schedule.copy.text', { week })}
-                    confirmLabel={t('schedule.copy.confirm')}
-                    onConfirm={copy}
+            {added && (
+                <AppDialog
+                    title={t('schedule.added.title', { count: added.copied })}
+                    busy={undoing.pending}
                     onClose={close}
-                />
-            )}
-            {asking === 'publish' && (
-                <ConfirmDialog
-                    title={t('schedule.publish.title', { week })}
-                    text={t('schedule.publish.text')}
-                    confirmLabel={t('schedule.publish.action')}
-                    onConfirm={publish}
-                    onClose={close}
-                />
+                    actions={
+                        <>
+                            <WriteButton
+                                loading={undoing.pending}
+                                onPress={() => {
+                                    undoing.start(() =>
+                                        removeAdded({
+                                            storeId,
+                                            week: added.week,
+                                            batch: added.batch,
+                                        }).then(close),
+                                    )
+                                }}
+                            >
+                                {t('common.undo')}
+                            </WriteButton>
+                            <Button mode="contained" onPress={close}>
+                                {t('schedule.added.keep')}
+                            </Button>
+                        </>
+                    }
+                >
+                    <Text variant="bodyMedium">
+                        {added.byMember
+                            .map(({ name, count }) => `${name} ${count}`)
+                            .join(', ')}
+                    </Text>
+                    {added.skipped > 0 && (
+                        <Text variant="bodyMedium">
+                            {t('schedule.added.skipped', {
+                                skipped: added.skipped,
+                            })}
+                        </Text>
+                    )}
+                </AppDialog>
             )}
         </>
     )

@@ -1,4 +1,5 @@
 import type {
+    ReleasedShift,
     ScheduledMember,
     Shift,
     WeekSchedule,
@@ -46,7 +47,7 @@ function DayHeadings({ days }: DayHeadingsProps): ReactNode {
 
 interface MemberRowProps extends DayHeadingsProps {
     readonly member: ScheduledMember
-    readonly shifts: readonly Shift[]
+    readonly schedule: WeekSchedule
     readonly onPress?: (cell: Cell) => void
 }
 
@@ -54,9 +55,13 @@ interface MemberRowProps extends DayHeadingsProps {
 function MemberRow({
     member,
     days,
-    shifts,
+    schedule,
     onPress,
 }: MemberRowProps): ReactNode {
+    const isOwn = ({ membershipId }: Shift | ReleasedShift): boolean =>
+        membershipId === member.id
+    const shifts = schedule.shifts.filter(isOwn)
+    const released = schedule.released.filter(isOwn)
     const { t } = useTranslation()
     const format = useFormats()
     const { colors } = useTheme()
@@ -88,6 +93,10 @@ function MemberRow({
                             date,
                         })}
                         shifts={shifts.filter((shift) => shift.date === date)}
+                        released={released.filter(
+                            (release) => release.date === date,
+                        )}
+                        requestedShiftIds={schedule.requestedShiftIds}
                         onPress={
                             onPress && member.employedDays.includes(date)
                                 ? () => {
@@ -108,10 +117,8 @@ interface WeekGridProps {
     readonly onPress?: (cell: Cell) => void
 }
 
-export function WeekGrid({
-    schedule: { week, members, shifts },
-    onPress,
-}: WeekGridProps): ReactNode {
+export function WeekGrid({ schedule, onPress }: WeekGridProps): ReactNode {
+    const { week, members } = schedule
     const days = eachDay(week, addDays(week, 6))
     return (
         <>
@@ -126,9 +133,7 @@ export function WeekGrid({
                     <MemberRow
                         member={member}
                         days={days}
-                        shifts={shifts.filter(
-                            ({ membershipId }) => membershipId === member.id,
-                        )}
+                        schedule={schedule}
                         onPress={onPress}
                     />
                 )}

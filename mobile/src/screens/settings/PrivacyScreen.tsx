@@ -2,7 +2,8 @@ import { dayOf } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
 import { Screen } from '@/components/Screen'
@@ -12,6 +13,7 @@ import { useWorkspace } from '@/state/workspace'
 
 const TOPICS = [
     'location',
+    'phone',
     'kept',
     'seen',
     'permissions',

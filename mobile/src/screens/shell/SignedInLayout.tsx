@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Portal } from 'react-native-paper'
+import { useChangeFeed } from '@/api/changeFeed'
 import { call } from '@/api/client'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
@@ -11,6 +13,7 @@ import { PushListener } from '../inbox/PushListener'
 export function SignedInLayout(): ReactNode {
     const { t } = useTranslation()
     const me = useQuery({ queryKey: ['me', {}], queryFn: () => call('me', {}) })
+    useChangeFeed()
     if (!me.data) {
         return (
             <Screen kind="root" title={t('common.appName')}>
@@ -20,7 +23,10 @@ export function SignedInLayout(): ReactNode {
     }
     return (
         <MeContext value={me.data}>
-            <Stack screenOptions={{ headerShown: false }} />
+            {/* Here, so that dialogs can read who is signed in. */}
+            <Portal.Host>
+                <Stack screenOptions={{ headerShown: false }} />
+            </Portal.Host>
             <PushListener />
         </MeContext>
     )

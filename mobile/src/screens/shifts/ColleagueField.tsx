@@ -1,4 +1,4 @@
-import type { Colleague } from '@staff/core/contract/schedule'
+import type { ReplyOf } from '@staff/core/contract/routes'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import type { FieldValues } from 'react-hook-form'
@@ -11,8 +11,7 @@ interface ColleagueFieldProps<Values extends FieldValues> extends Pick<
     FieldProps<Values>,
     'control' | 'name'
 > {
-    /** Read outside the dialog, whose children are cut off from the navigator. */
-    readonly colleagues: UseQueryResult<Colleague[]>
+    readonly colleagues: UseQueryResult<ReplyOf<'shiftColleagues'>>
     /** Adds a first choice that names nobody. */
     readonly nobodyLabel?: string
 }
@@ -23,7 +22,9 @@ export function ColleagueField<Values extends FieldValues>({
     ...field
 }: ColleagueFieldProps<Values>): ReactNode {
     const { t } = useTranslation()
-    const nobody = nobodyLabel ? [{ id: '', name: nobodyLabel }] : []
+    const nobody = nobodyLabel
+        ? [{ id: '', name: nobodyLabel, busy: false }]
+        : []
     return (
         <Loaded query={colleagues}>
             {(people) => (
@@ -35,10 +36,14 @@ export function ColleagueField<Values extends FieldValues>({
                             ? t('schedule.shift.noColleagues')
                             : undefined
                     }
-                    choices={[...nobody, ...people].map(({ id, name }) => ({
-                        value: id,
-                        label: name,
-                    }))}
+                    choices={[...nobody, ...people].map(
+                        ({ id, name, busy }) => ({
+                            value: id,
+                            label: busy
+                                ? t('schedule.shift.busy', { name })
+                                : name,
+                        }),
+                    )}
                 />
             )}
         </Loaded>

@@ -3,26 +3,60 @@ import {
     RetimeInput,
     type Shift,
 } from '@staff/core/contract/schedule'
-import { timeOf } from '@staff/core/time/seoul'
+import { MINUTE, timeOf } from '@staff/core/time/seoul'
+import { slotOnAnyDay } from '@staff/core/time/shiftTimes'
 import { useState, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Button } from 'react-native-paper'
+import { StyleSheet } from 'react-native'
+import { RadioButton, Text } from 'react-native-paper'
+import { z } from 'zod'
 import { useApiForm } from '@/api/useApiForm'
 import { useRead } from '@/api/useRead'
+import { useTask } from '@/api/useTask'
 import { useWrite } from '@/api/useWrite'
 import { AppDialog } from '@/components/AppDialog'
-import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { Button } from '@/components/Button'
+import { Callout } from '@/components/Callout'
+import { ChoiceField } from '@/components/form/ChoiceField'
 import { FormDialog } from '@/components/form/FormDialog'
 import { TextField } from '@/components/form/TextField'
+import { SwitchRow } from '@/components/SwitchRow'
 import { WriteButton } from '@/components/WriteButton'
+import { useOffline } from '@/state/connection'
 import { report } from '@/state/snackbar'
+import { useNow } from '@/state/useNow'
 import { ColleagueField } from './ColleagueField'
+import { lengthDoubt } from './lengthDoubt'
 import { ShiftRow } from './ShiftRow'
 import { TimesFields } from './TimesFields'
 
 interface ChangeProps {
     readonly shift: Shift
     readonly onClose: () => void
+}
+
+/** Taking away a shift that was worked changes its breaks and its week, and so the pay. */
+function WorkedNotice({
+    shift: { id: shiftId, published, start },
+}: Pick<ChangeProps, 'shift'>): ReactNode {
+    const { t } = useTranslation()
+    const enabled = useNow(MINUTE) >= start && published
+    const effect = useRead('previewShiftRemoval', { shiftId }, { enabled }).data
+    return (
+        effect?.worked && (
+            <Callout
+                urgent
+                tone="warning"
+                text={t(
+                    effect.difference === 0
+                        ? 'schedule.shift.worked'
+                        : 'schedule.shift.workedChangesPay',
+                    effect,
+                )}
+            />
+        )
+    )
 }
 
 function RetimeDialog({ shift, onClose }: ChangeProps): ReactNode {
@@ -34,13 +68,15 @@ function RetimeDialog({ shift, onClose }: ChangeProps): ReactNode {
             start: timeOf(shift.start),
             end: timeOf(shift.end),
             breakMin: shift.breakMin,
+            breakStart: shift.breakStart ?? '',
             reason: '',
         },
-        async (values) => {
-            await retime({ ...values, shiftId: shift.id })
+        async (values, confirmed) => {
+            await retime({ ...values, confirmed, shiftId: shift.id })
             report(t('common.saved'))
             onClose()
         },
+        (values) => [lengthDoubt(slotOnAnyDay(values), t)],
     )
     return (
         <FormDialog
@@ -68,9 +104,9 @@ function ReassignDialog({ shift, onClose }: ChangeProps): ReactNode {
     const reassign = useWrite('reassignShift')
     const form = useApiForm(
         ReassignInput,
-        { membershipId: '' },
-        async (values) => {
-            await reassign({ ...values, shiftId: shift.id })
+        { membershipId: '', cover: shift.published },
+        async (values, confirmed) => {
+            await reassign({ ...values, confirmed, shiftId: shift.id })
             report(t('common.saved'))
             onClose()
         },
@@ -87,26 +123,102 @@ function ReassignDialog({ shift, onClose }: ChangeProps): ReactNode {
                 name="membershipId"
                 colleagues={colleagues}
             />
+            {shift.published && (
+                <ChoiceField
+                    control={form.control}
+                    name="cover"
+                    label={t('schedule.shift.why')}
+                    hint={t('schedule.shift.coverHint')}
+                    choices={[
+                        { value: true, label: t('schedule.shift.asCover') },
+                        {
+                            value: false,
+                            label: t('schedule.causes.planChanged'),
+                        },
+                    ]}
+                />
+            )}
+            <WorkedNotice shift={shift} />
         </FormDialog>
     )
 }
 
+const REMOVAL_CAUSES = ['closed', 'planChanged', 'paidLeave'] as const
+const Removal = z.object({ cause: z.enum(REMOVAL_CAUSES) })
+
 function RemoveDialog({ shift, onClose }: ChangeProps): ReactNode {
     const { t } = useTranslation()
     const remove = useWrite('removeShift')
+    const form = useApiForm(
+        Removal,
+        { cause: 'planChanged' },
+        async ({ cause }) => {
+            await remove({
+                shiftId: shift.id,
+                cause: cause === 'planChanged' ? undefined : cause,
+            })
+            report(t('schedule.shift.removed'))
+            onClose()
+        },
+    )
+    const cause = useWatch({ control: form.control, name: 'cause' })
     return (
-        <ConfirmDialog
+        <FormDialog
             title={t('schedule.shift.remove')}
-            text={shift.published ? t('schedule.shift.removeText') : undefined}
-            confirmLabel={t('schedule.shift.remove')}
-            onConfirm={async () => {
-                await remove({ shiftId: shift.id })
-                report(t('schedule.shift.removed'))
-            }}
+            form={form}
+            submitLabel={t('schedule.shift.remove')}
             onClose={onClose}
         >
             <ShiftRow flush shift={shift} />
-        </ConfirmDialog>
+            {shift.published && (
+                <>
+                    <RadioButton.Group
+                        value={cause}
+                        onValueChange={(value) => {
+                            form.setValue(
+                                'cause',
+                                Removal.shape.cause.parse(value),
+                            )
+                        }}
+                    >
+                        {REMOVAL_CAUSES.map((value) => (
+                            <RadioButton.Item
+                                key={value}
+                                value={value}
+                                label={t(`schedule.removal.${value}`)}
+                                style={styles.choice}
+                            />
+                        ))}
+                    </RadioButton.Group>
+                    <Text variant="bodyMedium">
+                        {t('schedule.shift.removeText')}
+                    </Text>
+                </>
+            )}
+            <WorkedNotice shift={shift} />
+        </FormDialog>
+    )
+}
+
+function CoverSwitch({ shift }: Pick<ChangeProps, 'shift'>): ReactNode {
+    const { t } = useTranslation()
+    const setCover = useWrite('setCover')
+    const task = useTask()
+    const [isCover, setIsCover] = useState(shift.cover)
+    return (
+        <SwitchRow
+            label={t('schedule.shift.asCover')}
+            hint={t('schedule.shift.coverHint')}
+            value={isCover}
+            disabled={useOffline() || task.pending}
+            onChange={(cover) => {
+                task.start(async () => {
+                    setIsCover(
+                        (await setCover({ shiftId: shift.id, cover })).cover,
+                    )
+                })
+            }}
+        />
     )
 }
 
@@ -151,6 +263,9 @@ export function ShiftDialog({
                     {t(`schedule.shift.${name}`)}
                 </WriteButton>
             ))}
+            <CoverSwitch shift={shift} />
         </AppDialog>
     )
 }
+
+const styles = StyleSheet.create({ choice: { paddingHorizontal: 0 } })

@@ -23,6 +23,7 @@ export function ShiftRow({
     const reason = shift.changeReason
     const notes = [
         note,
+        shift.cover && t('schedule.marks.cover'),
         !shift.published && t('schedule.draft'),
         reason && t('schedule.changed', { reason }),
     ].filter(Boolean)

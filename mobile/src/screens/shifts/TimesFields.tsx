@@ -1,50 +1,84 @@
+import type { ShiftTimes } from '@staff/core/time/shiftTimes'
 import type { ReactNode } from 'react'
-import type { Control, FieldValues, Path } from 'react-hook-form'
+import {
+    useWatch,
+    type Control,
+    type FieldValues,
+    type Path,
+} from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { FieldNote } from '@/components/form/FieldNote'
+import type { FieldProps } from '@/components/form/field'
 import { TextField } from '@/components/form/TextField'
 import { WhenField } from '@/components/form/WhenField'
 import { layout } from '@/components/layout'
+import { LengthNote } from './LengthNote'
 
-interface Times extends FieldValues {
-    start: string
-    end: string
-    breakMin?: number | string
-}
-
-interface TimesFieldsProps<Values extends Times> {
+interface TimesFieldsProps<Values extends FieldValues> {
     readonly control: Control<Values>
+    /** Where in the form the times are, when they are not its own fields. */
+    readonly at?: string
+    readonly onEdited?: (field: keyof ShiftTimes, text: string) => void
 }
 
-export function TimesFields<Values extends Times>({
+export function TimesFields<Values extends FieldValues>({
     control,
+    at,
+    onEdited,
 }: TimesFieldsProps<Values>): ReactNode {
     const { t } = useTranslation()
+    const pathOf = (name: keyof ShiftTimes): Path<Values> =>
+        (at === undefined ? name : `${at}.${name}`) as Path<Values>
+    const field = (name: keyof ShiftTimes): FieldProps<Values> => ({
+        control,
+        name: pathOf(name),
+        label: t(`schedule.times.${name}`),
+        onEdited: (text) => onEdited?.(name, text),
+    })
+    const typed: unknown[] = useWatch({
+        control,
+        name: [
+            pathOf('start'),
+            pathOf('end'),
+            pathOf('breakMin'),
+            pathOf('breakStart'),
+        ],
+    })
+    const [start, end, breakMin, breakStart] = typed
     return (
         <>
             <View>
                 <View style={styles.pair}>
-                    {(['start', 'end'] as const).map((name) => (
-                        <WhenField
-                            key={name}
-                            control={control}
-                            name={name as Path<Values>}
-                            mode="time"
-                            label={t(`schedule.times.${name}`)}
-                            style={layout.grow}
-                        />
-                    ))}
+                    <WhenField
+                        {...field('start')}
+                        mode="time"
+                        style={layout.grow}
+                    />
+                    <WhenField
+                        {...field('end')}
+                        mode="time"
+                        style={layout.grow}
+                    />
                 </View>
-                <FieldNote hint={t('schedule.times.overnight')} />
+                <LengthNote times={{ start, end }} />
             </View>
-            <TextField
-                control={control}
-                name={'breakMin' as Path<Values>}
-                label={t('schedule.times.breakMin')}
-                inputMode="numeric"
-                unit={t('schedule.times.minutes')}
-            />
+            <View style={styles.pair}>
+                <TextField
+                    {...field('breakMin')}
+                    inputMode="numeric"
+                    unit={t('schedule.times.minutes')}
+                    style={layout.grow}
+                />
+                {((Boolean(breakMin) && breakMin !== '0') ||
+                    Boolean(breakStart)) && (
+                    <WhenField
+                        {...field('breakStart')}
+                        mode="time"
+                        hint={t('schedule.times.breakStartHint')}
+                        style={layout.grow}
+                    />
+                )}
+            </View>
         </>
     )
 }

@@ -1,5 +1,5 @@
 import type { Shift } from '@staff/core/contract/schedule'
-import { dayOf } from '@staff/core/time/seoul'
+import { isOvernight } from '@staff/core/time/interval'
 import { useTranslation } from 'react-i18next'
 import { useFormats } from '@/i18n/language'
 
@@ -11,9 +11,9 @@ export function useShiftTimes(): (shift: Times) => string {
     const format = useFormats()
     return ({ start, end, breakMin }) => {
         const span = format.span({ start, end })
-        // A shift that ends at midnight is all on its own day.
-        const isOvernight = dayOf(end - 1) > dayOf(start)
-        const times = isOvernight ? t('schedule.nextDay', { span }) : span
+        const times = isOvernight({ start, end })
+            ? t('schedule.nextDay', { span })
+            : span
         return breakMin > 0
             ? t('schedule.withBreak', { times, breakMin })
             : times

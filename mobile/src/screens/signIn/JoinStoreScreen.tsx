@@ -7,8 +7,8 @@ import { View } from 'react-native'
 import { call } from '@/api/client'
 import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
-import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { FormNotice } from '@/components/form/FormNotice'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { TextField } from '@/components/form/TextField'
 import { layout } from '@/components/layout'
@@ -68,9 +68,7 @@ export function JoinStoreScreen(): ReactNode {
                     autoCorrect={false}
                     onSubmitEditing={form.submit}
                 />
-                {form.failure !== null && (
-                    <Callout tone="error" text={form.failure} />
-                )}
+                <FormNotice form={form} />
                 <SubmitButton form={form} label={t('start.findStore')} />
             </View>
             {found && (

@@ -27,6 +27,7 @@ export function RoleScreen(): ReactNode {
             title={t('start.roleTitle')}
             actions={
                 <Appbar.Action
+                    style={layout.thumb}
                     icon="account-circle-outline"
                     accessibilityLabel={t('nav.profile')}
                     onPress={() => {

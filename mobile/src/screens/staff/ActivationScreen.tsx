@@ -1,4 +1,5 @@
-import { ActivationInput, type Member } from '@staff/core/contract/staff'
+import { ActivationInput, type MemberDetail } from '@staff/core/contract/staff'
+import { USUAL_WITHHOLDING } from '@staff/core/staff/payTerms'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApiForm } from '@/api/useApiForm'
@@ -6,24 +7,26 @@ import { useWrite } from '@/api/useWrite'
 import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormScreen } from '@/components/form/FormScreen'
-import { SectionTitle } from '@/components/SectionTitle'
 import { WriteButton } from '@/components/WriteButton'
+import { useMe } from '@/context/me'
+import { weekDoubts } from '@/screens/terms/payForm'
 import { report } from '@/state/snackbar'
+import { useToday } from '@/state/useNow'
 import { goBack } from '@/utils/goBack'
 import { groupPhone } from '@/utils/groupPhone'
-import { useToday } from '@/state/useNow'
 import { PayFields } from '../terms/PayFields'
 import { MemberFields } from './MemberFields'
 
 interface ActivationScreenProps {
-    readonly applicant: Member
+    readonly applicant: MemberDetail
 }
 
 export function ActivationScreen({
     applicant,
 }: ActivationScreenProps): ReactNode {
     const { t } = useTranslation()
-    const { id: membershipId, name, phone } = applicant
+    const { id: membershipId, storeId, name, phone, workedUntil } = applicant
+    const storeName = useMe().stores.find(({ id }) => id === storeId)?.name
     const activate = useWrite('activateMember')
     const decline = useWrite('declineMember')
     const [declining, setDeclining] = useState(false)
@@ -32,7 +35,9 @@ export function ActivationScreen({
         {
             legalName: name,
             joinedAt: useToday(),
-            fixedWeekdays: [],
+            agreedWeek: [],
+            allowances: [],
+            withholding: USUAL_WITHHOLDING,
             payType: 'hourly',
             hourlyWage: '',
             monthlySalary: '',
@@ -42,6 +47,7 @@ export function ActivationScreen({
             await activate({ membershipId, ...terms })
             report(t('staff.activated', { name: terms.legalName }))
         },
+        (terms) => weekDoubts(terms, t),
     )
     return (
         <FormScreen
@@ -51,9 +57,16 @@ export function ActivationScreen({
         >
             <Callout
                 tone="info"
-                text={t('staff.askedToJoin', {
-                    name: phone ? `${name} (${groupPhone(phone)})` : name,
-                })}
+                text={[
+                    t('staff.askedToJoin', {
+                        storeName,
+                        name: phone ? `${name} (${groupPhone(phone)})` : name,
+                    }),
+                    workedUntil !== null &&
+                        t('staff.workedHere', { workedUntil }),
+                ]
+                    .filter(Boolean)
+                    .join(' ')}
             >
                 <WriteButton
                     onPress={() => {
@@ -64,8 +77,7 @@ export function ActivationScreen({
                 </WriteButton>
             </Callout>
             <MemberFields control={form.control} />
-            <SectionTitle flush title={t('staff.pay')} />
-            <PayFields control={form.control} />
+            <PayFields form={form} storeId={storeId} />
             {declining && (
                 <ConfirmDialog
                     title={t('staff.declineTitle', { name })}

@@ -1,10 +1,13 @@
-import { MemberInput, type Member } from '@staff/core/contract/staff'
+import { MemberInput, type MemberDetail } from '@staff/core/contract/staff'
+import { hasAgreedWeek } from '@staff/core/staff/agreedWeek'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
 import { Fact } from '@/components/Fact'
 import { FormDialog } from '@/components/form/FormDialog'
+import { TextField } from '@/components/form/TextField'
+import { WeekdayField } from '@/components/form/WeekdayField'
 import { SectionTitle } from '@/components/SectionTitle'
 import { WriteButton } from '@/components/WriteButton'
 import { useFormats } from '@/i18n/language'
@@ -14,7 +17,7 @@ import { MemberFields } from './MemberFields'
 import { Workdays } from './Workdays'
 
 interface EmploymentProps {
-    readonly member: Member
+    readonly member: MemberDetail
 }
 
 interface EmploymentDialogProps extends EmploymentProps {
@@ -33,6 +36,7 @@ function EmploymentDialog({
             legalName: member.name,
             joinedAt: member.joinedAt ?? '',
             fixedWeekdays: member.fixedWeekdays,
+            duties: member.duties ?? '',
         },
         async (changes) => {
             await update({ membershipId: member.id, ...changes })
@@ -47,6 +51,19 @@ function EmploymentDialog({
             onClose={onClose}
         >
             <MemberFields control={form.control} />
+            <TextField
+                control={form.control}
+                name="duties"
+                label={t('staff.duties')}
+                hint={t('staff.dutiesHint')}
+            />
+            {!member.terms.slice(-1).some(hasAgreedWeek) && (
+                <WeekdayField
+                    control={form.control}
+                    name="fixedWeekdays"
+                    label={t('staff.fixedWeekdays')}
+                />
+            )}
         </FormDialog>
     )
 }
@@ -55,7 +72,16 @@ export function EmploymentSection({ member }: EmploymentProps): ReactNode {
     const { t } = useTranslation()
     const format = useFormats()
     const [editing, setEditing] = useState(false)
-    const { state, staffNumber, joinedAt, leftAt, phone } = member
+    const {
+        state,
+        staffNumber,
+        joinedAt,
+        leftAt,
+        phone,
+        duties,
+        workedUntil,
+        paidLeaveDays,
+    } = member
     return (
         <>
             <SectionTitle title={t('staff.employment')}>
@@ -86,6 +112,19 @@ export function EmploymentSection({ member }: EmploymentProps): ReactNode {
             {phone !== null && (
                 <Fact label={t('profile.phone')} value={groupPhone(phone)} />
             )}
+            {duties !== null && (
+                <Fact label={t('staff.duties')} value={duties} />
+            )}
+            {workedUntil !== null && (
+                <Fact
+                    label={t('staff.earlier')}
+                    value={t('staff.leftOn', { leftAt: workedUntil })}
+                />
+            )}
+            <Fact
+                label={t('staff.paidLeave')}
+                value={t('staff.paidLeaveDays', paidLeaveDays)}
+            />
             <Workdays weekdays={member.fixedWeekdays} />
             {editing && (
                 <EmploymentDialog

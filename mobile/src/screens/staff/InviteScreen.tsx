@@ -1,23 +1,24 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button, Card, Text } from 'react-native-paper'
+import { Card, Text } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
 import { useWrite } from '@/api/useWrite'
+import { Button } from '@/components/Button'
 import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { layout } from '@/components/layout'
 import { Screen } from '@/components/Screen'
 import { WriteButton } from '@/components/WriteButton'
-import { useStore } from '@/context/me'
+import { useStoreAtOpening } from '@/context/me'
 import { textContact } from '@/services/contacts'
+import { inviteLink } from '@/services/inviteLink'
 import { shareText } from '@/services/shareText'
 import { report } from '@/state/snackbar'
-import { inviteLink } from '@/services/inviteLink'
 
 export function InviteScreen(): ReactNode {
     const { t } = useTranslation()
-    const { id: storeId, name, inviteCode: code } = useStore()
+    const { id: storeId, name, inviteCode: code } = useStoreAtOpening()
     const renew = useWrite('renewInviteCode')
     const task = useTask()
     const [renewing, setRenewing] = useState(false)

@@ -1,4 +1,4 @@
-import { LeavingInput, type Member } from '@staff/core/contract/staff'
+import { LeavingInput, type MemberDetail } from '@staff/core/contract/staff'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
@@ -6,14 +6,16 @@ import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
 import { Callout } from '@/components/Callout'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { DialogButton } from '@/components/DialogButton'
 import { FormDialog } from '@/components/form/FormDialog'
 import { WhenField } from '@/components/form/WhenField'
 import { WriteButton } from '@/components/WriteButton'
 import { report } from '@/state/snackbar'
 import { useToday } from '@/state/useNow'
+import { goBack } from '@/utils/goBack'
 
 interface LeavingProps {
-    readonly member: Member
+    readonly member: MemberDetail
 }
 
 interface LastDayDialogProps extends LeavingProps {
@@ -56,6 +58,7 @@ function LastDayDialog({ member, onClose }: LastDayDialogProps): ReactNode {
 export function LeavingButtons({ member }: LeavingProps): ReactNode {
     const { t } = useTranslation()
     const resume = useWrite('resumeMembership')
+    const remove = useWrite('removeMember')
     const [dialog, setDialog] = useState<'end' | 'resume' | null>(null)
     const close = (): void => {
         setDialog(null)
@@ -85,6 +88,23 @@ export function LeavingButtons({ member }: LeavingProps): ReactNode {
                 >
                     {t('staff.resume')}
                 </WriteButton>
+            )}
+            {member.removable && (
+                <DialogButton label={t('staff.remove')}>
+                    {(onClose) => (
+                        <ConfirmDialog
+                            title={t('staff.removeTitle', {
+                                name: member.name,
+                            })}
+                            text={t('staff.removeText')}
+                            confirmLabel={t('common.delete')}
+                            onConfirm={() =>
+                                remove({ membershipId: member.id }).then(goBack)
+                            }
+                            onClose={onClose}
+                        />
+                    )}
+                </DialogButton>
             )}
             {dialog === 'end' && (
                 <LastDayDialog member={member} onClose={close} />

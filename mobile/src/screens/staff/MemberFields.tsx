@@ -2,13 +2,11 @@ import type { ReactNode } from 'react'
 import type { Control, FieldValues, Path } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { TextField } from '@/components/form/TextField'
-import { WeekdayField } from '@/components/form/WeekdayField'
 import { WhenField } from '@/components/form/WhenField'
 
 interface MemberValues extends FieldValues {
     legalName: string
     joinedAt: string
-    fixedWeekdays?: number[]
 }
 
 interface MemberFieldsProps<Values extends MemberValues> {
@@ -19,7 +17,7 @@ export function MemberFields<Values extends MemberValues>({
     control,
 }: MemberFieldsProps<Values>): ReactNode {
     const { t } = useTranslation()
-    const field = (name: 'legalName' | 'joinedAt' | 'fixedWeekdays') => ({
+    const field = (name: 'legalName' | 'joinedAt') => ({
         control,
         name: name as Path<Values>,
         label: t(`staff.${name}`),
@@ -35,7 +33,6 @@ export function MemberFields<Values extends MemberValues>({
                 mode="date"
                 hint={t('staff.joinedAtHint')}
             />
-            <WeekdayField {...field('fixedWeekdays')} />
         </>
     )
 }

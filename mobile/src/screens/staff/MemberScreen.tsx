@@ -1,9 +1,11 @@
+import { hasYearOfService } from '@staff/core/pay/severance'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { isRefusal } from '@/api/apiError'
 import { useRead } from '@/api/useRead'
+import { Callout } from '@/components/Callout'
 import { layout } from '@/components/layout'
 import { Loaded } from '@/components/Loaded'
 import { Screen } from '@/components/Screen'
@@ -14,6 +16,7 @@ import { PayTermsSection } from '../terms/PayTermsSection'
 import { ActivationScreen } from './ActivationScreen'
 import { EmploymentSection } from './EmploymentSection'
 import { LeavingButtons } from './LeavingButtons'
+import { SeveranceSection } from './SeveranceSection'
 
 export function MemberScreen(): ReactNode {
     const { t } = useTranslation()
@@ -23,11 +26,22 @@ export function MemberScreen(): ReactNode {
         return <ActivationScreen key={membershipId} applicant={query.data} />
 
     return (
-        <Screen title={query.data?.name ?? t('nav.staff')}>
+        <Screen title={query.data?.listedName ?? t('nav.staff')}>
             <Loaded query={query}>
                 {(member) => (
                     <>
+                        {member.accountDeleted && (
+                            <View style={layout.padded}>
+                                <Callout
+                                    tone="warning"
+                                    text={t('staff.accountDeletedText')}
+                                />
+                            </View>
+                        )}
                         <EmploymentSection member={member} />
+                        {hasYearOfService(member) && (
+                            <SeveranceSection membershipId={member.id} />
+                        )}
                         <PayTermsSection member={member} />
                         <SectionTitle title={t('staff.documents')}>
                             <AddDocumentButton

@@ -3,7 +3,8 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet, View } from 'react-native'
-import { Button, List, Text, useTheme } from 'react-native-paper'
+import { List, Text, useTheme } from 'react-native-paper'
+import { Button } from '@/components/Button'
 import { useRead } from '@/api/useRead'
 import { EmptyState } from '@/components/EmptyState'
 import { Loaded } from '@/components/Loaded'
@@ -37,7 +38,13 @@ interface MemberRowProps {
 function MemberRow({ member }: MemberRowProps): ReactNode {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const { id, name, state, healthCertExpired } = member
+    const {
+        id,
+        listedName: name,
+        state,
+        healthCertExpired,
+        accountDeleted,
+    } = member
     const color =
         state === 'pending' ? colors.tertiary : colors.onSurfaceVariant
     return (
@@ -47,7 +54,12 @@ function MemberRow({ member }: MemberRowProps): ReactNode {
             description={() => (
                 <View style={styles.description}>
                     <Text variant="bodyMedium" style={{ color }}>
-                        {employmentLine(member, t)}
+                        {[
+                            employmentLine(member, t),
+                            accountDeleted && t('staff.accountDeleted'),
+                        ]
+                            .filter(Boolean)
+                            .join(' · ')}
                     </Text>
                     {healthCertExpired && state === 'active' && (
                         <ExpiryBadge text={t('staff.healthCertExpired')} />

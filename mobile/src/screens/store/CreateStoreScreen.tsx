@@ -8,6 +8,7 @@ import { SwitchField } from '@/components/form/SwitchField'
 import { useWorkspace } from '@/state/workspace'
 import { goHome } from '@/utils/goBack'
 import { StoreFields } from './StoreFields'
+import { useStoreDoubts } from './useStoreDoubts'
 
 const BLANK = {
     name: '',
@@ -25,15 +26,24 @@ const BLANK = {
 export function CreateStoreScreen(): ReactNode {
     const { t } = useTranslation()
     const createStore = useWrite('createStore')
-    const form = useApiForm(NewStore, BLANK, async (details) => {
-        const { id } = await createStore(details)
-        useWorkspace.setState({ role: 'owner', storeId: id, allStores: false })
-        goHome()
-    })
+    const form = useApiForm(
+        NewStore,
+        BLANK,
+        async (details) => {
+            const { id } = await createStore(details)
+            useWorkspace.setState({
+                role: 'owner',
+                storeId: id,
+                allStores: false,
+            })
+        },
+        useStoreDoubts(),
+    )
     return (
         <FormScreen
             title={t('store.createTitle')}
             form={form}
+            leave={goHome}
             submitLabel={t('store.create')}
         >
             <StoreFields form={form} />

@@ -1,3 +1,4 @@
+import { groupBizRegNo } from '@staff/core/stores/bizRegNo'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,6 +12,7 @@ import { WriteButton } from '@/components/WriteButton'
 import { useStore } from '@/context/me'
 import { useFormats } from '@/i18n/language'
 import { QrSection } from '@/screens/qr/QrSection'
+import { GraceSection } from '@/screens/terms/GraceSection'
 import { StoreSizeSection } from '@/screens/terms/StoreSizeSection'
 
 export function StoreDetailsScreen(): ReactNode {
@@ -32,7 +34,7 @@ export function StoreDetailsScreen(): ReactNode {
             </SectionTitle>
             <Fact
                 label={t('storeDetails.bizRegNo')}
-                value={store.bizRegNo.replace(/^(...)(..)/, '$1-$2-')}
+                value={groupBizRegNo(store.bizRegNo)}
             />
             <Fact
                 label={t('store.industry')}
@@ -57,7 +59,7 @@ export function StoreDetailsScreen(): ReactNode {
             />
             <View key={store.id}>
                 <QrSection />
-                <StoreSizeSection />
+                <StoreSizeSection /> <GraceSection />
             </View>
             <View style={layout.padded}>
                 <WriteButton

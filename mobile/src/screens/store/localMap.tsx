@@ -1,8 +1,9 @@
+import { readPoint } from '@staff/core/contract/fields'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
+import { Button } from '@/components/Button'
 import { FieldNote } from '@/components/form/FieldNote'
 import { TextField } from '@/components/form/TextField'
 import { layout } from '@/components/layout'
@@ -16,19 +17,20 @@ function TypedCoordinates({ form }: PinPickerProps): ReactNode {
         hint: t('store.areaHint'),
     })
 
+    function setPin([lat, lng]: [string, string]): void {
+        const options = { shouldDirty: true, shouldValidate: true }
+        form.setValue('lat', lat, options)
+        form.setValue('lng', lng, options)
+    }
+
     async function pinHere(): Promise<void> {
         const result = await readLocation()
         if (result.outcome !== 'read') {
             setNote({ error: t(`store.location.${result.outcome}`) })
             return
         }
-        const { accuracyM } = result.reading
-        for (const axis of ['lat', 'lng'] as const) {
-            form.setValue(axis, result.reading[axis].toFixed(6), {
-                shouldDirty: true,
-                shouldValidate: true,
-            })
-        }
+        const { lat, lng, accuracyM } = result.reading
+        setPin([lat.toFixed(6), lng.toFixed(6)])
         setNote(
             accuracyM === null
                 ? {}
@@ -62,6 +64,16 @@ function TypedCoordinates({ form }: PinPickerProps): ReactNode {
                         name={axis}
                         label={t(`store.${axis}`)}
                         inputMode="decimal"
+                        onEdited={(text) => {
+                            // A map app copies both numbers together.
+                            const point = readPoint(text)
+                            if (point)
+                                form.setValue(
+                                    axis === 'lat' ? 'lng' : 'lat',
+                                    point[axis === 'lat' ? 1 : 0],
+                                    { shouldValidate: true },
+                                )
+                        }}
                         style={layout.grow}
                     />
                 ))}

@@ -1,8 +1,10 @@
 import type { Statement } from '@staff/core/contract/payStatement'
+import { wordDeductions } from '@staff/core/pay/deductionWording'
 import {
     differenceOf,
+    footnotesOf,
     particularsOf,
-    wordDeduction,
+    printedLines,
 } from '@staff/core/pay/wording'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -19,7 +21,10 @@ interface StatementViewProps {
     readonly statement: Statement
     /** A draft's controls: a button for each section, and its own lines in place of the printed ones. */
     readonly editing?: Readonly<
-        Record<'pay' | 'deductions' | 'particulars' | 'ownLines', ReactNode>
+        Record<
+            'pay' | 'deductions' | 'particulars' | 'ownLines' | 'advances',
+            ReactNode
+        >
     >
 }
 
@@ -32,22 +37,27 @@ export function StatementView({
     const words = useSharedWords()
     const language = useLanguage()
     const format = useFormats()
-    const { lines, deductionItems, gross, deductions, net } = statement
+    const { deductionItems, gross, deductions, net } = statement
     return (
         <>
             <SectionTitle title={words('pay.statement.pay')}>
                 {editing?.pay}
             </SectionTitle>
-            {lines.map(
-                (line, index) =>
+            {printedLines(statement, language).map((line, index) => {
+                if (!('kind' in line))
+                    return (
+                        <AmountRow key={line.name} weight="quiet" {...line} />
+                    )
+                return (
                     !(editing && line.kind === 'own') && (
                         <LineItem
                             key={`${line.kind}${index}`}
                             line={line}
                             statement={statement}
                         />
-                    ),
-            )}
+                    )
+                )
+            })}
             {editing?.ownLines}
             <Divider style={styles.divider} />
             <AmountRow
@@ -55,16 +65,19 @@ export function StatementView({
                 name={words('pay.statement.gross')}
                 amount={format.won(gross)}
             />
-
             <SectionTitle title={words('pay.statement.deductions')}>
                 {editing?.deductions}
             </SectionTitle>
-            {deductionItems.map((item) => (
-                <AmountRow
-                    key={item.kind}
-                    {...wordDeduction(item, gross, language)}
-                />
+            {wordDeductions(
+                deductionItems.filter(
+                    ({ kind }) => !(editing && kind === 'advance'),
+                ),
+                gross,
+                language,
+            ).map((item, index) => (
+                <AmountRow key={`${item.name}${index}`} {...item} />
             ))}
+            {editing?.advances}
             {deductionItems.length > 0 && <Divider style={styles.divider} />}
             <AmountRow
                 weight="total"
@@ -76,7 +89,6 @@ export function StatementView({
                 }
                 amount={format.won(deductions)}
             />
-
             <View
                 style={[
                     styles.net,
@@ -92,7 +104,6 @@ export function StatementView({
                     <AmountRow key={label} name={label} amount={value} />
                 ))}
             </View>
-
             <SectionTitle title={t('stub.particulars')}>
                 {editing?.particulars}
             </SectionTitle>
@@ -102,7 +113,7 @@ export function StatementView({
                     variant="bodySmall"
                     style={{ color: colors.onSurfaceVariant }}
                 >
-                    {words('pay.statement.rounding')}
+                    {footnotesOf(statement, language).join('\n')}
                 </Text>
             </View>
         </>

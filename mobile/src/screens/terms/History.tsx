@@ -3,18 +3,21 @@ import type { Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { IconButton, Text, useTheme } from 'react-native-paper'
+import { Text, useTheme } from 'react-native-paper'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
+import { IconButton } from '@/components/IconButton'
 import { layout } from '@/components/layout'
 import { useOffline } from '@/state/connection'
 import { report } from '@/state/snackbar'
 import { useToday } from '@/state/useNow'
+import type { Editing } from './FromField'
 
 interface HistoryProps<Entry> {
     /** Oldest first. */
     readonly entries: readonly Entry[]
     readonly describe: (entry: Entry) => string
-    readonly onEdit: (entry: Entry) => void
+    readonly detail?: (entry: Entry) => ReactNode
+    readonly onEdit: (entry: Editing<Entry>) => void
     readonly onDelete: (entry: Entry) => Promise<unknown>
 }
 
@@ -22,6 +25,7 @@ interface HistoryProps<Entry> {
 export function History<Entry extends { readonly from: Day }>({
     entries,
     describe,
+    detail,
     onEdit,
     onDelete,
 }: HistoryProps<Entry>): ReactNode {
@@ -35,14 +39,15 @@ export function History<Entry extends { readonly from: Day }>({
         <>
             {[...entries].reverse().map((entry) => {
                 const { from } = entry
-                const since =
-                    entry === entries[0]
-                        ? t('terms.sinceStart')
-                        : t('terms.since', { from })
+                const isFirst = entry === entries[0]
+                const since = isFirst
+                    ? t('terms.sinceStart')
+                    : t('terms.since', { from })
                 return (
                     <View key={from} style={styles.entry}>
                         <View style={layout.grow}>
                             <Text variant="bodyLarge">{describe(entry)}</Text>
+                            {detail?.(entry)}
                             <Text
                                 variant="bodyMedium"
                                 style={{ color: colors.onSurfaceVariant }}
@@ -56,10 +61,10 @@ export function History<Entry extends { readonly from: Day }>({
                             <IconButton
                                 icon="delete-outline"
                                 accessibilityLabel={t('terms.deleteEntry', {
-                                    from,
+                                    since,
                                 })}
                                 disabled={offline}
-                                style={styles.button}
+
                                 onPress={() => {
                                     setDeleting(entry)
                                 }}
@@ -67,11 +72,11 @@ export function History<Entry extends { readonly from: Day }>({
                         )}
                         <IconButton
                             icon="pencil-outline"
-                            accessibilityLabel={t('terms.editEntry', { from })}
+                            accessibilityLabel={t('terms.editEntry', { since })}
                             disabled={offline}
-                            style={styles.button}
+
                             onPress={() => {
-                                onEdit(entry)
+                                onEdit({ ...entry, replaces: from, isFirst })
                             }}
                         />
                     </View>
@@ -105,5 +110,4 @@ const styles = StyleSheet.create({
         paddingRight: 8,
         paddingVertical: 6,
     },
-    button: { margin: 0, width: 44, height: 44, borderRadius: 22 },
 })

@@ -1,12 +1,14 @@
-import type { PayTerms } from '@staff/core/contract/terms'
-import { belowMinimumBy, minimumWageOn } from '@staff/core/pay/minimumWage'
+import { belowMinimumBy, type Pay } from '@staff/core/pay/minimumWage'
+import { rateOn } from '@staff/core/pay/rates'
+import { salaryHours } from '@staff/core/staff/agreedWeek'
 import type { Day } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Callout } from '@/components/Callout'
+import { useMe } from '@/context/me'
 
 interface MinimumWageNoticeProps {
-    readonly pay: Pick<PayTerms, 'payType' | 'hourlyWage' | 'monthlySalary'>
+    readonly pay: Pay
     readonly day: Day
 }
 
@@ -16,7 +18,8 @@ export function MinimumWageNotice({
     day,
 }: MinimumWageNoticeProps): ReactNode {
     const { t } = useTranslation()
-    const gap = belowMinimumBy(pay, day)
+    const minimum = rateOn(useMe().minimumWages, day).value
+    const gap = belowMinimumBy(pay, minimum)
     if (gap === 0) return null
     return (
         <Callout
@@ -24,7 +27,8 @@ export function MinimumWageNotice({
             text={t(`terms.belowMinimum.${pay.payType}`, {
                 gap,
                 year: day.slice(0, 4),
-                minimum: minimumWageOn(day),
+                minimum,
+                hours: salaryHours(pay),
             })}
         />
     )

@@ -1,58 +1,19 @@
 import type { MemberDetail } from '@staff/core/contract/staff'
-import { PayTermsInput, type PayTerms } from '@staff/core/contract/terms'
-import { placedIn } from '@staff/core/pay/backdate'
+import type { PayTerms } from '@staff/core/contract/terms'
 import { inForceOn } from '@staff/core/time/dated'
-import type { Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useApiForm } from '@/api/useApiForm'
 import { useWrite } from '@/api/useWrite'
-import { FormDialog } from '@/components/form/FormDialog'
+import { Callout } from '@/components/Callout'
 import { SectionTitle } from '@/components/SectionTitle'
 import { WriteButton } from '@/components/WriteButton'
-import { report } from '@/state/snackbar'
 import { useToday } from '@/state/useNow'
-import { FromField } from './FromField'
+import { AgreedWeekLines } from './AgreedWeekLines'
+import type { Editing } from './FromField'
 import { History } from './History'
 import { MinimumWageNotice } from './MinimumWageNotice'
-import { PayFields } from './PayFields'
-
-type Editing = PayTerms & { readonly replaces?: Day }
-
-interface PayDialogProps {
-    readonly member: MemberDetail
-    readonly entry: Editing
-    readonly onClose: () => void
-}
-
-function PayDialog({ member, entry, onClose }: PayDialogProps): ReactNode {
-    const { t } = useTranslation()
-    const setPayTerms = useWrite('setPayTerms')
-    const form = useApiForm(
-        PayTermsInput,
-        { ...entry, hourlyWage: entry.hourlyWage || '' },
-        async (terms) => {
-            await setPayTerms({
-                ...placedIn(member.terms, terms),
-                membershipId: member.id,
-            })
-            report(t('common.saved'))
-            onClose()
-        },
-    )
-    const isCorrection = entry.replaces !== undefined
-    return (
-        <FormDialog
-            title={t(isCorrection ? 'terms.correct' : 'terms.change')}
-            form={form}
-            onClose={onClose}
-        >
-            <FromField control={form.control} isCorrection={isCorrection} />
-            <PayFields control={form.control} />
-        </FormDialog>
-    )
-}
+import { AgreedWeekButton, newTerms, PayDialog } from './PayDialog'
 
 interface PayTermsSectionProps {
     readonly member: MemberDetail
@@ -62,7 +23,7 @@ export function PayTermsSection({ member }: PayTermsSectionProps): ReactNode {
     const { t } = useTranslation()
     const today = useToday()
     const deletePayTerms = useWrite('deletePayTerms')
-    const [editing, setEditing] = useState<Editing>()
+    const [editing, setEditing] = useState<Editing<PayTerms>>()
     const { id: membershipId, terms, leftAt } = member
     const day = leftAt !== null && leftAt < today ? leftAt : today
     const current = inForceOn(terms, day)
@@ -72,11 +33,15 @@ export function PayTermsSection({ member }: PayTermsSectionProps): ReactNode {
         payType,
         hourlyWage,
         monthlySalary,
+        allowances,
         deductionType,
     }: PayTerms): string {
         const amount = payType === 'hourly' ? hourlyWage : monthlySalary
         return [
             t(`terms.pay.${payType}`, { amount }),
+            ...allowances.map((allowance) =>
+                t('terms.allowance.described', allowance),
+            ),
             t(`terms.deductionTypes.${deductionType}`),
         ].join(' · ')
     }
@@ -86,11 +51,7 @@ export function PayTermsSection({ member }: PayTermsSectionProps): ReactNode {
             <SectionTitle title={t('terms.title')}>
                 <WriteButton
                     onPress={() => {
-                        // Before the first day, a change is to the terms that the member starts on.
-                        setEditing({
-                            ...current,
-                            from: current.from > today ? current.from : today,
-                        })
+                        setEditing(newTerms(member, false))
                     }}
                 >
                     {t('terms.change')}
@@ -99,13 +60,30 @@ export function PayTermsSection({ member }: PayTermsSectionProps): ReactNode {
             <History
                 entries={terms}
                 describe={describe}
-                onEdit={(entry) => {
-                    setEditing({ ...entry, replaces: entry.from })
-                }}
+                detail={({ agreedWeek }) =>
+                    agreedWeek && <AgreedWeekLines week={agreedWeek} />
+                }
+                onEdit={setEditing}
                 onDelete={({ from }) => deletePayTerms({ membershipId, from })}
             />
             <View style={styles.notice}>
                 <MinimumWageNotice pay={current} day={day} />
+                {member.state === 'active' &&
+                    terms.at(-1)?.agreedWeek === null && (
+                        <Callout
+                            tone="info"
+                            text={t(
+                                member.proposedWeek.length > 0
+                                    ? 'terms.week.proposed'
+                                    : 'terms.week.missing',
+                            )}
+                        >
+                            <AgreedWeekButton
+                                membershipId={membershipId}
+                                label={t('terms.week.set')}
+                            />
+                        </Callout>
+                    )}
             </View>
             {editing && (
                 <PayDialog
@@ -121,5 +99,5 @@ export function PayTermsSection({ member }: PayTermsSectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    notice: { paddingHorizontal: 16, paddingTop: 4 },
+    notice: { paddingHorizontal: 16, paddingTop: 4, gap: 8 },
 })

@@ -1,6 +1,4 @@
 import { StoreSizeInput, type StoreSize } from '@staff/core/contract/terms'
-import { placedIn } from '@staff/core/pay/backdate'
-import type { Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,31 +15,23 @@ import { useStore } from '@/context/me'
 import { useOffline } from '@/state/connection'
 import { report } from '@/state/snackbar'
 import { useToday } from '@/state/useNow'
-import { FromField } from './FromField'
+import { FromField, type Editing } from './FromField'
 import { History } from './History'
-
-type Editing = StoreSize & { readonly replaces?: Day }
 
 const sizeKey = (fivePlusStaff: boolean) =>
     fivePlusStaff ? 'terms.sizes.true' : 'terms.sizes.false'
 
 interface SizeDialogProps {
     readonly storeId: string
-    readonly history: readonly StoreSize[]
-    readonly entry: Editing
+    readonly entry: Editing<StoreSize>
     readonly onClose: () => void
 }
 
-function SizeDialog({
-    storeId,
-    history,
-    entry,
-    onClose,
-}: SizeDialogProps): ReactNode {
+function SizeDialog({ storeId, entry, onClose }: SizeDialogProps): ReactNode {
     const { t } = useTranslation()
     const setStoreSize = useWrite('setStoreSize')
     const form = useApiForm(StoreSizeInput, entry, async (size) => {
-        await setStoreSize({ ...placedIn(history, size), storeId })
+        await setStoreSize({ ...size, storeId })
         report(t('common.saved'))
         onClose()
     })
@@ -61,7 +51,7 @@ function SizeDialog({
                     label: t(sizeKey(value)),
                 }))}
             />
-            <FromField control={form.control} isCorrection={isCorrection} />
+            <FromField control={form.control} entry={entry} />
         </FormDialog>
     )
 }
@@ -74,7 +64,7 @@ export function StoreSizeSection(): ReactNode {
     const { id: storeId, fivePlusStaff } = useStore()
     const sizes = useRead('storeSizes', { storeId })
     const deleteStoreSize = useWrite('deleteStoreSize')
-    const [editing, setEditing] = useState<Editing>()
+    const [editing, setEditing] = useState<Editing<StoreSize>>()
     return (
         <>
             <SectionTitle title={t('terms.sizeTitle')} />
@@ -94,9 +84,7 @@ export function StoreSizeSection(): ReactNode {
                     <History
                         entries={entries}
                         describe={(entry) => t(sizeKey(entry.fivePlusStaff))}
-                        onEdit={(entry) => {
-                            setEditing({ ...entry, replaces: entry.from })
-                        }}
+                        onEdit={setEditing}
                         onDelete={({ from }) =>
                             deleteStoreSize({ storeId, from })
                         }
@@ -106,7 +94,7 @@ export function StoreSizeSection(): ReactNode {
             {editing && (
                 <SizeDialog
                     storeId={storeId}
-                    history={sizes.data ?? []}
+
                     entry={editing}
                     onClose={() => {
                         setEditing(undefined)

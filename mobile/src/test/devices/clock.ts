@@ -1,17 +1,25 @@
 // Stand-ins for the device modules that clocking in uses.
 import { beforeEach, jest } from '@jest/globals'
 
+interface Fix {
+    lat: number
+    lng: number
+    accuracyM?: number
+    mocked?: boolean
+    ageMs?: number
+}
+
 interface Gps {
     granted: boolean
     precise: boolean
+    turnedOn: boolean
+    /** What the user answers when Android offers to turn location on. */
+    agreesToTurnOn: boolean
     /** Null never answers, like a phone with no fix. */
-    position: {
-        lat: number
-        lng: number
-        accuracyM?: number
-        mocked?: boolean
-        ageMs?: number
-    } | null
+    position: Fix | null
+    /** Better fixes that a watch gets later. */
+    later: (Fix & { afterMs: number })[]
+    watches: number
 }
 
 interface Lens {
@@ -25,7 +33,16 @@ interface Launcher {
     choose: ((shortcut: { id: string }) => void) | null
 }
 
-const mockGps: Gps = { granted: true, precise: true, position: null }
+const newGps = (): Gps => ({
+    granted: true,
+    precise: true,
+    turnedOn: true,
+    agreesToTurnOn: false,
+    position: null,
+    later: [],
+    watches: 0,
+})
+const mockGps = newGps()
 const mockLens: Lens = { granted: true, show: null }
 const mockLauncher: Launcher = { shortcuts: [], choose: null }
 
@@ -34,7 +51,7 @@ export const lens = mockLens
 export const launcher = mockLauncher
 
 beforeEach(() => {
-    Object.assign(mockGps, { granted: true, precise: true, position: null })
+    Object.assign(mockGps, newGps())
     Object.assign(mockLens, { granted: true, show: null })
     Object.assign(mockLauncher, { shortcuts: [], choose: null })
 })
@@ -53,27 +70,48 @@ jest.mock('expo-location', () => {
                 isAndroid() ? { granted, android } : { granted, ios },
             )
         },
-        getCurrentPositionAsync: () =>
-            new Promise((resolve) => {
-                if (!mockGps.position) return
-                const {
-                    lat,
-                    lng,
-                    accuracyM = 10,
-                    mocked,
-                    ageMs = 0,
-                } = mockGps.position
-                resolve({
-                    coords: {
-                        latitude: lat,
-                        longitude: lng,
-                        accuracy: accuracyM,
-                    },
-                    timestamp: Date.now() - ageMs,
-                    // iOS never reports it.
-                    mocked: isAndroid() ? mocked : undefined,
-                })
-            }),
+        hasServicesEnabledAsync: () => Promise.resolve(mockGps.turnedOn),
+        enableNetworkProviderAsync: () => {
+            mockGps.turnedOn = mockGps.agreesToTurnOn
+            return mockGps.turnedOn
+                ? Promise.resolve()
+                : Promise.reject(new Error('Unsatisfied device settings'))
+        },
+        watchPositionAsync: (
+            options: { distanceInterval?: number },
+            tell: (position: object) => void,
+        ) => {
+            const { position, later } = mockGps
+            // Android's default for high accuracy reports again only after 50 m.
+            const updates =
+                isAndroid() && options.distanceInterval === undefined
+                    ? []
+                    : later
+            const timers = [
+                ...(position ? [{ ...position, afterMs: 0 }] : []),
+                ...updates,
+            ].map(({ lat, lng, accuracyM = 10, mocked, ageMs = 0, afterMs }) =>
+                setTimeout(() => {
+                    tell({
+                        coords: {
+                            latitude: lat,
+                            longitude: lng,
+                            accuracy: accuracyM,
+                        },
+                        timestamp: Date.now() - ageMs,
+                        // iOS never reports it.
+                        mocked: isAndroid() ? mocked : undefined,
+                    })
+                }, afterMs),
+            )
+            mockGps.watches++
+            return Promise.resolve({
+                remove: () => {
+                    mockGps.watches--
+                    timers.forEach(clearTimeout)
+                },
+            })
+        },
     }
 })
 

@@ -7,7 +7,7 @@ interface Belongings {
     contact: string[] | null
     texts: { to: string; message: string }[]
     /** What the user picks in either file picker; null backs out. */
-    file: { name: string; bytes: Uint8Array } | null
+    file: { name: string; bytes: Uint8Array; asJpeg?: Uint8Array } | null
 }
 
 const untouched = (): Belongings => ({
@@ -26,10 +26,17 @@ beforeEach(() => {
 })
 
 /** As the real pickers do, answers with a copy in the cache. */
-function mockPick(): Promise<object> {
+function mockPick(options: {
+    preferredAssetRepresentationMode?: string
+}): Promise<object> {
     if (!mockBelongings.file)
         return Promise.resolve({ canceled: true, assets: null })
-    const { name, bytes } = mockBelongings.file
+    const { name, bytes: original, asJpeg = original } = mockBelongings.file
+    // An iPhone converts a photo only when asked to.
+    const bytes =
+        options.preferredAssetRepresentationMode === 'compatible'
+            ? asJpeg
+            : original
     const { File, Paths } =
         jest.requireActual<typeof import('expo-file-system')>(
             'expo-file-system',
@@ -43,17 +50,19 @@ function mockPick(): Promise<object> {
 }
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: mockPick }))
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: mockPick }))
-jest.mock('expo-contacts', () => ({
+jest.mock('expo-image-picker', () => ({
+    launchImageLibraryAsync: mockPick,
+    UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+}))
+// The picker of this older interface hands over the whole contact, whatever access the app has.
+jest.mock('expo-contacts/legacy', () => ({
     requestPermissionsAsync: () =>
         Promise.resolve({ granted: mockBelongings.contactsGranted }),
-    Contact: {
-        presentPicker: () => {
-            const phones = mockBelongings.contact?.map((number) => ({ number }))
-            return Promise.resolve(
-                phones ? { getPhones: () => Promise.resolve(phones) } : null,
-            )
-        },
+    presentContactPickerAsync: () => {
+        const phoneNumbers = mockBelongings.contact?.map((number) => ({
+            number,
+        }))
+        return Promise.resolve(phoneNumbers ? { phoneNumbers } : null)
     },
 }))
 jest.mock('expo-sms', () => ({

@@ -9,6 +9,13 @@ const mockOutput: { files: FileContent[]; pages: string[] } = {
     pages: [],
 }
 
+const newSystem = () => ({
+    hasDynamicColor: true,
+    printError: null as string | null,
+})
+const mockSystem = newSystem()
+
+export const system = mockSystem
 export const keychain = mockKeychain
 /** What the app handed to the share sheet, and the HTML that it printed or made a PDF of. */
 export const output = mockOutput
@@ -17,6 +24,7 @@ export const output = mockOutput
 Constants.executionEnvironment = ExecutionEnvironment.Bare
 
 beforeEach(() => {
+    Object.assign(mockSystem, newSystem())
     mockKeychain.clear()
     mockOutput.files.length = 0
     mockOutput.pages.length = 0
@@ -32,12 +40,19 @@ jest.mock('expo-secure-store', () => ({
 jest.mock('expo-crypto', () => ({
     ...jest.requireActual<object>('expo-crypto'),
     randomUUID: () => crypto.randomUUID(),
+    getRandomBytes: (count: number) =>
+        crypto.getRandomValues(new Uint8Array(count)),
 }))
 jest.mock('expo-localization', () => ({
     getLocales: () => [{ languageTag: 'en-US' }],
 }))
 jest.mock('@expo/ui/jetpack-compose', () => ({
+    get isDynamicColorAvailable() {
+        return mockSystem.hasDynamicColor
+    },
+    // Before Android 12, it answers with Material's baseline.
     getMaterialColors: () => ({
+        primary: mockSystem.hasDynamicColor ? '#336699' : '#6750a4',
         surfaceContainerLow: '#eeeeff',
         surfaceContainer: '#e8e8ff',
         surfaceContainerHigh: '#e0e0ff',
@@ -52,7 +67,13 @@ jest.mock('@/services/files', () => ({
 }))
 jest.mock('expo-print', () => ({
     printAsync: ({ html }: { html: string }) =>
-        Promise.resolve(mockOutput.pages.push(html)),
+        mockSystem.printError === null
+            ? Promise.resolve(mockOutput.pages.push(html))
+            : Promise.reject(
+                  Object.assign(new Error('Printing did not complete'), {
+                      code: mockSystem.printError,
+                  }),
+              ),
     printToFileAsync: ({ html }: { html: string }) => {
         mockOutput.pages.push(html)
         const { File, Paths } =

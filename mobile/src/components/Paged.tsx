@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from 'react-native-paper'
+import { Button } from './Button'
 
 const PAGE = 20
 
@@ -11,7 +11,7 @@ interface PagedProps<Item> {
     readonly children: (item: Item) => ReactNode
 }
 
-/** Keeps one long list from burying the sections of Home that follow it. */
+/** Keeps one long list from burying the sections that follow it. */
 export function Paged<Item>({
     items,
     first = PAGE,
@@ -28,7 +28,7 @@ export function Paged<Item>({
                         setShown(shown + PAGE)
                     }}
                 >
-                    {t('home.showMore', { hidden: items.length - shown })}
+                    {t('common.showHidden', { hidden: items.length - shown })}
                 </Button>
             )}
         </>

@@ -1,0 +1,41 @@
+export const en = {
+    title: 'Correction requests',
+    ask: 'Ask for a correction',
+    askToAdd: 'Ask to add work',
+    askToChange: 'Ask to change the time',
+    askAbout: 'Ask to change {{kind}} {{time, moment}}',
+    iWorked: 'I worked',
+    workedHint: 'Worked it? Tap to tell the owner.',
+    untilAccepted: 'Nothing changes until the owner accepts it.',
+    reasonHint: 'Such as a dead battery, or work before the shift began.',
+    recordedAs: {
+        in: 'Your clock-in is recorded at {{time, moment}}.',
+        out: 'Your clock-out is recorded at {{time, moment}}.',
+    },
+    moved: '{{kind}} {{from, moment}} → {{to, moment}}',
+    added: 'Add {{date, day}} {{span}} ({{minutes, minutes}})',
+    attempt: 'Tried at {{time, time}}: {{cause}}',
+    change: 'Change times',
+    accepted: 'Correction accepted',
+}
+
+export const ko: typeof en = {
+    title: '기록 정정 요청',
+    ask: '정정 요청',
+    askToAdd: '빠진 근무 추가 요청',
+    askToChange: '시각 정정 요청',
+    askAbout: '{{kind}} {{time, moment}} 정정 요청',
+    iWorked: '근무했어요',
+    workedHint: '근무했다면 눌러서 사장님께 알려 주세요.',
+    untilAccepted: '사장님이 인정하면 기록과 급여에 반영돼요.',
+    reasonHint: '휴대폰 방전, 근무 전 준비 작업처럼 적어 주세요.',
+    recordedAs: {
+        in: '지금은 {{time, moment}} 출근으로 되어 있어요.',
+        out: '지금은 {{time, moment}} 퇴근으로 되어 있어요.',
+    },
+    moved: '{{kind}} {{from, moment}} → {{to, moment}}',
+    added: '{{date, day}} {{span}} ({{minutes, minutes}}) 추가',
+    attempt: '{{time, time}}에 시도: {{cause}}',
+    change: '시각 고치기',
+    accepted: '정정 요청을 인정했어요',
+}

@@ -1,0 +1,16 @@
+import { randomUUID } from 'expo-crypto'
+import { secretStorage } from '@/services/secretStorage'
+import { persistedStore } from './persisted'
+
+const useInstallId = persistedStore<{ readonly id: string | null }>(
+    'installId',
+    { id: null },
+    secretStorage,
+)
+
+/** Tells this phone from a colleague's. It is made at random, is no hardware id, and outlasts a sign-out. */
+export function installId(): string {
+    const id = useInstallId.getState().id ?? randomUUID()
+    useInstallId.setState({ id })
+    return id
+}
