@@ -6,7 +6,10 @@ module.exports = {
             // As `experiments.reactCompiler` does in the real app.
             test: './mobile/src',
             exclude: [/\.test\./, './mobile/src/test'],
-            plugins: ['babel-plugin-react-compiler'],
+            plugins: [
+                'babel-plugin-react-compiler',
+                '@babel/plugin-transform-dynamic-import',
+            ],
         },
     ],
 }

@@ -1,15 +1,15 @@
-import { getRandomBytes } from 'expo-crypto'
-// Keeps what is on screen in step with the server, for as long as the app is in front.
 import { CHANGES_WAIT } from '@staff/core/contract/changes'
 import type { Topic } from '@staff/core/contract/route'
 import type { RouteName } from '@staff/core/contract/routes'
 import { SECOND } from '@staff/core/time/seoul'
+import { getRandomBytes } from 'expo-crypto'
 import { useEffect, useRef } from 'react'
-import { useConnection } from '@/state/connection'
+import { isInTouch, useConnection } from '@/state/connection'
 import { useToday } from '@/state/useNow'
 import { call } from './client'
 import { queryClient } from './queryClient'
 import { READS_OF_TOPIC } from './readsOfTopic'
+// Keeps what is on screen in step with the server, for as long as the app is in front.
 
 /** Lets changes that come close together arrive as one. */
 const REST_BETWEEN = 0.3 * SECOND
@@ -78,24 +78,15 @@ function followChanges(): () => void {
     }
 }
 
-/** It loads everything afresh when the app returns to the front, or the line returns. */
+export const refreshEverything = (): Promise<void> => refresh(['store'])
+
 export function useChangeFeed(): void {
-    const isLive = useConnection(
-        ({ offline, inBackground }) => !offline && !inBackground,
-    )
+    const isLive = useConnection(isInTouch)
     const today = useToday()
     const firstDay = useRef(today)
-    const hasPaused = useRef(false)
-    useEffect(() => {
-        if (!isLive) {
-            hasPaused.current = true
-            return undefined
-        }
-        if (hasPaused.current) void refresh(['store'])
-        return followChanges()
-    }, [isLive])
+    useEffect(() => (isLive ? followChanges() : undefined), [isLive])
     // Employments begin and end, and certificates expire, with nobody doing anything.
     useEffect(() => {
-        if (today !== firstDay.current) void refresh(['store'])
+        if (today !== firstDay.current) void refreshEverything()
     }, [today])
 }

@@ -11,7 +11,7 @@ import type {
     PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client'
 import { z } from 'zod'
-import { serverNow, useConnection } from '@/state/connection'
+import { serverNow } from '@/state/connection'
 import { version } from '../../package.json'
 import { isRefusal } from './apiError'
 
@@ -27,12 +27,7 @@ const Expiring = z.object({ staleAt: z.number() })
 
 /** A read is made again after a failure, and when its reply says that time alone changes it. */
 function askAgainAfter({ data, error }: QueryState): number | false {
-    if (error)
-        return (
-            !isRefusal(error) &&
-            !useConnection.getState().offline &&
-            RETRY_AFTER
-        )
+    if (error) return !isRefusal(error) && RETRY_AFTER
     const staleAt = Expiring.safeParse(data).data?.staleAt
     return (
         staleAt !== undefined &&

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { describeIssue } from '@staff/core/i18n/problems'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import {
     get,
     useForm,
@@ -65,6 +65,7 @@ export function useApiForm<
     const [failure, setFailure] = useFailure()
     const [asked, setAsked] = useState<Asked | null>(null)
     const [saved, setSaved] = useState(false)
+    const lastSent = useRef<string>(null)
     const {
         control,
         handleSubmit,
@@ -113,13 +114,17 @@ export function useApiForm<
     }
 
     async function send(values: Parsed): Promise<void> {
-        const doubts = asked
-            ? []
-            : ((await doubtsAbout?.(values)) ?? []).filter(Boolean)
+        const typed = JSON.stringify(getValues())
+        // A retry is not doubted: the first try may have gone through, and would look like a duplicate.
+        const doubts =
+            asked || typed === lastSent.current
+                ? []
+                : ((await doubtsAbout?.(values)) ?? []).filter(Boolean)
         if (doubts.length > 0) {
             ask(doubts.join('\n'), false)
             return
         }
+        lastSent.current = typed
         await save(values, asked?.byServer ?? false)
         setSaved(true)
     }

@@ -2,13 +2,13 @@ import { SECOND } from '@staff/core/time/seoul'
 import { focusManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
-import { useConnection, useOffline } from '@/state/connection'
+import { isInTouch, useConnection, useOffline } from '@/state/connection'
+import { refreshEverything } from './changeFeed'
 import { call } from './client'
-import { queryClient } from './queryClient'
 
 const PROBE_EVERY = 3 * SECOND
 
-/** Notes when the app leaves the front, and looks for the server while it is out of reach. */
+/** Looks for the server while it is out of reach, and loads everything afresh when it or the app comes back. */
 export function useReconnect(): void {
     const offline = useOffline()
 
@@ -24,6 +24,15 @@ export function useReconnect(): void {
         }
     }, [])
 
+    useEffect(
+        () =>
+            useConnection.subscribe((now, before) => {
+                if (isInTouch(now) && !isInTouch(before))
+                    void refreshEverything()
+            }),
+        [],
+    )
+
     useEffect(() => {
         if (!offline) return
         const timer = setInterval(() => {
@@ -31,8 +40,6 @@ export function useReconnect(): void {
         }, PROBE_EVERY)
         return () => {
             clearInterval(timer)
-            // The change feed refreshes the rest, but only for someone who is signed in.
-            void queryClient.invalidateQueries({ queryKey: ['signInOptions'] })
         }
     }, [offline])
 }

@@ -21,25 +21,26 @@ export function SwitchRow({
     const { colors } = useTheme()
     return (
         <View>
-            {/* The whole line takes the tap, since a switch alone is smaller than a thumb. */}
-            <Pressable
-                accessible={false}
-                disabled={disabled}
-                style={[layout.row, styles.line]}
-                onPress={() => {
-                    onChange(!value)
-                }}
-            >
-                <Text variant="bodyLarge" style={layout.grow}>
-                    {label}
-                </Text>
+            <View style={layout.row}>
+                {/* The label takes a tap too, since a switch alone is smaller than a thumb. */}
+                <Pressable
+                    accessible={false}
+                    focusable={false}
+                    disabled={disabled}
+                    style={styles.line}
+                    onPress={() => {
+                        onChange(!value)
+                    }}
+                >
+                    <Text variant="bodyLarge">{label}</Text>
+                </Pressable>
                 <Switch
                     accessibilityLabel={label}
                     value={value}
                     disabled={disabled}
                     onValueChange={onChange}
                 />
-            </Pressable>
+            </View>
             {hint !== undefined && (
                 <Text
                     variant="bodySmall"
@@ -52,4 +53,6 @@ export function SwitchRow({
     )
 }
 
-const styles = StyleSheet.create({ line: { minHeight: 44 } })
+const styles = StyleSheet.create({
+    line: { flex: 1, minHeight: 44, justifyContent: 'center' },
+})

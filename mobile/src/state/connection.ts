@@ -25,3 +25,6 @@ export function noteServerTime(time: Instant): void {
     if (Math.abs(time - serverNow()) > 2 * SECOND)
         useConnection.setState({ clockSkew: time - Date.now() })
 }
+
+export const isInTouch = ({ offline, inBackground }: Connection): boolean =>
+    !offline && !inBackground

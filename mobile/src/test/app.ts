@@ -10,9 +10,12 @@ import {
 } from '@staff/server/harness/setUp'
 import type { Settings } from '@staff/server/settings'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
+import type { ReactTestInstance } from 'react-test-renderer'
 import { forgetUser } from '@/api/forgetUser'
 import { queryClient } from '@/api/queryClient'
+import { useDelivery } from '@/push/delivery'
 import { useConnection } from '@/state/connection'
 import { useHeldInvite } from '@/state/heldInvite'
 import { usePreferences } from '@/state/preferences'
@@ -20,8 +23,6 @@ import { useSignIn } from '@/state/signIn'
 import { useSnackbar } from '@/state/snackbar'
 import { useTapGuard } from '@/state/tapGuard'
 import { createDouble, type Double } from './double'
-
-import type { ReactTestInstance } from 'react-test-renderer'
 
 let running: Double | undefined
 let lastTestEnded = 0
@@ -33,6 +34,7 @@ afterEach(async () => {
         usePreferences.setState(usePreferences.getInitialState())
         useConnection.setState(useConnection.getInitialState())
         useSnackbar.setState(useSnackbar.getInitialState())
+        useDelivery.setState(useDelivery.getInitialState())
         useTapGuard.setState(useTapGuard.getInitialState())
     })
     // The cache's throttled save must finish, or it would never save again.
@@ -92,6 +94,14 @@ export async function restartApp(path = '/'): Promise<void> {
     await passTime(2000)
     queryClient.clear()
     renderRouter('./mobile/src/app', { initialUrl: path })
+    await passTime(0)
+}
+
+/** As a link within the app does. */
+export async function go(path: string): Promise<void> {
+    act(() => {
+        router.navigate(path)
+    })
     await passTime(0)
 }
 

@@ -28,7 +28,7 @@ test('acceptance check 12: a new store shows the set-up prompts, and no demo dat
     await expectNoText('Flagged records')
 })
 
-test('acceptance check 5: an in at 09:07 turns the roster late within three seconds, with one push', async () => {
+test('acceptance check 5: an in at 09:07 turns the roster late within a second, with one push', async () => {
     const store = await startStore()
     const { server, owner, worker } = store
     await publishShift(store, worker, MORNING)
@@ -36,7 +36,7 @@ test('acceptance check 5: an in at 09:07 turns the roster late within three seco
     await openApp(owner)
     await expectText(/7m overdue/)
     await pressAs(worker, 'in')
-    await passTime(3 * SECOND)
+    await passTime(SECOND)
     expect(screen.getByText(/Clock-in 09:07 · 7m late/)).toBeOnTheScreen()
     await server.moveTo('2027-03-08T10:00')
     expect(await noticesOf(owner, 'late', 'absent')).toMatchObject([
@@ -61,11 +61,11 @@ test('Home settles poor reception at all stores at once, a fake by itself, and m
     await press('All stores')
     await press('Accept all')
     await expectText('2 records accepted')
-    await expectText('The location was faked')
+    await expectText('The location was faked (1)')
     await press('Reject')
     await expectNoText('Flagged records')
     await press('Mark seen')
-    await expectNoText('Poster scanned with no confirmed location')
+    await expectNoText(/Poster or browser/)
     expect(await owner.call('ownerHome', {})).toMatchObject({
         flagged: { total: 0 },
         marked: { total: 0 },

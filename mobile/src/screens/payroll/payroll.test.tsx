@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals'
+import { FROM_THE_START } from '@staff/core/time/dated'
 import { eachDay } from '@staff/core/time/seoul'
 import { addWorkedSession } from '@staff/server/harness/clockSetUp'
 import {
@@ -46,6 +47,8 @@ test('an owner settles a missed shift in place, adjusts the draft, and sends all
     await press('Absent')
     await press(/Weekly holiday pay/)
     await expectText('No work on Mar 13')
+    await press('Undo')
+    await expectText(/What happened/)
     await press('Worked')
     await type('Reason', 'Her phone was dead')
     await press('Save')
@@ -60,7 +63,7 @@ test('an owner settles a missed shift in place, adjusts the draft, and sends all
     await type('Amount', '8,000')
     await press('Add')
     await expectText('₩280,000')
-    await press('Enter real amounts')
+    await press('Enter billed amounts')
     await type('Employment insurance', '2,520')
     await press('Save')
     await expectText('₩277,480')
@@ -71,13 +74,15 @@ test('an owner settles a missed shift in place, adjusts the draft, and sends all
     await press('Send')
     await expectText('Every stub has been sent')
     await press('Export CSV')
+    await press('Export Mar 2027')
+    await expectNoText('Wage ledger')
     expect(output.files).toMatchObject([{ name: 'payroll_2027-03.csv' }])
     expect(await store.worker.call('sentStubs', store.worker)).toMatchObject([
         { net: 277_480 },
     ])
 })
 
-test('a stub whose figures change while the send dialog is open is not sent', async () => {
+test('a stub whose figures change while the send dialog is open is sent only once the dialog has shown them', async () => {
     const store = await workedMarch()
     const { id } = await draftFor(store, store.worker, month)
     await openApp(store.owner, `/owner/stub/${id}`)
@@ -90,9 +95,13 @@ test('a stub whose figures change while the send dialog is open is not sent', as
     )
     await press('Send')
     await expectText(/figures that changed since you saw them/)
-    await press('Cancel')
-    await expectText('₩250,000')
     expect(await store.worker.call('sentStubs', store.worker)).toEqual([])
+    await expectNoText('₩240,000')
+    await press('Send')
+    await expectText('Stub sent')
+    expect(await store.worker.call('sentStubs', store.worker)).toMatchObject([
+        { net: 250_000 },
+    ])
 })
 
 test("next month's draft leads to the out-of-date stub, whose correction can be discarded and its difference settled", async () => {
@@ -109,14 +118,14 @@ test("next month's draft leads to the out-of-date stub, whose correction can be 
     await press(/Mina/)
     await press('Open last month’s stub')
     await press('Correct')
-    await expectText('Difference to pay')
+    await expectText('Still to pay')
     await press('Discard correction')
     await press('Discard correction')
     await press('Settled elsewhere')
     await press('Settled elsewhere')
     await expectNoText(/It now comes to/)
     await press('Back')
-    await expectText(/Ready to send/)
+    await expectText(/The month is not over/)
 })
 
 test('acceptance check 9: the employee reads a sent stub line by line, and exports it as a PDF', async () => {
@@ -149,11 +158,11 @@ test('pay and the size of the store hold from a date, and a mistaken entry can b
     await type('Hourly wage', '11,000')
     await press('Save')
     await expectNoText(/minimum wage/)
-    await press('Correct the entry of Mar 8, 2027')
+    await press('Correct the entry: From Mar 1, 2027')
     await type('Holds from', '20270401')
     await press('Save')
     await expectText('From Apr 1, 2027')
-    await press('Delete the entry of Jan 1, 2020')
+    await press('Delete the entry: From the start')
     await press('Delete')
     await expectNoText(/₩10,000 an hour/)
     expect((await owner.call('member', worker)).terms).toMatchObject([
@@ -171,13 +180,14 @@ test('pay and the size of the store hold from a date, and a mistaken entry can b
     // Before the day on which the store was created, and so before its first entry.
     await type('Holds from', '2027-03-01')
     await press('Save')
-    await expectNoText('Under five staff')
+    await expectText('From Mar 1, 2027 · Now')
     expect(await owner.call('storeSizes', { storeId })).toEqual([
+        { from: FROM_THE_START, fivePlusStaff: false },
         { from: '2027-03-01', fivePlusStaff: true },
     ])
 })
 
-test('marks, unknown holidays and a leaver’s deadline are each settled in the draft', async () => {
+test('marks, severance, unknown holidays and a leaver’s deadline are each settled in the draft', async () => {
     const store = await startStore('2099-01-05T09:00')
     const { owner, worker, storeId, server } = store
     await owner.call('setQrEnabled', { storeId, enabled: true })
@@ -194,8 +204,13 @@ test('marks, unknown holidays and a leaver’s deadline are each settled in the 
     })
     await openApp(owner, '/owner/payroll')
     await press(/Mina/)
-    await expectText(/^2 records count as accepted/)
-    await press('Mark as seen')
+    await expectText('Poster or browser (2)')
+    await press('Mark seen')
+    await press('Enter wages')
+    await type('Wages of the last three months', '92만')
+    await press('Save')
+    await expectText('₩920,000 ÷ 92 days')
+    await press('I will pay it separately')
     await press('I have checked')
     await expectText(/Ready to send/)
     await expectText('A leaver must be paid within 14 days, by Mon, Jan 19.')

@@ -1,4 +1,4 @@
-import { PAIRING_LIFETIME, type Display } from '@staff/core/contract/displays'
+import type { Display } from '@staff/core/contract/displays'
 import type { ReplyOf } from '@staff/core/contract/routes'
 import { MINUTE } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
@@ -29,13 +29,11 @@ export function DisplaySection({ storeId }: DisplaySectionProps): ReactNode {
         useRead('displays', { storeId }, { pollEvery: MINUTE }).data ?? []
     const startPairing = useWrite('startPairing')
     const endDisplay = useWrite('endDisplay')
-    const [pairing, setPairing] = useState<ReplyOf<'startPairing'>>()
+    const [pairing, setPairing] = useState<
+        ReplyOf<'startPairing'> & { before: number }
+    >()
     const [ending, setEnding] = useState<Display>()
-    const isPaired =
-        pairing &&
-        displays.some(
-            ({ pairedAt }) => pairedAt >= pairing.expiresAt - PAIRING_LIFETIME,
-        )
+    const isPaired = pairing && displays.length > pairing.before
     const close = (): void => {
         setPairing(undefined)
     }
@@ -44,7 +42,11 @@ export function DisplaySection({ storeId }: DisplaySectionProps): ReactNode {
             <SectionTitle title={t('qr.display.title')}>
                 <TaskButton
                     label={t('qr.display.pair')}
-                    work={() => startPairing({ storeId }).then(setPairing)}
+                    work={() =>
+                        startPairing({ storeId }).then((started) => {
+                            setPairing({ ...started, before: displays.length })
+                        })
+                    }
                 />
             </SectionTitle>
             {displays.length === 0 && (

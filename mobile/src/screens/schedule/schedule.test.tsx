@@ -81,8 +81,11 @@ test('the owner fills a week, is told of an overlap, publishes and copies', asyn
 
     await press('Next week')
     await press('Copy last week')
-    await press('Copy')
-    await expectText('Shifts copied: 2')
+    await expectText('Mina 2')
+    await press('Undo')
+    await screen.findByLabelText('Mina, Tue, Mar 16')
+    await press('Copy last week')
+    await press('Keep')
     await screen.findByLabelText(/Mina, Tue, Mar 16, Open .*Closing .*Draft/)
 })
 
@@ -114,9 +117,10 @@ test('the owner retimes, reassigns and removes a past shift, but not offline', a
 
     server.network.failure = 'offline'
     await press('Copy last week')
-    await press('Copy')
     await expectText(/^Offline/)
-    expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled()
+    expect(
+        screen.getByRole('button', { name: 'Copy last week' }),
+    ).toBeDisabled()
 })
 
 test("an employee reads their own weeks and the store's, and keeps a calendar with no duplicates", async () => {
@@ -190,11 +194,11 @@ test('acceptance check 6: a day off that the owner approves leaves both schedule
     go('/owner/requests')
     await expectText('“Exam”')
     await press('Approve')
-    await expectText('The shift is removed from the schedule.')
+    await expectText(/The shift leaves the schedule/)
     await press('Approve')
     await expectText('Earlier')
     go('/owner/schedule')
-    await screen.findByLabelText('Sample Owner, Tue, Mar 9')
+    await screen.findByLabelText('Sample Owner, Tue, Mar 9, Day off')
     go('/employee/schedule')
     await expectText('No shifts have been published for you.')
     await expectNoText('Tue, Mar 9 · Sample')

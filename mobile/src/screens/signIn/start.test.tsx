@@ -60,8 +60,10 @@ test('a save that timed out is retried, and makes one store', async () => {
     await passTime(10_000)
     await expectText(/took too long/)
     server.network.delay = 0
+    await expectText(/^Offline/)
+    await expectText(/The connection is back/)
     await press('Try again')
-    await screen.findByLabelText('Payroll')
+    await expectText('Set up your store')
     expect((await owner.call('me', {})).stores).toHaveLength(1)
 })
 

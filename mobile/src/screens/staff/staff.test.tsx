@@ -41,6 +41,8 @@ test('the owner declines one applicant and takes on another, whose name stays te
     await press('Take on')
     await expectText(/Enter a date that exists/)
     await type('Hire date', '2026.2.3')
+    await type('Start', '9시')
+    await type('End', '오후 2:00')
     await type('Hourly wage', '10,700')
     await press('Take on')
     await expectText(ODD_NAME)
@@ -82,6 +84,9 @@ test('the owner edits a member, ends their employment, takes that back, and late
     })
     const { id } = await worker.call('joinStore', { code: store.inviteCode })
     await restartApp(`/owner/member/${id}`)
+    await expectText(
+        'Mina asked to join Sample Cafe. They worked here until Mar 7, 2027.',
+    )
     await type('Hourly wage', '11000')
     await press('Take on')
     await expectText('Staff number')
@@ -162,24 +167,40 @@ test('an employee is told why a file will not do, then uploads, opens and delete
     await expectText(/No documents yet/)
 })
 
-test('an expired health certificate is badged on the member and in the staff list', async () => {
-    const { owner } = await startStore()
+test('an expired health certificate is badged on the member and in the staff list, until it is renewed', async () => {
+    const { owner, worker } = await startStore()
     await openApp(owner, '/owner/staff')
     await press(/Mina/)
     await press('Add document')
     belongings.file = { name: 'card.png', bytes: SAMPLE_PNG }
     await press('Photo')
     await press('Health certificate')
+    await press('Upload')
+    await expectText('Fill this in.')
     await type('Valid until', '2027-03-07')
     await press('Upload')
     await expectText('Expired Mar 7, 2027')
+    await expectText('Added by the owner, Mar 8, 2027')
     await press('card.png')
     expect((await screen.findByLabelText('card.png')).props.source).toEqual({
         uri: `data:image/png;base64,${SAMPLE_PNG.toString('base64')}`,
     })
+    await press('Zoom in')
     await press('Share or save')
     expect(output.files).toMatchObject([{ name: 'card.png' }])
     await press('Close')
     await press('Back')
     await expectText('Health certificate expired')
+    await owner.call(
+        'uploadDocument',
+        {
+            membershipId: worker.membershipId,
+            type: 'health_cert',
+            expiresOn: '2028-03-07',
+        },
+        { upload: SAMPLE_PNG },
+    )
+    await expectNoText('Health certificate expired')
+    await press(/Mina/)
+    await expectText('Ended Mar 7, 2027, and renewed')
 })

@@ -58,8 +58,22 @@ jest.mock('@expo/ui/jetpack-compose', () => ({
         surfaceContainerHigh: '#e0e0ff',
     }),
 }))
-// Android's picker needs its native module as soon as it is imported. Tests type their dates.
-jest.mock('react-native-modal-datetime-picker', () => () => null)
+interface OpenPicker {
+    /** Answers with a Date in the phone's own zone. */
+    readonly onConfirm: (picked: Date) => void
+    readonly onCancel: () => void
+}
+
+const mockWheel: { open: OpenPicker | null } = { open: null }
+export const wheel = mockWheel
+
+jest.mock(
+    'react-native-modal-datetime-picker',
+    () => (props: OpenPicker & { isVisible: boolean }) => {
+        mockWheel.open = props.isVisible ? props : null
+        return null
+    },
+)
 jest.mock('@/services/files', () => ({
     forgetSharedFiles: () => mockOutput.files.splice(0),
     shareFile: (file: FileContent) =>

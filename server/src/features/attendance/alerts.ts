@@ -3,6 +3,7 @@ import { attendanceAt } from '@staff/core/attendance/shiftStatus'
 import type { Shift } from '@staff/core/contract/schedule'
 import type { Interval } from '@staff/core/time/interval'
 import { DAY } from '@staff/core/time/seoul'
+import { ownerOf } from '../../http/changeFeed'
 import type { TxContext } from '../../http/context'
 import { memberById } from '../../queries/members'
 import { storeById } from '../../queries/stores'
@@ -37,6 +38,11 @@ export async function alertOnShiftsStarting(
             continue
         const { status, lateMin } = attendanceAt(shift, timeline, now)
         if (status !== 'late' && status !== 'absent') continue
+        // An absence comes about with nobody writing anything.
+        context.changed.push(
+            [ownerOf(shift.storeId), 'attendance'],
+            [member.userId, 'attendance'],
+        )
         await notify(context, {
             key: alertKey(shift),
             kind: status,
