@@ -121,6 +121,17 @@ export default defineConfig(
     },
 
     {
+        // Naver's notice of a disconnection prescribes MD5 and CBC.
+        files: [
+            'server/src/features/signIn/disconnections.ts',
+            'server/src/test/mockProviders.ts',
+        ],
+        rules: {
+            'sonarjs/hashing': 'off',
+            'sonarjs/encryption-secure-mode': 'off',
+        },
+    },
+    {
         files: tests,
         extends: [jest.configs['flat/recommended']],
         rules: {

@@ -70,7 +70,9 @@ test('acceptance check 4: a camera reads the codes that the app drew, until they
         as: worker,
         chromiumArgs: camera.chromiumArgs,
     })
+    await mina.standAt(northOfStore(40))
     await mina.press('Scan QR')
+    await mina.press('Agree')
     await mina.expectText('Working')
 
     await boss.press('Back')
@@ -79,10 +81,8 @@ test('acceptance check 4: a camera reads the codes that the app drew, until they
     await boss.press('Print')
     const poster = boss.page.frameLocator('#print-frame')
     expect(await poster.locator('h1').textContent()).toBe('Sample Cafe')
-    await mina.standAt(northOfStore(40))
     await mina.go('/employee')
     await mina.press('Scan QR')
-    await mina.press('Agree')
     await mina.expectText('Not clocked in')
 
     await boss.press('Back')

@@ -32,14 +32,11 @@ test('a notice arrives while the app is open, and the list leads to its screen i
     await page.waitForURL(/employee$/)
 
     await phone.press('Notifications')
-    await page
-        .getByText(/Sample Bakery/)
-        .first()
-        .click()
-    await page.waitForURL(/employee\/schedule\?week=2027-03-22$/)
+    await phone.press('Mar 22 – Mar 28')
+    await page.waitForURL(/employee\/schedule\?week=2027-03-22&/)
     await phone.press('Notifications')
     await phone.press('Jun asked to join')
-    await page.waitForURL(/owner\/member\/[\da-f-]{36}$/)
+    await page.waitForURL(/owner\/member\/[\da-f-]{36}/)
     await phone.press('Back')
     await phone.expectText('Mina asked to join')
     expect(await owner.call('unreadNotices', {})).toEqual([])
@@ -53,7 +50,7 @@ test('the list and the deletion of an account, in Korean and dark', async () => 
         locale: 'ko-KR',
         colorScheme: 'dark',
     })
-    await phone.expectText('합류가 승인되었어요')
+    await phone.expectText('직원으로 등록되었어요')
     await phone.shot('inbox-korean')
     await phone.go('/profile')
     await phone.press('계정 삭제')

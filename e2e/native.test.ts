@@ -138,6 +138,7 @@ describe('what prebuild writes', () => {
                 'Camera',
                 'Contacts',
                 'LocationWhenInUse',
+                'Motion',
                 'PhotoLibrary',
             ]),
         )
@@ -154,6 +155,16 @@ describe('what prebuild writes', () => {
         expect(ios('PartTimeStaff.entitlements')).not.toContain(
             'aps-environment',
         )
+    })
+
+    test('iOS starts through a scene, and KakaoTalk still returns to it', () => {
+        expect(ios('Info.plist')).toMatch(
+            /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+        )
+        expect(ios('AppDelegate.swift')).toContain(
+            'ExpoReactNativeFactoryProvider',
+        )
+        expect(ios('AppDelegate.swift')).toMatch(/Kakao\w+\.handleOpen/)
     })
 
     test('both open invitation links, our scheme and the return from KakaoTalk', () => {

@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises'
 import { expect, test } from '@jest/globals'
 import { addDays } from '@staff/core/time/seoul'
 import { SAMPLE_PNG, samplePdf } from '@staff/server/harness/sampleFiles'
-import { openStore } from '@staff/server/harness/setUp'
+import { hire, openStore } from '@staff/server/harness/setUp'
 import { openPhone, type Phone } from './support/phone'
-import { startSiteWithStore } from './support/site'
+import { startSite, startSiteWithStore } from './support/site'
 
 const ODD_NAME = '<b>=1+1"'
 
@@ -51,6 +51,8 @@ test('an owner invites, takes on a member whose name stays text, and keeps their
     await phone.press(ODD_NAME)
     await phone.type('Hourly wage', '10,700')
     await phone.press('Sat')
+    await phone.type('Start', '9')
+    await phone.type('End', '14')
     await phone.shot('activation')
     await phone.press('Take on')
     await phone.press('Add document')
@@ -121,7 +123,7 @@ test('sales of two stores combine, stay through a reload with no server, and rec
     // With no server to ask, the month on show follows the device's clock.
     await phone.page.clock.setSystemTime(site.clock())
     await phone.page.reload()
-    await phone.expectText(/^오프라인/)
+    await phone.expectText(/^인터넷 연결이 끊겼어요/)
     await phone.expectText('19,855,000원')
     const enter = phone.page.getByRole('button', { name: '오늘 매출 입력' })
     expect(await enter.isDisabled()).toBe(true)
@@ -134,7 +136,7 @@ test('sales of two stores combine, stay through a reload with no server, and rec
     })
     await phone.page.unrouteAll()
     await phone.expectText('20,000,000원')
-    await phone.expectNoText(/^오프라인/)
+    await phone.expectNoText(/^인터넷 연결이 끊겼어요/)
     expect(await enter.isDisabled()).toBe(false)
 })
 
@@ -176,4 +178,88 @@ test('an announcement is posted and read; signing out offline leaves nothing in 
     )
     for (const trace of ['Recipes', 'Mina', worker.token])
         expect(stored).not.toContain(trace)
+})
+
+test('the app can be added to a home screen', async () => {
+    const { page } = await openPhone((await startSite()).origin)
+    const browser = await page.context().newCDPSession(page)
+    const { url, errors, data = '' } = await browser.send('Page.getAppManifest')
+    const { display, icons } = JSON.parse(data) as {
+        display: string
+        icons: { src: string }[]
+    }
+    expect([errors, display]).toEqual([[], 'standalone'])
+    const types = await Promise.all(
+        icons.map(
+            async ({ src }) =>
+                (await page.request.get(new URL(src, url).href)).headers()[
+                    'content-type'
+                ],
+        ),
+    )
+    expect(types).toEqual(['image/png', 'image/png'])
+})
+
+test('at 320 px, a third store that is chosen is in view, shift names show whole, View stays on its snackbar, and every control fits a thumb', async () => {
+    const { site, owner } = await startSiteWithStore()
+    await openStore(owner, { name: '샘플 카페 시청 앞 2호점' })
+    const third = await openStore(owner, { name: '샘플 편의점 3호점' })
+    const { membershipId } = await hire(third, await site.signIn('Jun'))
+    const { id: shiftTypeId } = await owner.call('createShiftType', {
+        storeId: third.storeId,
+        name: '주말 마감',
+        color: '#3f7fbf',
+        start: '18:00',
+        end: '22:00',
+    })
+    await owner.call('assignShift', {
+        membershipId,
+        shiftTypeId,
+        date: '2027-03-13',
+    })
+    const boss = await openPhone(site.origin, {
+        as: owner,
+        path: '/profile',
+        viewport: { width: 320, height: 640 },
+    })
+    const { page } = boss
+    const rightEdgeOf = async (text: string) => {
+        const { x = 999, width = 0 } =
+            (await page
+                .getByText(text, { exact: true })
+                .last()
+                .boundingBox()) ?? {}
+        return x + width
+    }
+    await boss.press(third.store.name)
+    await boss.press('Schedule')
+    const cell = page.getByText(/^주말 마감/)
+    expect(
+        await cell.evaluate(
+            (text) =>
+                text.scrollWidth -
+                text.clientWidth +
+                text.scrollHeight -
+                text.clientHeight,
+        ),
+    ).toBe(0)
+    expect(await rightEdgeOf(third.store.name)).toBeLessThan(320)
+
+    await (
+        await site.signIn('W'.repeat(40))
+    ).call('joinStore', { code: third.store.inviteCode })
+    await boss.expectText('View')
+    await boss.shot('narrow')
+    expect(await rightEdgeOf('View')).toBeLessThan(320)
+    const small = await page
+        .getByRole('button')
+        .evaluateAll((buttons) =>
+            buttons
+                .filter(
+                    (button) =>
+                        button.clientHeight > 0 && button.clientHeight < 44,
+                )
+                .map((button) => button.ariaLabel ?? button.textContent),
+        )
+    expect(small).toEqual([])
 })

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { expect, test } from '@jest/globals'
-import { hire, publishShift } from '@staff/server/harness/setUp'
+import { hire } from '@staff/server/harness/setUp'
 import { openPhone } from './support/phone'
 import { startSiteWithStore } from './support/site'
 
@@ -49,7 +49,9 @@ test('acceptance check 6: a shift is planned, published, asked off and approved,
     await boss.press('Approve')
     await boss.expectText('Earlier')
     await boss.press('Back')
-    await boss.page.getByLabel('Mina, Tue, Mar 9', { exact: true }).waitFor()
+    await boss.page
+        .getByLabel('Mina, Tue, Mar 9, Day off', { exact: true })
+        .waitFor()
     await mina.expectNoText('Tue, Mar 9 · Closing')
 
     const download = mina.page.waitForEvent('download')
@@ -65,16 +67,22 @@ test('acceptance check 6: a shift is planned, published, asked off and approved,
 test('a grid of 100 people scrolls to its end and pages with a swipe, in Korean and dark', async () => {
     const place = await startSiteWithStore()
     const { site, owner } = place
+    const { id: shiftTypeId } = await owner.call('createShiftType', {
+        storeId: place.storeId,
+        name: '오픈',
+        color: '#3f7fbf',
+        start: '09:00',
+        end: '14:00',
+    })
     for (let number = 1; number < 100; number++) {
         const member = await hire(
             place,
             await site.signIn(`예시 직원 ${number}`),
         )
-        const date = `2027-03-1${number % 5}`
-        await publishShift(place, member, {
-            date,
-            start: '09:00',
-            end: '14:00',
+        await owner.call('assignShift', {
+            membershipId: member.membershipId,
+            shiftTypeId,
+            date: `2027-03-1${number % 5}`,
         })
     }
     const boss = await openPhone(site.origin, {
@@ -91,7 +99,7 @@ test('a grid of 100 people scrolls to its end and pages with a swipe, in Korean 
     await mouse.up()
     await boss.expectText('3월 15일 – 3월 21일')
     await boss.press('지난주 복사')
-    await boss.press('복사')
+    await boss.press('확인')
     await boss.expectText('게시 (99)')
     await boss.shot('schedule-ko-dark')
 

@@ -115,7 +115,7 @@ test('acceptance check 11: from an invitation link, through sign-in, to Join wit
     await phone.go(`/join/${code}`)
     await phone.press('매장 찾기')
     await phone.expectText('<b>=1+1"')
-    await phone.press('합류 요청')
+    await phone.press('직원 등록 요청')
     await page.waitForURL(/employee$/)
     expect(
         await page.evaluate(() => localStorage.getItem('invite')),

@@ -6,7 +6,7 @@ import { version } from './package.json'
 type Plugins = NonNullable<ExpoConfig['plugins']>
 
 /** Raise it when a native package or this file's native settings change: an update reaches only builds of its own runtime. */
-const RUNTIME_VERSION = '1'
+const RUNTIME_VERSION = '2'
 
 const BRAND = '#1b5fa7'
 
@@ -27,6 +27,9 @@ const english = {
         'Choose a person to invite to your store. Your contacts are not uploaded.',
     NSCalendarsUsageDescription:
         'Your shifts are added to your calendar, and corrected there when they change.',
+    // The location library links the motion API, and the App Store refuses a binary that gives no purpose for it.
+    NSMotionUsageDescription:
+        'The location library can read motion. This app never asks for it.',
 }
 
 const korean: typeof english = {
@@ -40,6 +43,8 @@ const korean: typeof english = {
         '매장에 초대할 사람을 골라요. 연락처는 서버로 보내지 않아요.',
     NSCalendarsUsageDescription:
         '내 근무를 캘린더에 추가하고, 근무가 바뀌면 함께 고쳐요.',
+    NSMotionUsageDescription:
+        '위치 기능에 포함된 항목이에요. 이 앱은 동작 정보를 요청하지 않아요.',
 }
 
 const localeOf = (name: string, texts: typeof english) => ({
@@ -78,7 +83,7 @@ const permissionPlugins: Plugins = [
                 english.NSLocationWhenInUseUsageDescription,
             locationAlwaysAndWhenInUsePermission: false,
             locationAlwaysPermission: false,
-            motionUsagePermission: false,
+            motionUsagePermission: english.NSMotionUsageDescription,
         },
     ],
     ['expo-camera', { ...cameraOptions, recordAudioAndroid: false }],
@@ -208,7 +213,11 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
             ...lookPlugins,
             [
                 'expo-build-properties',
-                { android: { extraMavenRepos: [KAKAO_MAVEN] } },
+                {
+                    android: { extraMavenRepos: [KAKAO_MAVEN] },
+                    // Built with the iOS 27 SDK, an app with no scene manifest stops at launch.
+                    ios: { enableSceneSupport: true },
+                },
             ],
             ...(kakaoNativeAppKey ? [kakaoTalkPlugin(kakaoNativeAppKey)] : []),
         ],

@@ -1,4 +1,4 @@
-// Draws the pictures in mobile/assets: `npx tsx scripts/drawIcons.ts`. It needs Chromium.
+// Draws the pictures in mobile/assets and mobile/public: `npx tsx scripts/drawIcons.ts`. It needs Chromium.
 import { join } from 'node:path'
 import { launchChromium } from '../e2e/support/chromium'
 
@@ -15,20 +15,20 @@ const mark = (scale: number): string => `
     </g>
 </g>`
 
+const ICON = `<path d="M-50-50h100v100h-100z" fill="${BRAND}"/>${mark(0.62)}`
+
 const PICTURES = [
-    {
-        name: 'icon',
-        size: 1024,
-        drawing: `<path d="M-50-50h100v100h-100z" fill="${BRAND}"/>${mark(0.62)}`,
-    },
+    { name: 'assets/icon', size: 1024, drawing: ICON },
+    { name: 'public/icon-192', size: 192, drawing: ICON },
+    { name: 'public/icon-512', size: 512, drawing: ICON },
     // Android's masks keep only a circle of 61% of the width.
-    { name: 'adaptive-icon', size: 1024, drawing: mark(0.45) },
+    { name: 'assets/adaptive-icon', size: 1024, drawing: mark(0.45) },
     {
-        name: 'splash',
+        name: 'assets/splash',
         size: 1024,
         drawing: `<circle r="50" fill="${BRAND}"/>${mark(0.58)}`,
     },
-    { name: 'notification', size: 96, drawing: mark(0.92) },
+    { name: 'assets/notification', size: 96, drawing: mark(0.92) },
 ]
 
 async function draw(): Promise<void> {
@@ -40,9 +40,9 @@ async function draw(): Promise<void> {
             `<body style="margin: 0"><svg style="display: block" viewBox="-50 -50 100 100">${drawing}</svg>`,
         )
         await page.screenshot({
-            path: join(__dirname, '../mobile/assets', `${name}.png`),
+            path: join(__dirname, '../mobile', `${name}.png`),
             // The App Store refuses an icon that has transparency.
-            omitBackground: name !== 'icon',
+            omitBackground: drawing !== ICON,
         })
     }
     await browser.close()

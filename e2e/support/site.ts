@@ -50,9 +50,14 @@ export async function startSite(
 }
 
 /** A new server at the same address, which has only what is in the folder. */
-export async function restartSite(site: Site, folder: string): Promise<Site> {
+export async function restartSite(
+    site: Site,
+    folder: string,
+    whileDown?: () => Promise<void>,
+): Promise<Site> {
     running.splice(running.indexOf(site), 1)
     await site.close()
+    await whileDown?.()
     const server = await createHarness(
         await openDatabase({ folder }),
         site.clock(),

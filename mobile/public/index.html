@@ -6,6 +6,8 @@
             name="viewport"
             content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
         />
+        <link rel="manifest" href="/app/manifest.webmanifest" />
+        <link rel="apple-touch-icon" href="/app/icon-192.png" />
         <title>%WEB_TITLE%</title>
         <style>
             html,

@@ -23,7 +23,7 @@ import {
 const STYLE = `
 @page { size: A4; margin: 0 }
 * { box-sizing: border-box }
-body { margin: 0; padding: 14mm; box-decoration-break: clone; color: #000; background: #fff; overflow-wrap: anywhere; font-variant-numeric: tabular-nums;
+body { margin: 0; padding: 10mm 12mm; box-decoration-break: clone; color: #000; background: #fff; overflow-wrap: anywhere; font-variant-numeric: tabular-nums;
     font: 9pt/1.35 -apple-system, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif }
 h1 { font-size: 16pt; margin: 0 0 8pt }
 h2 { font-size: 8.5pt; margin: 8pt 0 2pt; break-after: avoid }
@@ -36,14 +36,14 @@ dd { margin: 0; text-align: right }
 .particulars dt { color: #444; white-space: nowrap }
 .totals { margin: 8pt 0 0 45% }
 .totals div:first-child { font-size: 13pt; font-weight: bold; border-bottom: 1.5pt solid #000 }
-.work, .detail { display: block; font-size: 7.5pt }
+.work, .detail { display: block; font-size: 7.5pt; line-height: 1.2 }
 .work { columns: 2 }
 .details { columns: 3; column-gap: 16pt; margin-top: 10pt }
 .details h2 { margin-top: 0 }
 .detail { margin-bottom: 6pt }
 .detail dt { flex-shrink: 0 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; margin-top: 10pt }
-th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; white-space: pre-line; border-bottom: 0.5pt solid #ccc }
+th, td { padding: 1.5pt 4pt; text-align: left; vertical-align: top; white-space: pre-line; border-bottom: 0.5pt solid #ccc }
 th { border-top: 1pt solid #000; border-bottom: 0.5pt solid #000 }
 th:first-child { width: 28% }
 th:last-child { width: 18% }

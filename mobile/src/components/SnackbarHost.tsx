@@ -1,7 +1,7 @@
 import { SECOND } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Portal, Snackbar } from 'react-native-paper'
+import { Portal, Snackbar, Text, useTheme } from 'react-native-paper'
 import { useSnackbar } from '@/state/snackbar'
 
 function dismiss(): void {
@@ -10,6 +10,7 @@ function dismiss(): void {
 
 export function SnackbarHost(): ReactNode {
     const { current, clearance } = useSnackbar()
+    const { colors } = useTheme()
     if (!current) return null
     return (
         <Portal key={current.text}>
@@ -28,7 +29,12 @@ export function SnackbarHost(): ReactNode {
                 // With nothing to press, it must not block the rows beneath it.
                 style={[styles.bar, !current.action && styles.untouchable]}
             >
-                {current.text}
+                <Text
+                    variant="bodyMedium"
+                    style={{ color: colors.inverseOnSurface }}
+                >
+                    {current.text}
+                </Text>
             </Snackbar>
         </Portal>
     )

@@ -37,6 +37,7 @@ export function SwipeRow({
     const offline = useOffline()
     const [translateX] = useState(() => new Animated.Value(0))
     const [isSwiping, setSwiping] = useState(false)
+    const [swipes, setSwipes] = useState(0)
     // It starts sooner than the swipe that turns a period, so a row wins over its page.
     const swipe = Gesture.Pan()
         .runOnJS(true)
@@ -55,6 +56,8 @@ export function SwipeRow({
             )
         })
         .onEnd(({ translationX }, isDone) => {
+            // A browser ends a drag of the mouse with a click, which must find the row that it began on gone.
+            setSwipes(swipes + 1)
             if (isDone && Math.abs(translationX) >= REACH)
                 (translationX > 0 ? change : remove)?.onAction()
             Animated.timing(translateX, {
@@ -100,9 +103,7 @@ export function SwipeRow({
                         },
                     ]}
                 >
-                    <View
-                        style={[layout.grow, isSwiping && styles.untouchable]}
-                    >
+                    <View key={swipes} style={layout.grow}>
                         {children}
                     </View>
                     {withButtons &&
@@ -129,5 +130,4 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     ends: { flexDirection: 'row', justifyContent: 'space-between' },
     behind: { width: REACH, alignItems: 'center', justifyContent: 'center' },
-    untouchable: { pointerEvents: 'none' },
 })

@@ -3,6 +3,7 @@ import { registerDisplayPage } from '../features/displays/page'
 import { registerAppLinks } from '../features/invitations/appLinks'
 import { registerLandingPage } from '../features/invitations/landingPage'
 import { registerCallbacks } from '../features/signIn/browserFlow'
+import { registerDisconnections } from '../features/signIn/disconnections'
 import { registerUpdates } from '../features/updates/protocol'
 import type { Services } from '../http/services'
 
@@ -16,5 +17,5 @@ export function registerPages(
     registerAppLinks(pages, services.settings)
     registerUpdates(pages, services)
     registerDisplayPage(pages)
-    return Promise.resolve()
+    return registerDisconnections(pages, services)
 }

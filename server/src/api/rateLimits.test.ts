@@ -95,3 +95,24 @@ test.each([1, 2])(
         }
     },
 )
+
+test('sign-ins from one IPv6 network count together', async () => {
+    const { app } = await testServer(undefined, { rateLimitFactor: 0.05 })
+    const signIn = async (remoteAddress: string) => ({
+        status: (
+            await app.inject({
+                method: 'POST',
+                url: '/auth/kakao',
+                payload: { token: 'Sample' },
+                remoteAddress,
+            })
+        ).statusCode,
+    })
+    let host = 0
+    expect(
+        await statusesOf(routes.signInWithKakao.perMinute, () =>
+            signIn(`2001:db8::${++host}`),
+        ),
+    ).toContain(429)
+    expect((await signIn('2001:db8:0:1::1')).status).toBe(200)
+})

@@ -18,6 +18,8 @@ export async function serveWebApp(
         // These files carry their content's hash in their names.
         if (/^(_expo|assets)\//.test(path))
             return reply.sendFile(path, { immutable: true, maxAge: '1y' })
-        return reply.sendFile(path === 'favicon.ico' ? path : 'index.html')
+        return reply.sendFile(
+            /^[\w-]+\.(ico|png|webmanifest)$/.test(path) ? path : 'index.html',
+        )
     })
 }

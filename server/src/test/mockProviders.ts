@@ -1,5 +1,10 @@
 // Kakao's and Naver's sign-in APIs on loopback, written from their documents.
-import { randomBytes } from 'node:crypto'
+import {
+    createCipheriv,
+    createHash,
+    createHmac,
+    randomBytes,
+} from 'node:crypto'
 import type { Provider } from '@staff/core/contract/account'
 import escapeHtml from 'escape-html'
 import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify'
@@ -199,4 +204,30 @@ export function createMockProviders(): MockProviders {
     addKakao(mock, ledger)
     addNaver(mock, ledger)
     return mock
+}
+
+/** What Naver posts when someone disconnects the app, as its guide describes it. */
+export function naverDisconnection(
+    subject: string,
+    now: number,
+): Record<string, string> {
+    const { clientId, clientSecret } = CLIENTS.naver
+    const key = createHash('md5').update(clientSecret).digest()
+    const iv = randomBytes(16)
+    const cipher = createCipheriv('aes-128-cbc', key, iv)
+    const fields = {
+        clientId,
+        encryptUniqueId: Buffer.concat([
+            iv,
+            cipher.update(subject),
+            cipher.final(),
+        ]).toString('base64url'),
+        timestamp: String(now / 1000),
+    }
+    return {
+        ...fields,
+        signature: createHmac('sha256', key)
+            .update(new URLSearchParams(fields).toString())
+            .digest('base64url'),
+    }
 }

@@ -245,11 +245,11 @@ export const ko: typeof en = {
             body: '사유: {{reason}}',
         },
         correctionAccepted: {
-            title: '{{time, moment}} 기록 정정이 승인되었어요',
+            title: '{{time, moment}} 기록 정정이 인정되었어요',
             body: '내 출퇴근 기록에서 볼 수 있어요.',
         },
         correctionChanged: {
-            title: '{{time, moment}} 기록 정정이 다른 시각으로 승인되었어요',
+            title: '{{time, moment}} 기록 정정이 다른 시각으로 인정되었어요',
             body: '사유: {{reason}}',
         },
         correctionRejected: {

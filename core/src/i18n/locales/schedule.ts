@@ -131,7 +131,7 @@ export const ko: typeof en = {
             body: `${SHIFT} 근무는 그대로예요.`,
         },
         paidLeaveApproved: {
-            title: '유급휴가가 승인되었어요',
+            title: '유급 휴가가 승인되었어요',
             body: `${SHIFT} 근무는 유급휴가로 처리돼요.`,
         },
         dayOffUndone: {

@@ -1,8 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { expect, test } from '@jest/globals'
+import { describe, expect, jest, test } from '@jest/globals'
+import type { Route } from '@staff/core/contract/route'
+import { routeNames, routes, type RouteName } from '@staff/core/contract/routes'
 import type { Client } from '../../harness/client'
 import { press } from '../../harness/clockSetUp'
 import { hire, openStore } from '../../harness/setUp'
+import { ownerOf } from '../../http/changeFeed'
+import { prepareCall, sharedServer } from '../../test/sampleCall'
 import { testStore } from '../../test/testServer'
 import { MAX_OPEN_APPS_PER_USER } from './handlers'
 
@@ -85,3 +89,30 @@ test.each([
         ).toHaveLength(limit)
     },
 )
+
+describe('every write', () => {
+    const serverOf = sharedServer()
+    /** They concern nobody but the caller, or nothing that a screen shows. */
+    const PERSONAL: RouteName[] = [
+        'markInboxRead',
+        'markNoticeRead',
+        'createStore',
+        'deleteAccount',
+    ]
+    const writes = routeNames.filter((name) => {
+        const { method, changes }: Route = routes[name]
+        return method !== 'GET' && changes !== null && !PERSONAL.includes(name)
+    })
+
+    test.each(writes)("%s is told to its store's owner", async (name) => {
+        const server = serverOf()
+        const call = await prepareCall(server, name, 'Sample')
+        const publish = jest.spyOn(server.feed, 'publish')
+        await call.attemptAs(call.caller)
+        const told = publish.mock.calls
+            .flatMap(([changes]) => changes)
+            .map(([audience]) => audience)
+        publish.mockRestore()
+        expect(told).toContain(ownerOf(call.storeId))
+    })
+})

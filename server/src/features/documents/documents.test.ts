@@ -146,3 +146,24 @@ test('a health certificate warns from the day after its expiry, until it is rene
         ),
     ).toEqual([false, true, true])
 })
+
+test.each(['heic', 'heix', 'hevc', 'mif1'])(
+    'a HEIC photo of the brand %s is kept',
+    async (brand) => {
+        const { worker } = await testStore()
+        const upload = Buffer.concat([
+            Buffer.from([0, 0, 0, 24]),
+            Buffer.from(`ftyp${brand}`),
+            Buffer.alloc(32),
+        ])
+        expect(
+            (
+                await worker.call(
+                    'uploadDocument',
+                    { membershipId: worker.membershipId, type: 'other' },
+                    { upload },
+                )
+            ).contentType,
+        ).toBe('image/heif')
+    },
+)

@@ -1,6 +1,6 @@
 import type { FileContent } from '@staff/core/contract/route'
 import { shorten } from '@staff/core/i18n/shorten'
-import { filetypeinfo } from 'magic-bytes.js'
+import { filetypeinfo, register } from 'magic-bytes.js'
 import { Refusal } from '../../http/refusal'
 
 const ACCEPTED_TYPES = new Set([
@@ -10,6 +10,27 @@ const ACCEPTED_TYPES = new Set([
     'image/webp',
     'image/heif',
 ])
+
+// The library knows only `heic` and `mif1`. A 10-bit photo is `heix`.
+for (const brand of [
+    'heix',
+    'heim',
+    'heis',
+    'hevc',
+    'hevx',
+    'hevm',
+    'hevs',
+    'msf1',
+])
+    register(
+        'heif',
+        Array.from(
+            Buffer.from(`ftyp${brand}`),
+            (byte) => `0x${byte.toString(16)}`,
+        ),
+        { mime: 'image/heif', extension: 'heic' },
+        4,
+    )
 
 // Phones allow a name 255 bytes, and a character takes up to four.
 const MAX_STEM_LENGTH = 60

@@ -6,9 +6,22 @@ import { z } from 'zod'
 // Two calls in a row still fit in the app's ten seconds.
 const TIMEOUT = 4 * SECOND
 
-/** Its message holds no token, so it can be logged. */
+const Code = z.string().max(40).optional().catch(undefined)
+const Codes = z.object({
+    error: Code,
+    error_code: Code,
+    code: Code,
+    resultcode: Code,
+})
+type Codes = z.infer<typeof Codes>
+
+/** It holds no token, so it can be logged. */
 export class ProviderFailure extends Error {
-    constructor(readonly kind: 'refused' | 'down') {
+    constructor(
+        readonly kind: 'refused' | 'down',
+        /** The provider's status and its own codes, by which its documents name a mistake in its console. */
+        readonly answer?: Codes & { readonly status: number },
+    ) {
         super(`The sign-in provider ${kind === 'down' ? 'is down' : 'refused'}`)
     }
 }
@@ -72,11 +85,15 @@ async function send({
 
 export async function ask<Answer>(question: Question<Answer>): Promise<Answer> {
     const reply = await send(question).catch(() => undefined)
-    if (!reply || reply.status >= 500) throw new ProviderFailure('down')
+    if (!reply) throw new ProviderFailure('down')
     const answer = question.answer.safeParse(reply.body)
     if (reply.status === 200 && answer.success) return answer.data
-    const isRefusal = question.refusal.safeParse(reply.body).success
-    throw new ProviderFailure(isRefusal ? 'refused' : 'down')
+    const isRefusal =
+        reply.status < 500 && question.refusal.safeParse(reply.body).success
+    throw new ProviderFailure(isRefusal ? 'refused' : 'down', {
+        status: reply.status,
+        ...Codes.safeParse(reply.body).data,
+    })
 }
 
 /** A token that no header could carry is refused here, and not mistaken for an outage. */

@@ -23,7 +23,7 @@ export function apiOf(settings: Settings, provider: Provider): ProviderApi {
 
 /** Runs work that asks a provider. Its "no" is our 401, and its outage our 503. */
 export async function withProvider<Result>(
-    { settings, language }: PublicContext,
+    { settings, language, request }: PublicContext,
     provider: Provider,
     work: (api: ProviderApi) => Promise<Result>,
 ): Promise<Result> {
@@ -31,6 +31,7 @@ export async function withProvider<Result>(
         return await work(apiOf(settings, provider))
     } catch (error) {
         if (!(error instanceof ProviderFailure)) throw error
+        request.log.warn({ provider, ...error.answer }, error.message)
         const params = {
             provider: translatorFor(language)(`signIn.${provider}`),
         }

@@ -1,9 +1,12 @@
 import { afterEach, describe, expect, test } from '@jest/globals'
 import { Provider } from '@staff/core/contract/account'
+import { DAY } from '@staff/core/time/seoul'
+import { createApp } from '../../api/app'
 import { createClient, inProcess } from '../../harness/client'
 import { createHarness, type Harness } from '../../harness/server'
 import {
     createMockProviders,
+    naverDisconnection,
     providerSettings,
     type MockProviders,
 } from '../../test/mockProviders'
@@ -225,4 +228,95 @@ test('twenty staff on one address can each sign in twice within a minute', async
         ids.add((await signIn(server, 'kakao')).user.id)
     }
     expect(ids.size).toBe(20)
+})
+
+describe('disconnecting the app at the provider', () => {
+    async function signedIn(provider: Provider) {
+        const server = await start()
+        const person = await signIn(server, provider)
+        const { identity } = await server.database.read
+            .selectFrom('users')
+            .select('identity')
+            .executeTakeFirstOrThrow()
+        const tell = async (
+            fields: Record<string, string>,
+            authorization = '',
+        ) => {
+            const { statusCode } = await server.app.inject({
+                method: 'POST',
+                url: `/auth/${provider}/disconnected`,
+                headers: {
+                    authorization,
+                    'content-type': 'application/x-www-form-urlencoded',
+                },
+                payload: new URLSearchParams(fields).toString(),
+            })
+            return [statusCode, (await person.attempt('me', {})).status]
+        }
+        return {
+            server,
+            person,
+            tell,
+            subject: identity.slice(provider.length + 1),
+        }
+    }
+
+    test("Kakao's word signs the person out, with our key and our app's id only", async () => {
+        const { server, person, tell, subject } = await signedIn('kakao')
+        const { adminKey = '', appId = '' } = server.settings.kakao ?? {}
+        const notice = {
+            app_id: appId,
+            user_id: subject,
+            referrer_type: 'UNLINK_FROM_APPS',
+        }
+        expect(await tell(notice, 'KakaoAK guess')).toEqual([403, 200])
+        expect(
+            await tell({ ...notice, app_id: '1' }, `KakaoAK ${adminKey}`),
+        ).toEqual([403, 200])
+        expect(
+            await tell({ ...notice, user_id: '1' }, `KakaoAK ${adminKey}`),
+        ).toEqual([200, 200])
+        expect(await tell(notice, `KakaoAK ${adminKey}`)).toEqual([200, 401])
+        expect((await signIn(server, 'kakao')).user.id).toBe(person.user.id)
+    })
+
+    test("so does Naver's, when it is signed and fresh", async () => {
+        const { server, tell, subject } = await signedIn('naver')
+        const notice = naverDisconnection(subject, server.clock())
+        expect(await tell({ ...notice, signature: 'guess' })).toEqual([
+            403, 200,
+        ])
+        expect(
+            await tell(naverDisconnection(subject, server.clock() - DAY)),
+        ).toEqual([403, 200])
+        expect(await tell(notice)).toEqual([204, 401])
+    })
+})
+
+test("a wrong secret is logged with the provider's status and code, and no secret", async () => {
+    const server = await start()
+    const lines: string[] = []
+    const kakao = server.settings.kakao && {
+        ...server.settings.kakao,
+        clientSecret: 'mistyped',
+    }
+    const app = await createApp(
+        { ...server, settings: { ...server.settings, kakao } },
+        {
+            logger: {
+                level: 'warn',
+                stream: { write: (line: string) => lines.push(line) },
+            },
+        },
+    )
+    await createClient(inProcess(app)).attempt(
+        'redeemTicket',
+        await getTicket(server, 'kakao'),
+    )
+    expect(lines).toEqual([
+        expect.stringMatching(
+            /"provider":"kakao","status":4\d\d,"error":"invalid_/,
+        ),
+    ])
+    expect(lines.join()).not.toContain('mistyped')
 })

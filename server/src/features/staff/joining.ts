@@ -7,6 +7,7 @@ import {
 import type { Db } from '../../db/database'
 import type { MembershipRow, StoreRow } from '../../db/tables/staff'
 import { newId } from '../../db/values'
+import { ownerOf } from '../../http/changeFeed'
 import type { Handler, TxContext } from '../../http/context'
 import { spendQuota } from '../../http/quota'
 import { Refusal, refuseAtLimit } from '../../http/refusal'
@@ -38,6 +39,7 @@ export const joinStore: Handler<typeof staffRoutes.joinStore> = async (
 ) => {
     const { db, now, today, caller } = context
     const store = await storeByInviteCode(db, code)
+    context.changed.push([ownerOf(store.id), 'store'])
     const own = await membershipsOfUser(db, caller.id)
     if (
         own.some(
