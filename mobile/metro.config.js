@@ -6,6 +6,12 @@ const config = getDefaultConfig(__dirname)
 // The web build bundles its QR decoder, which would otherwise come from a CDN.
 config.resolver.assetExts.push('wasm')
 
+// A module runs when it is first used, so a launch does not pay for the screens that it does not show.
+config.transformer.getTransformOptions = () =>
+    Promise.resolve({
+        transform: { experimentalImportSupport: true, inlineRequires: true },
+    })
+
 // Set by scripts/build.mjs, which writes the icons that the app uses there.
 const iconFolder = process.env.WEB_ICONS
 

@@ -26,6 +26,8 @@ export const layout = StyleSheet.create({
         flexWrap: 'wrap',
         gap: 8,
     },
+    /** Seven columns across a small phone. */
+    week: { flexDirection: 'row', gap: 2, paddingHorizontal: 4 },
     centered: { textAlign: 'center' },
     /** Digits of one width, so that amounts line up. */
     figure: { fontVariant: ['tabular-nums'] },

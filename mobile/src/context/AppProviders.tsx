@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { persistOptions, queryClient } from '@/api/queryClient'
 import { useReconnect } from '@/api/useReconnect'
 import { i18n } from '@/i18n/i18n'
-import { restoreStores } from '@/state/persisted'
+import { restoreStores } from '@/state/restoreStores'
 import { Themed } from './Themed'
 
 interface AppProvidersProps {

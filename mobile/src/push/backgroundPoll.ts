@@ -4,9 +4,9 @@ import {
     unregisterTaskAsync,
 } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
-import { fetchNewNotices } from './delivery'
-import { restoreStores } from '@/state/persisted'
+import { restoreStores } from '@/state/restoreStores'
 import { notificationOf } from './localNotification'
+import { fetchNewNotices } from './newNotices'
 import { showNotification } from './notifications'
 
 const TASK = 'poll-inbox'

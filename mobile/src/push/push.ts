@@ -1,8 +1,9 @@
 // The port that the app runs on. Our own server's change feed drives it, since no push vendor is used.
 import { randomUUID } from 'expo-crypto'
 import { onInboxChange } from '@/api/changeFeed'
+import { useDelivery } from '@/state/delivery'
 import { startBackgroundPoll } from './backgroundPoll'
-import { fetchNewNotices, useDelivery } from './delivery'
+import { fetchNewNotices } from './newNotices'
 import { askToNotify } from './notifications'
 import type { PushPort } from './PushPort'
 

@@ -6,25 +6,20 @@ import {
     type StateStorage,
 } from 'zustand/middleware'
 
-const restorers: (() => Promise<void> | void)[] = []
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+    readonly persist: { readonly rehydrate: () => Promise<void> | void }
+}
 
-/** A store that survives a restart. Define it in a module that the root layout imports. */
-export function persistedStore<State extends object>(
+/** A store that survives a restart, once it is listed in `restoreStores`. */
+export const persistedStore = <State extends object>(
     name: string,
     initial: State,
     storage: StateStorage = AsyncStorage,
-): UseBoundStore<StoreApi<State>> {
-    const store = create<State>()(
+): PersistedStore<State> =>
+    create<State>()(
         persist(() => initial, {
             name,
             storage: createJSONStorage(() => storage),
             skipHydration: true,
         }),
     )
-    restorers.push(store.persist.rehydrate)
-    return store
-}
-
-export async function restoreStores(): Promise<void> {
-    for (const restore of restorers) await restore()
-}

@@ -12,7 +12,7 @@ import { act, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { forgetUser } from '@/api/forgetUser'
 import { WAIT_FOR_FIX } from '@/services/reading'
-import { installId } from '@/state/installId'
+import { installId } from '@/state/install'
 import { useWorkspace } from '@/state/workspace'
 import {
     expectNoText,

@@ -10,7 +10,7 @@ import { call } from '@/api/client'
 import { newIdempotencyKey } from '@/api/idempotencyKey'
 import { queryClient } from '@/api/queryClient'
 import type { Reading } from '@/services/reading'
-import { installId } from '@/state/installId'
+import { installId } from '@/state/install'
 import { useWorkspace } from '@/state/workspace'
 
 export const platform = ClockPlatform.safeParse(Platform.OS).data

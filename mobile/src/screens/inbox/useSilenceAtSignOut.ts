@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { stopBackgroundPoll } from '@/push/backgroundPoll'
 import { withdrawAllNotifications } from '@/push/notifications'
-import { useDelivery } from '@/push/delivery'
+import { useDelivery } from '@/state/delivery'
 
 /** Whoever uses the phone next must not see the last user's notices or reminders. */
 export function useSilenceAtSignOut(signedIn: boolean): void {

@@ -23,9 +23,9 @@ import { WriteButton } from '@/components/WriteButton'
 import { ShiftDialog } from '@/screens/shifts/ShiftDialog'
 import { ShiftRow } from '@/screens/shifts/ShiftRow'
 import { useOffline } from '@/state/connection'
+import type { Cell } from './MemberRow'
 import { ReleaseRow } from './ReleaseRow'
 import { ShiftTypeRow } from './ShiftTypeRow'
-import type { Cell } from './WeekGrid'
 
 interface NoTypesPromptProps {
     readonly onLeave?: () => void

@@ -15,8 +15,9 @@ import { useStore } from '@/context/me'
 import { useLinkedDay } from '@/state/useLinkedDay'
 import { usePeriod } from '@/state/usePeriod'
 import { CellDialog, NoTypesPrompt } from './CellDialog'
+import type { Cell } from './MemberRow'
 import { WeekActions } from './WeekActions'
-import { WeekGrid, type Cell } from './WeekGrid'
+import { WeekGrid } from './WeekGrid'
 
 export function ScheduleScreen(): ReactNode {
     const { t } = useTranslation()
@@ -78,7 +79,11 @@ export function ScheduleScreen(): ReactNode {
                 <Loaded query={query}>
                     {(schedule) =>
                         schedule.members.length > 0 ? (
-                            <WeekGrid schedule={schedule} onPress={setCell} />
+                            <WeekGrid
+                                key={storeId + schedule.week}
+                                schedule={schedule}
+                                onPress={setCell}
+                            />
                         ) : (
                             noStaff
                         )

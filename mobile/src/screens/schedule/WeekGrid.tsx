@@ -1,25 +1,15 @@
 import type {
-    ReleasedShift,
     ScheduledMember,
-    Shift,
     WeekSchedule,
 } from '@staff/core/contract/schedule'
 import { addDays, eachDay, weekdayOf, type Day } from '@staff/core/time/seoul'
-import { scheduledMinutes } from '@staff/core/time/shiftTimes'
-import { sumOf } from '@staff/core/utils/lists'
-import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Divider, Text, useTheme } from 'react-native-paper'
 import { layout } from '@/components/layout'
 import { useFormats } from '@/i18n/language'
 import { useToday } from '@/state/useNow'
-import { GridCell } from './GridCell'
-
-export interface Cell {
-    readonly member: ScheduledMember
-    readonly date: Day
-}
+import { MemberRow, type Cell } from './MemberRow'
 
 interface DayHeadingsProps {
     readonly days: readonly Day[]
@@ -31,7 +21,7 @@ function DayHeadings({ days }: DayHeadingsProps): ReactNode {
     const today = useToday()
     const current = { color: colors.onPrimary, backgroundColor: colors.primary }
     return (
-        <View style={[styles.columns, styles.headings]}>
+        <View style={[layout.week, styles.headings]}>
             {days.map((day) => (
                 <Text
                     key={day}
@@ -45,98 +35,43 @@ function DayHeadings({ days }: DayHeadingsProps): ReactNode {
     )
 }
 
-interface MemberRowProps extends DayHeadingsProps {
-    readonly member: ScheduledMember
-    readonly schedule: WeekSchedule
-    readonly onPress?: (cell: Cell) => void
-}
-
-/** The name has a line of its own, which leaves seven thumb-sized columns on a small phone. */
-function MemberRow({
-    member,
-    days,
-    schedule,
-    onPress,
-}: MemberRowProps): ReactNode {
-    const isOwn = ({ membershipId }: Shift | ReleasedShift): boolean =>
-        membershipId === member.id
-    const shifts = schedule.shifts.filter(isOwn)
-    const released = schedule.released.filter(isOwn)
-    const { t } = useTranslation()
-    const format = useFormats()
-    const { colors } = useTheme()
-    return (
-        <View>
-            <View style={[layout.row, styles.name]}>
-                <Text
-                    variant="titleSmall"
-                    numberOfLines={1}
-                    style={layout.grow}
-                >
-                    {member.name}
-                </Text>
-                {shifts.length > 0 && (
-                    <Text
-                        variant="labelMedium"
-                        style={{ color: colors.onSurfaceVariant }}
-                    >
-                        {format.minutes(sumOf(shifts, scheduledMinutes))}
-                    </Text>
-                )}
-            </View>
-            <View style={styles.columns}>
-                {days.map((date) => (
-                    <GridCell
-                        key={date}
-                        label={t('schedule.grid.cell', {
-                            name: member.name,
-                            date,
-                        })}
-                        shifts={shifts.filter((shift) => shift.date === date)}
-                        released={released.filter(
-                            (release) => release.date === date,
-                        )}
-                        requestedShiftIds={schedule.requestedShiftIds}
-                        onPress={
-                            onPress && member.employedDays.includes(date)
-                                ? () => {
-                                      onPress({ member, date })
-                                  }
-                                : undefined
-                        }
-                    />
-                ))}
-            </View>
-        </View>
-    )
-}
-
 interface WeekGridProps {
     readonly schedule: WeekSchedule
     /** Without it the grid is only read. */
     readonly onPress?: (cell: Cell) => void
 }
 
-export function WeekGrid({ schedule, onPress }: WeekGridProps): ReactNode {
+const FIRST_SCREEN = 10
+/** Drawing a row takes longer than a frame on a slow phone, so this many are drawn in the background, ahead of any scrolling. */
+const DRAWN_AHEAD = 120
+
+export function WeekGrid({
+    schedule: latest,
+    onPress,
+}: WeekGridProps): ReactNode {
+    const schedule = useDeferredValue(latest)
+    const drawn = useDeferredValue(DRAWN_AHEAD, FIRST_SCREEN)
     const { week, members } = schedule
     const days = eachDay(week, addDays(week, 6))
+    const row = (member: ScheduledMember): ReactElement => (
+        <MemberRow
+            key={member.id}
+            member={member}
+            days={days}
+            schedule={schedule}
+            onPress={onPress}
+        />
+    )
     return (
         <>
             <DayHeadings days={days} />
             <Divider />
             <FlatList
-                data={members}
-                keyExtractor={({ id }) => id}
+                ListHeaderComponent={<>{members.slice(0, drawn).map(row)}</>}
+                data={drawn === DRAWN_AHEAD ? members.slice(drawn) : []}
                 windowSize={5}
                 contentContainerStyle={styles.rows}
-                renderItem={({ item: member }) => (
-                    <MemberRow
-                        member={member}
-                        days={days}
-                        schedule={schedule}
-                        onPress={onPress}
-                    />
-                )}
+                renderItem={({ item }) => row(item)}
             />
         </>
     )
@@ -144,7 +79,7 @@ export function WeekGrid({ schedule, onPress }: WeekGridProps): ReactNode {
 
 const styles = StyleSheet.create({
     rows: { paddingBottom: 12 },
-    columns: { flexDirection: 'row', gap: 3, paddingHorizontal: 8 },
+
     headings: { paddingBottom: 4 },
     heading: {
         flex: 1,
@@ -153,5 +88,4 @@ const styles = StyleSheet.create({
         borderRadius: 6,
         overflow: 'hidden',
     },
-    name: { paddingHorizontal: 10, paddingTop: 8, paddingBottom: 2 },
 })

@@ -6,8 +6,6 @@ import { useSignIn } from '@/state/signIn'
 import { useSilenceAtSignOut } from '../inbox/useSilenceAtSignOut'
 import { useInviteFromInstall } from '@/screens/signIn/useInviteFromInstall'
 import { UpdatePrompt } from '../update/UpdatePrompt'
-import '@/state/browserFlow'
-import '@/state/installId'
 
 /** Mounts once the stored state is back. */
 function RootStack(): ReactNode {

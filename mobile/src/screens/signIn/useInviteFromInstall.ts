@@ -2,10 +2,8 @@ import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { readInstallInvite } from '@/services/installInvite'
 import { useHeldInvite } from '@/state/heldInvite'
-import { persistedStore } from '@/state/persisted'
+import { useInstall } from '@/state/install'
 import { useSignIn } from '@/state/signIn'
-
-const useInstall = persistedStore('install', { launched: false })
 
 async function holdInstallInvite(): Promise<void> {
     if (useInstall.getState().launched) return

@@ -28,7 +28,7 @@ import { identifyFile } from './identify'
 
 const MEGABYTE = 1024 * 1024
 /** All that an unread download holds in memory. */
-const CHUNK_BYTES = MEGABYTE / 2
+const CHUNK_BYTES = MEGABYTE / 4
 
 const documentsOf = (db: Db, membershipId: string): Promise<DocumentRow[]> =>
     db

@@ -2,7 +2,10 @@ import { randomUUID } from 'expo-crypto'
 import { secretStorage } from '@/services/secretStorage'
 import { persistedStore } from './persisted'
 
-const useInstallId = persistedStore<{ readonly id: string | null }>(
+/** Unlike the id, this does not outlast a reinstall on an iPhone. */
+export const useInstall = persistedStore('install', { launched: false })
+
+export const useInstallId = persistedStore<{ readonly id: string | null }>(
     'installId',
     { id: null },
     secretStorage,

@@ -1,18 +1,7 @@
 import type { Notice } from '@staff/core/contract/inbox'
 import { call } from '@/api/client'
-import { persistedStore } from '@/state/persisted'
+import { useDelivery } from '@/state/delivery'
 import { useSignIn } from '@/state/signIn'
-
-interface Delivery {
-    readonly pushToken: string | null
-    /** The unread notices that this device has announced; null until its first poll. */
-    readonly announced: readonly string[] | null
-}
-
-export const useDelivery = persistedStore<Delivery>('delivery', {
-    pushToken: null,
-    announced: null,
-})
 
 /**
  * The unread notices not yet announced here, oldest first. Ids are compared, and no cursor
