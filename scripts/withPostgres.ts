@@ -1,4 +1,4 @@
-// Runs a command with TEST_DATABASE_URL set to a throw-away PostgreSQL cluster.
+// Runs a command with TEST_DATABASE_URL set to a throw-away PostgreSQL cluster. It syncs to disk only with FSYNC=on.
 import { execFileSync, spawnSync } from 'node:child_process'
 import * as fs from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -31,7 +31,7 @@ function runOnNewCluster(): void {
         })
     }
     postgres('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '-N')
-    const options = `-k ${folder} -c listen_addresses= -c max_connections=300`
+    const options = `-k ${folder} -c listen_addresses= -c max_connections=300 -c fsync=${process.env.FSYNC ?? 'off'}`
     postgres('pg_ctl', '-l', 'log', '-o', options, 'start')
     try {
         runCommand(`postgres://postgres@localhost/postgres?host=${folder}`)

@@ -12,7 +12,7 @@ import type { Settings } from '@staff/server/settings'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
-import type { ReactTestInstance } from 'react-test-renderer'
+
 import { forgetUser } from '@/api/forgetUser'
 import { queryClient } from '@/api/queryClient'
 import { useConnection } from '@/state/connection'
@@ -38,8 +38,8 @@ afterEach(async () => {
         useTapGuard.setState(useTapGuard.getInitialState())
     })
     // The cache's throttled save must finish, or it would never save again.
-    await passTime(2000)
-    lastTestEnded = Date.now()
+    if (running) await passTime(2000)
+    lastTestEnded = Math.max(lastTestEnded, Date.now())
     await AsyncStorage.clear()
     await running?.close()
     running = undefined
@@ -105,6 +105,8 @@ export async function go(path: string): Promise<void> {
     await passTime(0)
 }
 
+type Element = typeof screen.root
+
 const textsOnScreen = (): string =>
     screen
         .queryAllByText(/[\p{L}\d]/u)
@@ -116,8 +118,8 @@ const textsOnScreen = (): string =>
 /** Waits for something on screen. A failure lists the screen's texts, which say more than its tree. */
 async function topmost(
     what: string | RegExp,
-    find: () => ReactTestInstance | undefined,
-): Promise<ReactTestInstance> {
+    find: () => Element | undefined,
+): Promise<Element> {
     for (let tries = 0; tries < 50; tries++) {
         const found = find()
         if (found) return found
@@ -128,12 +130,8 @@ async function topmost(
     )
 }
 
-function takesPress(control: ReactTestInstance): boolean {
-    for (
-        let node: ReactTestInstance | null = control;
-        node;
-        node = node.parent
-    ) {
+function takesPress(control: Element): boolean {
+    for (let node: Element | null = control; node; node = node.parent) {
         const isGuarded =
             node.props.pointerEvents === 'none' && 'loading' in node.props
         if (node.props.disabled === true || isGuarded) return false

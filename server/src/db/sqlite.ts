@@ -23,7 +23,7 @@ function loadDriver(): typeof Sqlite {
     }
 }
 
-export const openSqliteFile = (file: string): Sqlite.Database =>
+export const openSqliteFile = (file: string | Buffer): Sqlite.Database =>
     new (loadDriver())(file)
 
 export function sqliteDatabase(connection: Sqlite.Database): Database {

@@ -90,6 +90,12 @@ const runMigratorAlone = (pool: Db): Promise<void> =>
         }
     })
 
+/** The migrator's last step commits with the newest format, or not at all. */
+const isCurrent = async (db: Db): Promise<boolean> =>
+    (await storedFormat(db)) === FORMAT
+
 /** All or nothing. The migrator opens its own transaction on PostgreSQL, and none on SQLite. */
-export const migrate = ({ read, write }: Database): Promise<void> =>
-    isPostgres(read) ? runMigratorAlone(read) : write(runMigrator)
+export async function migrate({ read, write }: Database): Promise<void> {
+    if (await isCurrent(read)) return
+    await (isPostgres(read) ? runMigratorAlone(read) : write(runMigrator))
+}

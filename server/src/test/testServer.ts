@@ -1,12 +1,14 @@
 import { afterEach } from '@jest/globals'
 import { sql } from 'kysely'
 import type { Database } from '../db/database'
-import { openDatabase } from '../storage/open'
 import { postgresDatabase } from '../db/postgres'
+import { openSqliteFile, sqliteDatabase } from '../db/sqlite'
 import { newId } from '../db/values'
 import { createHarness, type Harness } from '../harness/server'
 import { hire, openStore, type Worker, type Workplace } from '../harness/setUp'
 import type { Settings } from '../settings'
+import { migrate } from '../storage/migrate'
+import { openDatabase } from '../storage/open'
 import { TEST_START } from './samples/sample'
 
 /** Set by `npm run test:postgres`. */
@@ -18,44 +20,53 @@ async function onCluster(clusterUrl: string, statement: string): Promise<void> {
     await cluster.close()
 }
 
-const newSchemaName = (): string => `test_${newId().replaceAll('-', '')}`
-
-let ownDatabase: Promise<string> | undefined
-
-/** One for each test file: the migrator reads every schema of a database, and fails if another file drops one meanwhile. */
-async function newDatabaseUrl(clusterUrl: string): Promise<string> {
-    const url = new URL(clusterUrl)
-    const name = newSchemaName()
-    await onCluster(clusterUrl, `create database ${name}`)
-    url.pathname = name
-    return url.href
-}
-
-/** The URL of a new, empty schema in the test cluster. */
+/** The URL of a new database in the test cluster. */
 export async function newPostgresUrl(
     clusterUrl: string,
-    schema = newSchemaName(),
+    template = 'template0',
 ): Promise<string> {
-    ownDatabase ??= newDatabaseUrl(clusterUrl)
-    const url = new URL(await ownDatabase)
-    await onCluster(url.href, `create schema ${schema}`)
-    url.searchParams.set('options', `-c search_path=${schema}`)
+    const url = new URL(clusterUrl)
+    url.pathname = `test_${newId().replaceAll('-', '')}`
+    await onCluster(
+        clusterUrl,
+        `create database ${nameIn(url.href)} template ${template}`,
+    )
     return url.href
 }
 
-export async function openTestDatabase(): Promise<Database> {
-    if (!postgresUrl) return openDatabase('memory')
-    const schema = newSchemaName()
-    const url = await newPostgresUrl(postgresUrl, schema)
-    const database = await openDatabase({ url })
-    return {
-        ...database,
-        close: async () => {
-            await database.close()
-            // The migrator lists every table of the database, so each one left would slow every later test.
-            await onCluster(url, `drop schema if exists ${schema} cascade`)
-        },
+const nameIn = (url: string): string => new URL(url).pathname.slice(1)
+
+/** Migrates once, and then makes copies, which is many times quicker. */
+async function emptyDatabases(): Promise<() => Promise<Database>> {
+    if (!postgresUrl) {
+        const file = openSqliteFile(':memory:')
+        await migrate(sqliteDatabase(file))
+        const bytes = file.serialize()
+        return () => Promise.resolve(sqliteDatabase(openSqliteFile(bytes)))
     }
+    const template = await newPostgresUrl(postgresUrl)
+    await (await openDatabase({ url: template })).close()
+    return async () => {
+        const url = await newPostgresUrl(postgresUrl, nameIn(template))
+        const database = await openDatabase({ url })
+        return {
+            ...database,
+            close: async () => {
+                await database.close()
+                await onCluster(
+                    postgresUrl,
+                    `drop database if exists ${nameIn(url)} with (force)`,
+                )
+            },
+        }
+    }
+}
+
+let opener: ReturnType<typeof emptyDatabases> | undefined
+
+export async function openTestDatabase(): Promise<Database> {
+    opener ??= emptyDatabases()
+    return (await opener)()
 }
 
 const running: Harness[] = []

@@ -10,6 +10,13 @@ interface FormNoticeProps {
 export function FormNotice({
     form: { failure, doubt },
 }: FormNoticeProps): ReactNode {
-    if (failure !== null) return <Callout tone="error" text={failure} />
-    return doubt !== null && <Callout urgent tone="warning" text={doubt} />
+    const text = failure ?? doubt
+    if (text === null) return null
+    return (
+        <Callout
+            urgent
+            tone={failure === null ? 'warning' : 'error'}
+            text={text}
+        />
+    )
 }

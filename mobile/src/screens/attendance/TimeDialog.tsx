@@ -126,7 +126,10 @@ export function AskToChangeDialog({
     return (
         <TimeDialog
             title={t('corrections.askToChange')}
-            text={`${t(`corrections.recordedAs.${kind}`, { time })} ${t('corrections.untilAccepted')}`}
+            text={[
+                t(`corrections.recordedAs.${kind}`, { time }),
+                t('corrections.untilAccepted'),
+            ].join(' ')}
             suggested={suggested}
             otherEnd={partner?.time}
             reasonHint={t('corrections.reasonHint')}

@@ -153,13 +153,17 @@ export function AnsweredDays({ stub }: StubProps): ReactNode {
         answer ? { date, start, end, answer } : [],
     )
     if (answered.length === 0) return null
+    answered.sort(byStart)
     return (
         <>
             <SectionTitle title={t('payroll.settle.answered')} />
-            {answered.sort(byStart).map(({ date, start, end, answer }) => (
+            {answered.map(({ date, start, end, answer }) => (
                 <View key={start} style={[layout.row, styles.answered]}>
                     <Text variant="bodyMedium" style={layout.grow}>
-                        {`${format.day(date)} ${format.span({ start, end })} · ${t(`payroll.settle.one.${answer}`)}`}
+                        {[
+                            `${format.day(date)} ${format.span({ start, end })}`,
+                            t(`payroll.settle.one.${answer}`),
+                        ].join(' · ')}
                     </Text>
                     <TaskButton
                         label={t('common.undo')}

@@ -62,15 +62,13 @@ export function SalesEntryDialog({
         !form.pending &&
         !form.saved &&
         JSON.stringify(typedForm(entry)) !== JSON.stringify(typedForm(seen))
-    function showNewer(): void {
-        setSeen(entry)
-        form.reset(typedForm(entry))
-    }
-    const showUnasked = useEffectEvent(showNewer)
-    const isUntouched = isOutdated && !form.dirty
+    if (isOutdated && !form.dirty) setSeen(entry)
+    const startFrom = useEffectEvent((figures: SalesEntry | undefined) => {
+        form.reset(typedForm(figures))
+    })
     useEffect(() => {
-        if (isUntouched) showUnasked()
-    }, [isUntouched])
+        startFrom(seen)
+    }, [seen])
     const takings = Takings.safeParse(useWatch({ control: form.control })).data
     const net = takings && netSales(takings)
 
@@ -96,7 +94,13 @@ export function SalesEntryDialog({
                     tone="warning"
                     text={t('sales.changedElsewhere')}
                 >
-                    <Button onPress={showNewer}>{t('sales.showNewer')}</Button>
+                    <Button
+                        onPress={() => {
+                            setSeen(entry)
+                        }}
+                    >
+                        {t('sales.showNewer')}
+                    </Button>
                 </Callout>
             )}
             {AMOUNTS.map((amount) => (

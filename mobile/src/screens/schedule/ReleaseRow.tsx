@@ -29,7 +29,7 @@ export function ReleaseRow({ release }: ReleaseRowProps): ReactNode {
             <ColorRow
                 flush
                 color={colors.outlineVariant}
-                title={`${t(`schedule.causes.${cause}`)} · ${name}`}
+                title={[t(`schedule.causes.${cause}`), name].join(' · ')}
                 detail={timesOf(release)}
                 icon="pencil-outline"
                 onPress={() => {

@@ -74,6 +74,8 @@ function Arithmetic({
         amount,
     } = severance
     const extras = (entered.bonuses ?? 0) + (entered.leavePay ?? 0)
+    const average =
+        extras > 0 ? 'severance.averageWithExtras' : 'severance.averageOf'
     const dailyWage = Math.max(averageDailyWage ?? 0, ordinaryDailyWage)
     return (
         <>
@@ -87,12 +89,7 @@ function Arithmetic({
                 working={
                     wages === null
                         ? t('severance.needsWages')
-                        : t(
-                              extras > 0
-                                  ? 'severance.averageWithExtras'
-                                  : 'severance.averageOf',
-                              { wages, extras, days: period.days },
-                          )
+                        : t(average, { wages, extras, days: period.days })
                 }
             />
             <AmountRow

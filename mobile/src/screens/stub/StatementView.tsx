@@ -48,14 +48,13 @@ export function StatementView({
                     return (
                         <AmountRow key={line.name} weight="quiet" {...line} />
                     )
+                if (editing && line.kind === 'own') return null
                 return (
-                    !(editing && line.kind === 'own') && (
-                        <LineItem
-                            key={`${line.kind}${index}`}
-                            line={line}
-                            statement={statement}
-                        />
-                    )
+                    <LineItem
+                        key={`${line.kind}${index}`}
+                        line={line}
+                        statement={statement}
+                    />
                 )
             })}
             {editing?.ownLines}

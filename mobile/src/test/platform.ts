@@ -1,0 +1,4 @@
+import { Platform } from 'react-native'
+
+// Expo's Babel preset writes this into the code that it compiles, and SWC does not.
+process.env.EXPO_OS = Platform.OS
