@@ -77,8 +77,10 @@ export function AgreedWeekField({
         setDays(
             MONDAY_FIRST.flatMap((weekday) => {
                 const held = days.find((day) => day.weekday === weekday)
-                if (weekday !== pressed) return held ?? []
-                return held ? [] : { ...timesOf(first ?? NO_TIMES), weekday }
+                const isKept = (weekday === pressed) === (held === undefined)
+                return isKept
+                    ? [held ?? { ...timesOf(first ?? NO_TIMES), weekday }]
+                    : []
             }),
         )
     }
