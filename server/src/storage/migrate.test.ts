@@ -92,8 +92,8 @@ async function open(name: string) {
     return { server, owner }
 }
 
-/** Work with no shift is overdue after 12 hours now, and no longer after 16. */
-const byTodaysRules = (
+/** Format 1's release held work with no shift overdue after 16 hours. Now it is 12. */
+const withEarlierOverdue = (
     reply: Record<string, unknown>,
 ): Record<string, unknown> =>
     JSON.parse(JSON.stringify(reply), (name, value: unknown) =>
@@ -102,7 +102,11 @@ const byTodaysRules = (
             : value,
     ) as Record<string, unknown>
 
-describe.each(['format-1', 'format-1-payroll'])('%s', (name) => {
+describe.each([
+    ['format-1', withEarlierOverdue],
+    ['format-1-payroll', withEarlierOverdue],
+    ['format-2', (reply: Record<string, unknown>) => reply],
+])('%s', (name, byTodaysRules) => {
     test('opens whole, and answers as its release did', async () => {
         const { rows, calls } = fixtureOf(name)
         const { server } = await open(name)
