@@ -43,6 +43,7 @@ async function leaver({
     owner,
     worker: { membershipId },
 }: SampleStore): Promise<{ membershipId: string }> {
+    await owner.call('updateMember', { membershipId, joinedAt: '2020-01-01' })
     await owner.call('endMembership', { membershipId, leftAt: '2027-03-31' })
     return { membershipId }
 }

@@ -1,7 +1,7 @@
 import type { staffRoutes } from '@staff/core/contract/staff'
 import type { storeRoutes } from '@staff/core/contract/stores'
 import type { termRoutes } from '@staff/core/contract/terms'
-import { SAMPLE_STORE } from '../../harness/setUp'
+import { hire, SAMPLE_STORE } from '../../harness/setUp'
 import type { Samples, SampleStore } from './sample'
 
 async function applicant({ server, store }: SampleStore): Promise<string> {
@@ -50,9 +50,11 @@ export const staffSamples: Samples<
         })
         return { input: { membershipId: id }, applicant: person }
     },
-    removeMember: ({ worker: { membershipId } }) => ({
-        input: { membershipId },
-    }),
+    removeMember: async (store) => {
+        const person = await store.server.signIn(`Hired at ${store.store.inviteCode}`)
+        const { membershipId } = await hire(store, person)
+        return { input: { membershipId }, applicant: person }
+    },
     raiseToMinimum: ({ storeId }) => ({ input: { storeId, year: 2027 } }),
     graces: ({ storeId }) => ({ input: { storeId } }),
     setGrace: ({ storeId }) => ({
