@@ -51,7 +51,9 @@ export const staffSamples: Samples<
         return { input: { membershipId: id }, applicant: person }
     },
     removeMember: async (store) => {
-        const person = await store.server.signIn(`Hired at ${store.store.inviteCode}`)
+        const person = await store.server.signIn(
+            `Hired at ${store.store.inviteCode}`,
+        )
         const { membershipId } = await hire(store, person)
         return { input: { membershipId }, applicant: person }
     },
