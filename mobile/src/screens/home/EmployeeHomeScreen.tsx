@@ -13,7 +13,10 @@ import { FailedPressOffer } from '@/screens/clock/FailedPressOffer'
 import { useClockOutReminder } from '@/screens/clock/useClockOutReminder'
 import { useClockShortcut } from '@/screens/clock/useClockShortcut'
 import { useEmployeeHome } from '@/screens/clock/useEmployeeHome'
-import { EstimateCard } from '@/screens/stub/EstimateCard'
+import {
+    EstimateCard,
+    LastMonthEstimateCard,
+} from '@/screens/stub/EstimateCard'
 import { useNow } from '@/state/useNow'
 import { LatestAnnouncement } from './LatestAnnouncement'
 import { MembershipNotes } from './MembershipNotes'
@@ -65,6 +68,7 @@ export function EmployeeHomeScreen(): ReactNode {
                         {membership?.state === 'active' && (
                             <MyWeek week={data.week} />
                         )}
+                        <LastMonthEstimateCard />
                         {data.announcement && (
                             <LatestAnnouncement
                                 announcement={data.announcement}

@@ -2,6 +2,7 @@ import type { MyMembership } from '@staff/core/contract/account'
 import { startOfWeek, type Day } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { SegmentedButtons } from 'react-native-paper'
 import { EmptyState } from '@/components/EmptyState'
 import { layout } from '@/components/layout'
@@ -50,6 +51,7 @@ function MemberSchedule({
                             buttons={VIEWS.map((value) => ({
                                 value,
                                 label: t(`schedule.mine.${value}`),
+                                labelStyle: styles.segment,
                             }))}
                             style={layout.card}
                         />
@@ -95,3 +97,6 @@ export function MyScheduleScreen(): ReactNode {
         </Screen>
     )
 }
+
+// Paper's segment is 38 points high.
+const styles = StyleSheet.create({ segment: { paddingVertical: 3 } })

@@ -105,35 +105,43 @@ function MonthEstimate({ title, estimate }: MonthEstimateProps): ReactNode {
     )
 }
 
-/** The employee's pay for this month if the remaining shifts are worked to plan, and last month's until its stub arrives. */
-export function EstimateCard(): ReactNode {
-    const { t } = useTranslation()
+function useEstimate(): ReturnType<typeof useRead<'payEstimate'>> | undefined {
     const membership = useMembership()
     const query = useRead(
         'payEstimate',
         { membershipId: membership?.id ?? '' },
         { enabled: membership !== undefined },
     )
-    if (!membership) return null
+    return membership && query
+}
+
+/** The employee's pay for this month, if the remaining shifts are worked to plan. */
+export function EstimateCard(): ReactNode {
+    const { t } = useTranslation()
+    const query = useEstimate()
+    if (!query) return null
     return (
         <Loaded query={query}>
-            {({ lastMonth, ...estimate }) => (
-                <>
-                    <MonthEstimate
-                        title={t('payroll.estimate.title')}
-                        estimate={estimate}
-                    />
-                    {lastMonth && (
-                        <MonthEstimate
-                            title={t('payroll.estimate.lastMonth', {
-                                month: lastMonth.month,
-                            })}
-                            estimate={lastMonth}
-                        />
-                    )}
-                </>
+            {(estimate) => (
+                <MonthEstimate
+                    title={t('payroll.estimate.title')}
+                    estimate={estimate}
+                />
             )}
         </Loaded>
+    )
+}
+
+/** Shown until last month's stub arrives. */
+export function LastMonthEstimateCard(): ReactNode {
+    const { t } = useTranslation()
+    const estimate = useEstimate()?.data?.lastMonth
+    if (!estimate) return null
+    return (
+        <MonthEstimate
+            title={t('payroll.estimate.lastMonth', { month: estimate.month })}
+            estimate={estimate}
+        />
     )
 }
 

@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen'
 import { SectionTitle } from '@/components/SectionTitle'
 import { useMembership } from '@/context/me'
 import { useFormats } from '@/i18n/language'
-import { EstimateCard } from './EstimateCard'
+import { EstimateCard, LastMonthEstimateCard } from './EstimateCard'
 import { StubRow, type StubLook } from './StubRow'
 
 interface MyStubsProps {
@@ -47,6 +47,7 @@ function MyStubs({ membershipId }: MyStubsProps): ReactNode {
                     ListHeaderComponent={
                         <>
                             <EstimateCard />
+                            <LastMonthEstimateCard />
                             <SectionTitle title={t('stub.list')} />
                         </>
                     }
