@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button as PaperButton, type ButtonProps } from 'react-native-paper'
+import { ONE_LINE_TEXT_SCALE } from './layout'
 
 /** Paper's, at the height that a thumb needs. */
 export function Button({
@@ -8,7 +9,11 @@ export function Button({
     ...props
 }: Readonly<ButtonProps>): ReactNode {
     return (
-        <PaperButton {...props} contentStyle={[styles.content, contentStyle]} />
+        <PaperButton
+            maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+            {...props}
+            contentStyle={[styles.content, contentStyle]}
+        />
     )
 }
 

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Chip } from 'react-native-paper'
-import { layout } from './layout'
+import { layout, ONE_LINE_TEXT_SCALE } from './layout'
 
 export interface Choice<Value> {
     readonly value: Value
@@ -35,6 +35,7 @@ export function Chips<Value>({
                 selected={isSelected}
                 accessibilityLabel={label}
                 textStyle={styles.label}
+                maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
                 onPress={() => {
                     onPress(value)
                 }}

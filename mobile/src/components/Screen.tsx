@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { InboxButton } from './InboxButton'
 import { useSnackbar } from '@/state/snackbar'
 import { goBack } from '@/utils/goBack'
-import { layout } from './layout'
+import { layout, ONE_LINE_TEXT_SCALE } from './layout'
 import { OfflineBanner } from './OfflineBanner'
 
 const BOTTOM_BAR_HEIGHT = 80
@@ -83,7 +83,10 @@ export function Screen({
                         onPress={goBack}
                     />
                 )}
-                <Appbar.Content title={title} />
+                <Appbar.Content
+                    title={title}
+                    titleMaxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+                />
                 {actions}
                 {kind === 'tab' && <InboxButton />}
             </Appbar.Header>

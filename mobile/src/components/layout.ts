@@ -1,5 +1,8 @@
 import { StyleSheet } from 'react-native'
 
+/** For a label that Paper cuts off at one line. Other text grows freely, to over three times on an iPhone. */
+export const ONE_LINE_TEXT_SCALE = 1.4
+
 /** The few arrangements that most screens need. */
 export const layout = StyleSheet.create({
     /** A column inside the screen's margins. */

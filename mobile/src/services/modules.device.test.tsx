@@ -98,6 +98,23 @@ test('a dialog is not cut short, which on iOS would hide its last line', async (
     })
 })
 
+test('a secure store that cannot be read leads to Welcome, not to an endless splash', async () => {
+    await startDouble()
+    system.keychainUnreadable = true
+    await openApp(null)
+    await expectText('Login with Kakao')
+})
+
+test('at the largest system font, a label of one line stops growing and other text does not', async () => {
+    const { owner } = await startStore()
+    await openApp(owner, '/profile')
+    await press('Sign out')
+    expect(screen.getByText('Cancel')).toHaveProp('maxFontSizeMultiplier', 1.4)
+    expect(screen.getByText('Sign out?')).not.toHaveProp(
+        'maxFontSizeMultiplier',
+    )
+})
+
 test("Kakao's symbol is black, and its label 85% black", async () => {
     await startDouble()
     await openApp(null)

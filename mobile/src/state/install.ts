@@ -13,7 +13,9 @@ export const useInstallId = persistedStore<{ readonly id: string | null }>(
 
 /** Tells this phone from a colleague's. It is made at random, is no hardware id, and outlasts a sign-out. */
 export function installId(): string {
-    const id = useInstallId.getState().id ?? randomUUID()
+    const kept = useInstallId.getState().id
+    if (kept) return kept
+    const id = randomUUID()
     useInstallId.setState({ id })
     return id
 }

@@ -18,6 +18,7 @@ import { queryClient } from '@/api/queryClient'
 import { useConnection } from '@/state/connection'
 import { useDelivery } from '@/state/delivery'
 import { useHeldInvite } from '@/state/heldInvite'
+import { useInstallId } from '@/state/install'
 import { usePreferences } from '@/state/preferences'
 import { useSignIn } from '@/state/signIn'
 import { useSnackbar } from '@/state/snackbar'
@@ -35,6 +36,7 @@ afterEach(async () => {
         useConnection.setState(useConnection.getInitialState())
         useSnackbar.setState(useSnackbar.getInitialState())
         useDelivery.setState(useDelivery.getInitialState())
+        useInstallId.setState(useInstallId.getInitialState())
         useTapGuard.setState(useTapGuard.getInitialState())
     })
     // The cache's throttled save must finish, or it would never save again.

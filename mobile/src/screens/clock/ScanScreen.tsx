@@ -34,8 +34,9 @@ export function ScanScreen(): ReactNode {
     const goOn = (): void => {
         setStage('answered')
     }
+    const isInFront = useIsFocused()
     // It waits to be in front, or a late answer would close whatever a notice has opened since.
-    const isOver = useIsFocused() && stage === 'over'
+    const isOver = isInFront && stage === 'over'
     useEffect(() => {
         if (isOver) goBack()
     }, [isOver])
@@ -85,6 +86,8 @@ export function ScanScreen(): ReactNode {
         <Screen title={t('clock.scan')} scroll={false} footer={footer}>
             <Loaded query={home}>
                 {() =>
+                    // A camera goes on scanning behind a screen that covers it.
+                    isInFront &&
                     (!asked || stage === 'answered') && (
                         <Viewfinder onRead={read} />
                     )

@@ -78,8 +78,9 @@ export function Viewfinder({ onRead }: ViewfinderProps): ReactNode {
             <CameraView
                 style={StyleSheet.absoluteFill}
                 barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-                onBarcodeScanned={({ data }) => {
-                    onRead(data)
+                onBarcodeScanned={({ data, raw }) => {
+                    // On Android `data` is tidied for display, and `raw` is what the code holds.
+                    onRead(raw ?? data)
                 }}
                 onMountError={() => {
                     setState('broken')

@@ -17,6 +17,7 @@ import { useWorkspace } from '@/state/workspace'
 import {
     expectNoText,
     expectText,
+    go,
     openApp,
     passTime,
     press,
@@ -347,6 +348,17 @@ describe('the scanner', () => {
             { kind: 'in', method: 'qr', status: 'accepted' },
             { kind: 'out', status: 'rejected' },
         ])
+    })
+
+    test('is off while another screen covers it', async () => {
+        const store = await atTheDoor()
+        await openApp(store.worker)
+        await press('Scan QR')
+        await expectText(/Point the camera/)
+        await passTime(0)
+        expect(lens.show).not.toBeNull()
+        await go('/notifications')
+        expect(lens.show).toBeNull()
     })
 
     test("says so for a foreign code, another store's, and a refused camera", async () => {

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Appbar, Modal, Portal, useTheme } from 'react-native-paper'
 import { useTask } from '@/api/useTask'
 import { IconButton } from '@/components/IconButton'
-import { layout } from '@/components/layout'
+import { layout, ONE_LINE_TEXT_SCALE } from '@/components/layout'
 import { shareFile } from '@/services/files'
 
 /** Most browsers cannot draw HEIC. */
@@ -74,7 +74,10 @@ export function PhotoDialog({
                             accessibilityLabel={t('common.close')}
                             onPress={onClose}
                         />
-                        <Appbar.Content title={title} />
+                        <Appbar.Content
+                            title={title}
+                            titleMaxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+                        />
                         <IconButton
                             icon="magnify-minus-outline"
                             accessibilityLabel={t('documents.zoomOut')}

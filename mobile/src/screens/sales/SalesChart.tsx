@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import Svg, { Line } from 'react-native-svg'
-import { layout } from '@/components/layout'
+import { layout, ONE_LINE_TEXT_SCALE } from '@/components/layout'
 
 const HEIGHT = 110
 /** The share of a day's width that its bar takes. */
@@ -68,6 +68,7 @@ export function SalesChart({ days, sales }: SalesChartProps): ReactNode {
                 {TICKS.map((tick) => (
                     <Text
                         key={tick}
+                        maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
                         variant="labelSmall"
                         style={[
                             layout.centered,

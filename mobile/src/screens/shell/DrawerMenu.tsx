@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Drawer, Text } from 'react-native-paper'
+import { ONE_LINE_TEXT_SCALE } from '@/components/layout'
 import { useMe } from '@/context/me'
 import type { Role } from '@/state/workspace'
 import { accountPlaces, drawerPlaces, type Place } from './places'
@@ -23,6 +24,7 @@ export function DrawerMenu({ as: role, onChosen }: DrawerMenuProps): ReactNode {
             icon={icon}
             label={t(`nav.${label}`)}
             accessibilityLabel={t(`nav.${label}`)}
+            labelMaxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
             style={styles.item}
             onPress={() => {
                 onChosen()

@@ -116,6 +116,9 @@ jest.mock('expo-location', () => {
 })
 
 jest.mock('expo-camera', () => {
+    const { useEffect } = jest.requireActual<typeof import('react')>('react')
+    const { Platform } =
+        jest.requireActual<typeof import('react-native')>('react-native')
     const permission = () => Promise.resolve({ granted: mockLens.granted })
     return {
         Camera: {
@@ -123,11 +126,21 @@ jest.mock('expo-camera', () => {
             getCameraPermissionsAsync: permission,
         },
         CameraView: (props: {
-            onBarcodeScanned: (read: { data: string }) => void
+            onBarcodeScanned: (read: { data: string; raw?: string }) => void
         }) => {
-            mockLens.show = (data) => {
-                props.onBarcodeScanned({ data })
-            }
+            useEffect(() => {
+                mockLens.show = (text) => {
+                    // Android's `data` is ML Kit's display value, which may leave something out.
+                    props.onBarcodeScanned(
+                        Platform.OS === 'android'
+                            ? { data: text.slice(0, -1), raw: text }
+                            : { data: text },
+                    )
+                }
+                return () => {
+                    mockLens.show = null
+                }
+            })
             return null
         },
     }

@@ -11,6 +11,8 @@ const mockOutput: { files: FileContent[]; pages: string[] } = {
 
 const newSystem = () => ({
     hasDynamicColor: true,
+    /** Android throws when it cannot decrypt what it stored. */
+    keychainUnreadable: false,
     printError: null as string | null,
 })
 const mockSystem = newSystem()
@@ -32,7 +34,9 @@ beforeEach(() => {
 
 jest.mock('expo-secure-store', () => ({
     getItemAsync: (key: string) =>
-        Promise.resolve(mockKeychain.get(key) ?? null),
+        mockSystem.keychainUnreadable
+            ? Promise.reject(new Error('Could not decrypt the value'))
+            : Promise.resolve(mockKeychain.get(key) ?? null),
     setItemAsync: (key: string, value: string) =>
         Promise.resolve(mockKeychain.set(key, value)),
     deleteItemAsync: (key: string) => Promise.resolve(mockKeychain.delete(key)),
