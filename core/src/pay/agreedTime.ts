@@ -50,10 +50,7 @@ const isUnworked = (month: PayMonth, day: SheetDay): boolean =>
     !hasPaidWork(day) && !month.isHoliday(day.date)
 
 /** The agreed times of a day that has no published or released shift. */
-export const unplannedSlotOf = (
-    month: PayMonth,
-    day: SheetDay,
-): Slot | undefined =>
+const unplannedSlotOf = (month: PayMonth, day: SheetDay): Slot | undefined =>
     isPlanned(day) ? undefined : agreedSlotOn(month.facts, day.date)
 
 export function isConfirmedAbsence(month: PayMonth, day: SheetDay): boolean {

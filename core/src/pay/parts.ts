@@ -24,7 +24,7 @@ const SHARES = {
     shutdown: { premium: false, percent: 70 },
 }
 
-export const workPart = (
+const workPart = (
     terms: PayTerms,
     minutes: number,
     share: keyof typeof SHARES,

@@ -30,6 +30,7 @@ import { Refusal } from '../http/refusal'
 import { sendFile, toJson, toJsonInSteps } from '../http/replies'
 import type { Services } from '../http/services'
 import { identifyCaller } from '../http/signIns'
+import { aheadOfSteps } from '../http/steps'
 import { handlers } from './handlers'
 
 type AnyHandler = (
@@ -257,9 +258,10 @@ function register(
                 services,
                 input: readInput(request),
             }
-            const body = await (route.heavy
+            const answering = route.heavy
                 ? heavyCalls(callerOf(request).id, () => answer(call))
-                : answer(call))
+                : answer(call)
+            const body = await (isPress ? aheadOfSteps(answering) : answering)
             void reply.headers({
                 'cache-control': 'no-store',
                 'x-content-type-options': 'nosniff',

@@ -45,7 +45,7 @@ export async function gracesOf(db: Db, storeId: string): Promise<Grace[]> {
           ]
 }
 
-export const presentTerms = (row: PayTermsRow): PayTerms => ({
+const presentTerms = (row: PayTermsRow): PayTerms => ({
     from: row.from,
     payType: row.payType,
     hourlyWage: row.hourlyWage,

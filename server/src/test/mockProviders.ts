@@ -13,7 +13,7 @@ import type { Settings } from '../settings'
 type Fields = Partial<Record<string, string>>
 type Call = FastifyRequest<{ Querystring: Fields; Body: Fields }>
 
-export const OUR_KAKAO_APP = '1234'
+const OUR_KAKAO_APP = '1234'
 
 const CLIENTS = {
     kakao: { clientId: 'sample-rest-key', clientSecret: 'sample-kakao-value' },

@@ -98,17 +98,6 @@ export const en = {
                 itemised: 'Employee, itemised',
             },
         },
-        rates: {
-            minimumWage: 'the minimum wage',
-            pension: 'national pension',
-            pensionFloor: 'the pension’s lower limit',
-            pensionCeiling: 'the pension’s upper limit',
-            health: 'health insurance',
-            healthFloor: 'health insurance’s lower limit',
-            healthCeiling: 'health insurance’s upper limit',
-            careRatio: 'long-term care',
-            employment: 'employment insurance',
-        },
     },
 }
 
@@ -208,17 +197,6 @@ export const ko: typeof en = {
                 insurance: '근로소득(정률 9.4%)',
                 itemised: '근로소득(4대 보험·소득세)',
             },
-        },
-        rates: {
-            minimumWage: '최저임금',
-            pension: '국민연금',
-            pensionFloor: '국민연금 하한',
-            pensionCeiling: '국민연금 상한',
-            health: '건강보험',
-            healthFloor: '건강보험 하한',
-            healthCeiling: '건강보험 상한',
-            careRatio: '장기요양보험',
-            employment: '고용보험',
         },
     },
 }

@@ -96,7 +96,7 @@ export const sentFiguresOf = (stub: StubSummary): SentFigures => ({
 })
 
 /** The facts that a stub was sent on are large, so they are read only when its month no longer comes to the same. */
-export async function driftOfStub(
+async function driftOfStub(
     db: Db,
     stub: StubSummary | undefined,
     month: () => PayMonth,
