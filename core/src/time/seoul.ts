@@ -16,22 +16,28 @@ export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 export const SEOUL_OFFSET = 9 * HOUR
 
-// Payroll converts the same few dates thousands of times a month.
-const dayNames = new Map<number, Day>()
 const MAX_REMEMBERED_DAYS = 10_000
 
-/** Whole Seoul days since 1970-01-01. */
-const dayNumber = (day: Day): number => Date.parse(day) / DAY
-
-function dayNamed(number: number): Day {
-    let day = dayNames.get(number)
-    if (day === undefined) {
-        if (dayNames.size >= MAX_REMEMBERED_DAYS) dayNames.clear()
-        day = new Date(number * DAY).toISOString().slice(0, 10)
-        dayNames.set(number, day)
+/** Payroll converts the same few dates thousands of times a month. */
+function remembered<From, To>(convert: (from: From) => To): (from: From) => To {
+    const known = new Map<From, To>()
+    return (from) => {
+        let to = known.get(from)
+        if (to === undefined) {
+            if (known.size >= MAX_REMEMBERED_DAYS) known.clear()
+            to = convert(from)
+            known.set(from, to)
+        }
+        return to
     }
-    return day
 }
+
+/** Whole Seoul days since 1970-01-01. */
+const dayNumber = remembered((day: Day) => Date.parse(day) / DAY)
+
+const dayNamed = remembered((number: number): Day =>
+    new Date(number * DAY).toISOString().slice(0, 10),
+)
 
 export const dropSeconds = (instant: Instant): Instant =>
     Math.floor(instant / MINUTE) * MINUTE
@@ -42,7 +48,8 @@ export const dayOf = (instant: Instant): Day =>
 export const timeOf = (instant: Instant): TimeOfDay =>
     new Date(instant + SEOUL_OFFSET).toISOString().slice(11, 16)
 
-export const startOfDay = (day: Day): Instant => Date.parse(day) - SEOUL_OFFSET
+export const startOfDay = (day: Day): Instant =>
+    dayNumber(day) * DAY - SEOUL_OFFSET
 
 export const minutesIntoDay = (time: TimeOfDay): number =>
     Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5))
@@ -67,10 +74,12 @@ export const startOfWeek = (day: Day, weekStartDay: number): Day =>
     addDays(day, -((weekdayOf(day) - weekStartDay + 7) % 7))
 
 /** Both ends included. */
-export const eachDay = (from: Day, to: Day): Day[] =>
-    Array.from({ length: daysBetween(from, to) + 1 }, (_, index) =>
-        addDays(from, index),
-    )
+export function eachDay(from: Day, to: Day): Day[] {
+    const days = []
+    for (let day = dayNumber(from), last = dayNumber(to); day <= last; day++)
+        days.push(dayNamed(day))
+    return days
+}
 
 export const monthOf = (day: Day): Month => day.slice(0, 7)
 
