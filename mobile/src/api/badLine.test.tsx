@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { SECOND } from '@staff/core/time/seoul'
+import { samplePdf } from '@staff/server/harness/sampleFiles'
 import {
     hire,
     northOfStore,
@@ -21,6 +22,7 @@ import {
     type,
 } from '@/test/app'
 import { gps } from '@/test/devices/clock'
+import { belongings } from '@/test/devices/pickers'
 import type { Network } from '@/test/double'
 import { queryClient } from './queryClient'
 
@@ -174,4 +176,34 @@ test('offline, a dialog says why it cannot save', async () => {
     })
     await expectText(/There is no connection/)
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+})
+
+test('a line that hangs is labelled offline, and its error gives way once the line is back', async () => {
+    const { server, owner } = await startStore()
+    await openApp(owner, '/owner/sales')
+    await press('Enter today’s sales')
+    await type('Gross sales', '1000')
+    server.network.delay = 60 * SECOND
+    await press('Save')
+    await passTime(11 * SECOND)
+    expect(
+        screen.getByText('Offline. Showing what was last loaded.', {
+            includeHiddenElements: true,
+        }),
+    ).toBeOnTheScreen()
+    server.network.delay = 0
+    await expectText('No answer came. The connection is back, so try again.')
+    await expectNoText(/There is no connection|took too long/)
+})
+
+test('an upload that is under way cannot be cancelled, so none is stored unknown', async () => {
+    const { server, worker } = await startStore()
+    await openApp(worker, '/employee/documents')
+    await press('Add document')
+    belongings.file = { name: 'contract.pdf', bytes: samplePdf() }
+    await press('PDF')
+    server.network.delay = 2 * SECOND
+    await press('Upload')
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled()
+    await expectText('contract.pdf')
 })

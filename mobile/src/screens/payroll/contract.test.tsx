@@ -7,7 +7,15 @@ import {
 import { hire } from '@staff/server/harness/setUp'
 import { screen } from '@testing-library/react-native'
 import { forgetUser } from '@/api/forgetUser'
-import { expectText, go, openApp, press, startStore, type } from '@/test/app'
+import {
+    expectNoText,
+    expectText,
+    go,
+    openApp,
+    press,
+    startStore,
+    type,
+} from '@/test/app'
 
 const MORNING = { start: '09:00', end: '13:00' }
 const agreedWeek = [2, 4].map((weekday) => ({ weekday, ...MORNING }))
@@ -160,4 +168,26 @@ test("the owner sets the grace, and a salary's allowance shows in the worker's e
     await go('/employee/pay')
     await press('Show the deductions')
     await expectText('₩2,500,000 × 5%')
+})
+
+test('a new kind of deduction from mid-month says that it covers the whole month', async () => {
+    const { owner, worker } = await startStore()
+    await openApp(owner, `/owner/member/${worker.membershipId}`)
+    await press('Change pay')
+    await type('Holds from', '2027-03-28')
+    await press('Withholding 3.3%')
+    await press('Save')
+    await expectText(/the new kind applies to all of Mar 2027/)
+})
+
+test('sending to a deleted account promises no notification', async () => {
+    const store = await startStore('2027-03-01T08:00')
+    const { server, owner, worker } = store
+    await server.moveTo('2027-04-06T08:00')
+    await workShifts(store, worker, ['2027-03-09'], MORNING)
+    await worker.call('deleteAccount', {})
+    await openApp(owner, '/owner/payroll')
+    await press('Send the ready stub')
+    await expectText('Their account is deleted, so give them the PDF.')
+    await expectNoText(/Staff are notified at once/)
 })

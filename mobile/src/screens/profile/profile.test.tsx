@@ -108,3 +108,10 @@ test('the list of licences is what scripts/licences.mjs prints now', () => {
     const printed = execFileSync(process.execPath, ['scripts/licences.mjs'])
     expect(licences).toEqual(JSON.parse(printed.toString()))
 })
+
+test('a licence opens to its text', async () => {
+    await startDouble()
+    await openApp(null, '/licences')
+    await press(/@expo\/metro-runtime \d/)
+    await expectText(/Permission is hereby granted/)
+})

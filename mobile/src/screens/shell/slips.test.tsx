@@ -164,3 +164,15 @@ test('an applicant withdraws, and a hire who never started is removed', async ()
     await expectText("Today's roster")
     expect(await owner.call('listMembers', { storeId })).toEqual([])
 })
+
+test('an amount with a dot is not saved as a thousandth of itself', async () => {
+    const { owner } = await startStore()
+    await openApp(owner, '/owner/sales')
+    await press('Enter today’s sales')
+    await type('Gross sales', '850.000')
+    await press('Save')
+    await expectText(/A dot can mean thousands or decimals/)
+    expect((await owner.call('sales', { month: '2027-03' })).entries).toEqual(
+        [],
+    )
+})

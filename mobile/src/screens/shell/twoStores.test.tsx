@@ -174,6 +174,34 @@ describe('an open screen', () => {
         ]).toEqual([true, true, false])
     })
 
+    test("of an owner names their one store, and follows a cancelled request and a month's attendance", async () => {
+        const store = await startStore()
+        const { server, owner, worker } = store
+        const { id: shiftId } = await publishShift(store, worker, {
+            ...MORNING,
+            date: '2027-03-10',
+        })
+        const { id: requestId } = await worker.call('createRequest', {
+            type: 'day_off',
+            shiftId,
+            reason: 'Exam',
+        })
+        await openApp(owner)
+        await expectText('Sample Cafe')
+        await go('/owner/requests')
+        await expectText('Waiting for a decision')
+        await worker.call('cancelRequest', { requestId })
+        await expectText(/Cancelled by the employee/)
+
+        await go('/owner/attendance')
+        await press('Day')
+        await press('Month')
+        await pressAs(worker, 'in')
+        await server.moveTo('2027-03-08T10:30')
+        await pressAs(worker, 'out')
+        await expectText('2h 30m')
+    })
+
     test('asks the server nothing but the feed while nothing changes', async () => {
         const { server, owner } = await startStore()
         await openApp(owner)

@@ -235,3 +235,19 @@ test('a shared phone names the colleague, and can be allowed from then on', asyn
         ]),
     ).not.toContain('one phone')
 })
+
+test("a notice about a month's last night opens that month", async () => {
+    const store = await testStore('2027-03-31T22:00')
+    const { server, owner, worker } = store
+    await press(worker, 'in')
+    await server.moveTo('2027-04-01T07:00')
+    const { recordId } = await press(worker, 'out')
+    await owner.call('editRecord', {
+        recordId,
+        time: at('06:00', '2027-04-01'),
+        reason,
+    })
+    expect(await noticesOf(worker, 'recordEdited')).toMatchObject([
+        { subject: '2027-03-31' },
+    ])
+})
