@@ -5,6 +5,9 @@ import { join } from 'node:path'
 
 export const root = join(import.meta.dirname, '..')
 
+/** The packed package comes built, and has no source. */
+export const isPacked = !fs.existsSync(join(root, 'server'))
+
 /**
  * Output goes to standard error: `npm pack` and `npm run -s` own standard output.
  * @param {string} command
