@@ -66,6 +66,8 @@ const phoneProject = (platform, testMatch) => ({
 module.exports = {
     // A screen test's first render compiles every route file.
     testTimeout: 120_000,
+    // Jest keeps each file's modules, and a worker of 1.5 GB is slow to collect and to exit.
+    workerIdleMemoryLimit: '800MB',
     testSequencer: './scripts/jest/sequencer.js',
     projects: [
         nodeProject('core'),

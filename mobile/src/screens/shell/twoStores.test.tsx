@@ -7,7 +7,7 @@ import {
     openStore,
     publishShift,
 } from '@staff/server/harness/setUp'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { useWorkspace } from '@/state/workspace'
 import {
     expectNoText,
@@ -196,9 +196,11 @@ describe('an open screen', () => {
         await go('/owner/attendance')
         await press('Day')
         await press('Month')
-        await pressAs(worker, 'in')
-        await server.moveTo('2027-03-08T10:30')
-        await pressAs(worker, 'out')
+        await act(async () => {
+            await pressAs(worker, 'in')
+            await server.moveTo('2027-03-08T10:30')
+            await pressAs(worker, 'out')
+        })
         await expectText('2h 30m')
     })
 
