@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto'
+import { hash, randomBytes, timingSafeEqual } from 'node:crypto'
 import { DAY } from '@staff/core/time/seoul'
 import { precompiled } from '../db/precompiled'
 import type { Caller, ReadContext } from './context'
@@ -10,6 +10,10 @@ export const STAND_IN_PREFIX = 'local:'
 
 export const digest = (text: string | Uint8Array): string =>
     hash('sha256', text, 'base64url')
+
+/** Takes the same time however much of a guess is right. */
+export const isSameSecret = (given: string, expected: string): boolean =>
+    timingSafeEqual(Buffer.from(digest(given)), Buffer.from(digest(expected)))
 
 export const tokenHashIn = (authorization: string | undefined): string =>
     digest(authorization?.replace(/^Bearer /i, '') ?? '')

@@ -1,8 +1,9 @@
-import { createHmac, timingSafeEqual } from 'node:crypto'
+import { createHmac } from 'node:crypto'
 import type { RejectReason } from '@staff/core/contract/clock'
 import type { ReplyOf } from '@staff/core/contract/routes'
 import { SECOND, type Instant } from '@staff/core/time/seoul'
 import type { StoreRow } from '../../db/tables/staff'
+import { isSameSecret } from '../../http/signIns'
 
 const LIVE_LIFETIME = 60 * SECOND
 /** Another server process, whose clock runs a little ahead, may have drawn the code. */
@@ -33,11 +34,6 @@ export function drawCodes(store: Keys, now: Instant): ReplyOf<'qrCodes'> {
     }
 }
 
-function isSame(given: string, expected: string): boolean {
-    const [a, b] = [Buffer.from(given), Buffer.from(expected)]
-    return a.length === b.length && timingSafeEqual(a, b)
-}
-
 /** Which of the store's codes this is, or why it is neither. */
 export function identifyCode(
     store: Keys & Pick<StoreRow, 'qrEnabled'>,
@@ -45,9 +41,9 @@ export function identifyCode(
     now: Instant,
 ): 'live' | 'poster' | RejectReason {
     if (!store.qrEnabled) return 'qr_off'
-    if (isSame(code, posterCode(store))) return 'poster'
+    if (isSameSecret(code, posterCode(store))) return 'poster'
     const seconds = Number(code.split('.')[1])
-    if (!isSame(code, liveCode(store, seconds))) return 'qr_unknown'
+    if (!isSameSecret(code, liveCode(store, seconds))) return 'qr_unknown'
     const age = now - seconds * SECOND
     return age >= -CLOCK_SKEW && age <= LIVE_LIFETIME ? 'live' : 'qr_expired'
 }

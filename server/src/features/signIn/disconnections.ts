@@ -1,22 +1,15 @@
 // Kakao and Naver say when someone disconnects the app on their side. The person is signed out
 // everywhere. Their account stays, since it holds their pay stubs, and signing in again reaches it.
-import {
-    createDecipheriv,
-    createHash,
-    createHmac,
-    timingSafeEqual,
-} from 'node:crypto'
+import { createDecipheriv, createHash, createHmac } from 'node:crypto'
 import formBody from '@fastify/formbody'
 import { Provider } from '@staff/core/contract/account'
 import { HOUR, SECOND, type Instant } from '@staff/core/time/seoul'
 import type { FastifyInstance } from 'fastify'
 import { z } from 'zod'
 import type { Services } from '../../http/services'
-import { digest } from '../../http/signIns'
+import { isSameSecret } from '../../http/signIns'
 import type { KakaoSettings, NaverSettings } from '../../settings'
-
-const isSame = (given: string, wanted: string): boolean =>
-    timingSafeEqual(Buffer.from(digest(given)), Buffer.from(digest(wanted)))
+import { identityOf } from './providers'
 
 // https://developers.kakao.com/docs/latest/en/kakaologin/callback
 const KakaoNotice = z.object({ app_id: z.string(), user_id: z.string() })
@@ -27,7 +20,7 @@ function kakaoSubject(
     { appId, adminKey }: KakaoSettings,
 ): string | undefined {
     const notice = KakaoNotice.safeParse(fields).data
-    return isSame(authorization, `KakaoAK ${adminKey}`) &&
+    return isSameSecret(authorization, `KakaoAK ${adminKey}`) &&
         notice?.app_id === appId
         ? notice.user_id
         : undefined
@@ -57,7 +50,7 @@ function naverSubject(
         `clientId=${clientId}&encryptUniqueId=${encryptUniqueId}&timestamp=${timestamp}`,
     )
     if (
-        !isSame(signature, signed.digest('base64url')) ||
+        !isSameSecret(signature, signed.digest('base64url')) ||
         now - Number(timestamp) * SECOND > NAVER_NOTICE_LIFETIME
     )
         return undefined
@@ -102,7 +95,7 @@ export async function registerDisconnections(
                                 .where(
                                     'identity',
                                     '=',
-                                    `${provider}:${subject}`,
+                                    identityOf(provider, subject),
                                 ),
                         )
                         .execute(),

@@ -7,7 +7,7 @@ import type { Handlers, PublicContext } from '../../http/context'
 import { digest, STAND_IN_PREFIX, startSignIn } from '../../http/signIns'
 import { FLOW_LIFETIME, redeemTicket, startBrowserSignIn } from './browserFlow'
 import { ProviderFailure } from './providerApi'
-import { withProvider } from './providers'
+import { identityOf, withProvider } from './providers'
 import { rememberLink } from './unlink'
 
 const MAX_NAME_LENGTH = 40
@@ -45,7 +45,7 @@ async function verify(
     return withProvider(context, provider, async (api) => {
         const { subject, name } = await api.identify(token)
         return {
-            identity: `${provider}:${subject}`,
+            identity: identityOf(provider, subject),
             name,
             unlinkWith:
                 provider === 'naver'

@@ -40,3 +40,7 @@ export async function withProvider<Result>(
             : new Refusal(401, 'providerRefused', params)
     }
 }
+
+/** How `users.identity` names a provider's account. */
+export const identityOf = (provider: string, subject: string): string =>
+    `${provider}:${subject}`
