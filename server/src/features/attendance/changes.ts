@@ -19,7 +19,7 @@ import type { MembershipRow } from '../../db/tables/staff'
 import { flag, newId } from '../../db/values'
 import type { Context } from '../../http/context'
 import { Refusal } from '../../http/refusal'
-import { memberById } from '../../queries/members'
+import { memberById, type MemberRow } from '../../queries/members'
 import { BLANK_RECORD, insertRecord, recordById } from '../../queries/records'
 import { slotsAround } from '../../queries/timelines'
 import { notify } from '../inbox/notify'
@@ -69,10 +69,9 @@ async function noteChange(
         })
         .execute()
     if (silent) return
-    const { userId } = await memberById(db, after.membershipId)
-    const session = await halvesWith(db, after)
+    const member = await memberById(db, after.membershipId)
     await notify(context, {
-        userId,
+        userId: member.userId,
         storeId: after.storeId,
         kind: NOTICES[action],
         params: {
@@ -82,23 +81,20 @@ async function noteChange(
             reason: reason ?? '',
         },
         opens: 'myRecords',
-        subject: await workDayOfRecord(db, after, session),
+        subject: await workDayOfRecord(db, member, after),
     })
 }
 
 /** The day under which the log lists it: a night's clock-out belongs to the day before. */
 async function workDayOfRecord(
     db: Db,
+    member: MemberRow,
     record: ClockRecordRow,
-    halves: Halves | null,
 ): Promise<Day> {
+    const halves = await halvesWith(db, record)
     if (!halves) return dayOf(record.time)
     const start = halves.in.time
-    const { slots } = await slotsAround(
-        db,
-        await memberById(db, record.membershipId),
-        start,
-    )
+    const { slots } = await slotsAround(db, member, start)
     return workDayOf({ start, end: halves.out?.time ?? start + MINUTE }, slots)
 }
 
