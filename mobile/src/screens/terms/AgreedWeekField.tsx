@@ -77,10 +77,8 @@ export function AgreedWeekField({
         setDays(
             MONDAY_FIRST.flatMap((weekday) => {
                 const held = days.find((day) => day.weekday === weekday)
-                const isKept = (weekday === pressed) === (held === undefined)
-                return isKept
-                    ? [held ?? { ...timesOf(first ?? NO_TIMES), weekday }]
-                    : []
+                if (weekday !== pressed) return held ? [held] : []
+                return held ? [] : [{ ...timesOf(first ?? NO_TIMES), weekday }]
             }),
         )
     }
