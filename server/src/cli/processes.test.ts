@@ -5,7 +5,7 @@ import { noticesOf, readingFrom } from '../harness/clockSetUp'
 import { publishShift } from '../harness/setUp'
 import { newInstallation } from '../test/command'
 import { crowdAt, via } from '../test/crowd'
-import { postgresUrl } from '../test/testServer'
+import { postgresUrl } from '../test/testDatabase'
 
 test('three processes on one database make one record for a press and one alert for a shift, and answer alike', async () => {
     const installation = await newInstallation()

@@ -3,7 +3,7 @@ import { expect, test } from '@jest/globals'
 import { sqliteFileIn } from '../storage/open'
 import { installationAt, newFolder } from '../test/command'
 import { contentsOf } from '../test/contents'
-import { newPostgresUrl, postgresUrl } from '../test/testServer'
+import { newPostgresUrl, postgresUrl } from '../test/testDatabase'
 
 /** Sample data as release 0.1.0 stored it. Never make this file anew: every later release must open it. */
 function restoreFirstFormat(folder: string): string {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, expect, test } from '@jest/globals'
-import { openTestDatabase } from '../test/testServer'
+import { openTestDatabase } from '../test/testDatabase'
 import { readScenarios } from './format'
 import { replay } from './replay'
 

@@ -8,7 +8,7 @@ import type { Database } from '../db/database'
 import { openDatabase } from '../storage/open'
 import { newId } from '../db/values'
 import { startProcess, type ServerProcess } from '../harness/process'
-import { newPostgresUrl, postgresUrl } from './testServer'
+import { newPostgresUrl, postgresUrl } from './testDatabase'
 
 // Inside the project, where the bundle finds its packages.
 const command = resolve(`node_modules/.cache/cli-${newId()}.mjs`)

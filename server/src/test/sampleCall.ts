@@ -11,7 +11,7 @@ import { createHarness, type Harness } from '../harness/server'
 import { hire, openStore } from '../harness/setUp'
 import { samples } from './samples'
 import { TEST_START, type SampleStore } from './samples/sample'
-import { openTestDatabase } from './testServer'
+import { openTestDatabase } from './testDatabase'
 import { whoMayCall } from './whoMayCall'
 
 export interface PreparedCall extends SampleStore {

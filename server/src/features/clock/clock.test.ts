@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals'
-import { DAY } from '@staff/core/time/seoul'
+import { addDays, DAY } from '@staff/core/time/seoul'
 import { openDatabase } from '../../storage/open'
 import { createClient, inProcess } from '../../harness/client'
 import { noticesOf, press, readingFrom } from '../../harness/clockSetUp'
@@ -12,7 +12,8 @@ import {
 } from '../../harness/setUp'
 import { createApp } from '../../api/app'
 import { TEST_START } from '../../test/samples/sample'
-import { newPostgresUrl, postgresUrl, testStore } from '../../test/testServer'
+import { newPostgresUrl, postgresUrl } from '../../test/testDatabase'
+import { testStore } from '../../test/testServer'
 import { drawCodes } from './qrCodes'
 
 const MORNING = { date: '2027-03-08', start: '09:00', end: '14:00' }
@@ -187,19 +188,24 @@ describe('alerts', () => {
 
     test('the timer catches up on more absences than one batch holds, each once', async () => {
         const store = await testStore()
-        const { server, owner, worker } = store
-        const shift = await publishShift(store, worker, MORNING)
+        const { server, owner } = store
+        // Six start together each day, so some batches end among equal starts.
+        for (const name of ['A', 'B', 'C', 'D', 'E', 'F']) {
+            const worker = await hire(store, await server.signIn(name))
+            await publishShift(store, worker, MORNING)
+        }
         await server.moveTo(TEST_START)
         await server.database.write(async (db) => {
-            const row = await db
-                .selectFrom('shifts')
-                .selectAll()
-                .where('id', '=', shift.id)
-                .executeTakeFirstOrThrow()
-            const copies = Array.from({ length: 149 }, () => ({
-                ...row,
-                id: crypto.randomUUID(),
-            }))
+            const rows = await db.selectFrom('shifts').selectAll().execute()
+            const copies = rows.flatMap((row) =>
+                Array.from({ length: 24 }, (_, index) => ({
+                    ...row,
+                    id: crypto.randomUUID(),
+                    date: addDays(row.date, index + 1),
+                    start: row.start + (index + 1) * DAY,
+                    end: row.end + (index + 1) * DAY,
+                })),
+            )
             await db.insertInto('shifts').values(copies).execute()
         })
         await Promise.all(
