@@ -12,6 +12,10 @@ import { pickFile } from './pickFile'
 import { printPage } from './print'
 import { withSystemColors } from './systemColors'
 
+test('the suite runs as the phone that it is named for', () => {
+    expect(globalThis).toHaveProperty('SUITE_PLATFORM', Platform.OS)
+})
+
 test('closing the print sheet is no error, and a failure still is', async () => {
     system.printError = 'ERR_PRINT_INCOMPLETE'
     await expect(printPage('<p>')).resolves.toBeUndefined()

@@ -31,7 +31,7 @@ async function deleteAllRows(db: Db): Promise<void> {
     `.execute(db)
     const deletions = rows.map(
         ({ name }) =>
-            sql`${sql.id(`all_${name}`)} as (delete from ${sql.id(name)})`,
+            sql`${sql.id(name + 'Rows')} as (delete from ${sql.id(name)})`,
     )
     await sql`with ${sql.join(deletions)} select 1`.execute(db)
 }
