@@ -31,7 +31,11 @@ function runOnNewCluster(): void {
         })
     }
     postgres('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '-N')
-    const options = `-k ${folder} -c listen_addresses= -c max_connections=300 -c fsync=${process.env.FSYNC ?? 'off'}`
+    const shortcuts =
+        process.env.FSYNC === 'on'
+            ? ''
+            : '-c fsync=off -c full_page_writes=off -c synchronous_commit=off -c autovacuum=off'
+    const options = `-k ${folder} -c listen_addresses= -c max_connections=300 ${shortcuts}`
     postgres('pg_ctl', '-l', 'log', '-o', options, 'start')
     try {
         runCommand(`postgres://postgres@localhost/postgres?host=${folder}`)

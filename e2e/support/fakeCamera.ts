@@ -18,11 +18,11 @@ afterEach(() => {
     for (const folder of folders.splice(0)) rmSync(folder, { recursive: true })
 })
 
-/** The picture, centred on white, as one byte of brightness for each pixel. */
-const brightnessOf = (png: Buffer, page: Page): Promise<number[]> =>
+/** The picture, centred on white, as one byte of brightness for each pixel. Text leaves the page far faster than an array. */
+const brightnessOf = (png: Buffer, page: Page): Promise<string> =>
     page.evaluate(
         ({ base64, width, height }) =>
-            new Promise<number[]>((resolve) => {
+            new Promise<string>((resolve) => {
                 const image = new Image()
                 image.onload = () => {
                     const canvas = new OffscreenCanvas(
@@ -38,9 +38,7 @@ const brightnessOf = (png: Buffer, page: Page): Promise<number[]> =>
                         (height - image.height) / 2,
                     )
                     const { data } = canvas.getImageData(0, 0, width, height)
-                    resolve(
-                        Array.from(data.filter((_, index) => index % 4 === 1)),
-                    )
+                    resolve(data.filter((_, index) => index % 4 === 1).join())
                 }
                 image.src = `data:image/png;base64,${base64}`
             }),
@@ -55,6 +53,7 @@ export function fakeCamera(): FakeCamera {
     const { width, height } = FRAME
     return {
         chromiumArgs: [
+            '--use-fake-ui-for-media-stream',
             '--use-fake-device-for-media-stream',
             `--use-file-for-fake-video-capture=${file}`,
         ],
@@ -65,7 +64,9 @@ export function fakeCamera(): FakeCamera {
                     Buffer.from(
                         `YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`,
                     ),
-                    Buffer.from(await brightnessOf(png, page)),
+                    Buffer.from(
+                        (await brightnessOf(png, page)).split(',').map(Number),
+                    ),
                     Buffer.alloc((width * height) / 2, 128),
                 ]),
             )
