@@ -1,3 +1,4 @@
+import './scripts/lighterJit.cjs'
 import eslint from '@eslint/js'
 import prettier from 'eslint-config-prettier/flat'
 import jest from 'eslint-plugin-jest'

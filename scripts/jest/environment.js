@@ -1,3 +1,4 @@
+require('../lighterJit.cjs')
 const vm = require('node:vm')
 const { TestEnvironment } = require('jest-environment-node')
 
