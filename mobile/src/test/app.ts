@@ -24,6 +24,12 @@ import { useSignIn } from '@/state/signIn'
 import { useSnackbar } from '@/state/snackbar'
 import { useTapGuard } from '@/state/tapGuard'
 import { createDouble, type Double } from './double'
+import {
+    lastEnabledButton,
+    lastWithLabel,
+    lastWithText,
+    type Element,
+} from './find'
 
 let running: Double | undefined
 let lastTestEnded = 0
@@ -107,8 +113,6 @@ export async function go(path: string): Promise<void> {
     await passTime(0)
 }
 
-type Element = typeof screen.root
-
 const textsOnScreen = (): string =>
     screen
         .queryAllByText(/[\p{L}\d]/u)
@@ -146,11 +150,9 @@ export async function press(name: string | RegExp): Promise<void> {
     fireEvent.press(
         await topmost(name, () => {
             const found =
-                screen
-                    .queryAllByRole('button', { name, disabled: false })
-                    .at(-1) ??
-                screen.queryAllByLabelText(name).at(-1) ??
-                screen.queryAllByText(name).at(-1)
+                lastEnabledButton(name) ??
+                lastWithLabel(name) ??
+                lastWithText(name)
             return found && takesPress(found) ? found : undefined
         }),
     )
@@ -158,15 +160,12 @@ export async function press(name: string | RegExp): Promise<void> {
 }
 
 export async function type(label: string, text: string): Promise<void> {
-    fireEvent.changeText(
-        await topmost(label, () => screen.queryAllByLabelText(label).at(-1)),
-        text,
-    )
+    fireEvent.changeText(await topmost(label, () => lastWithLabel(label)), text)
     await passTime(0)
 }
 
 export async function expectText(text: string | RegExp): Promise<void> {
-    await topmost(text, () => screen.queryAllByText(text).at(-1))
+    await topmost(text, () => lastWithText(text))
 }
 
 export async function expectNoText(text: string | RegExp): Promise<void> {
