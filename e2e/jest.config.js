@@ -7,5 +7,5 @@ module.exports = {
     roots: ['<rootDir>/e2e'],
     testTimeout: 180_000,
     // Each worker runs a browser and a server.
-    maxWorkers: 3,
+    maxWorkers: 4,
 }
