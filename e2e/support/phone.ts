@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { afterEach, expect } from '@jest/globals'
+import { afterAll, afterEach, expect } from '@jest/globals'
 import type {
     Browser,
+    BrowserContext,
     BrowserContextOptions,
     Locator,
     Page,
@@ -34,13 +35,19 @@ export interface PhoneOptions extends BrowserContextOptions {
     readonly chromiumArgs?: readonly string[]
 }
 
-const browsers: Browser[] = []
+// One for each set of arguments. Each phone is a context, with storage of its own.
+const browsers: Record<string, Promise<Browser>> = {}
+const contexts: BrowserContext[] = []
 const faults: string[] = []
 
 // Every browser test also shows that the app throws nothing and calls no other host.
 afterEach(async () => {
-    for (const browser of browsers.splice(0)) await browser.close()
+    for (const context of contexts.splice(0)) await context.close()
     expect(faults.splice(0)).toEqual([])
+})
+
+afterAll(async () => {
+    for (const browser of Object.values(browsers)) await (await browser).close()
 })
 
 function drive(page: Page, origin: string): Phone {
@@ -93,8 +100,9 @@ export async function openPhone(
     origin: string,
     { as, path = '/', chromiumArgs, ...options }: PhoneOptions = {},
 ): Promise<Phone> {
-    const browser = await launchChromium(chromiumArgs)
-    browsers.push(browser)
+    const key = String(chromiumArgs)
+    browsers[key] ??= launchChromium(chromiumArgs)
+    const browser = await browsers[key]
     const context = await browser.newContext({
         viewport: { width: 360, height: 740 },
         locale: 'en-US',
@@ -104,6 +112,7 @@ export async function openPhone(
         storageState: as && signedInState(origin, as.token),
         ...options,
     })
+    contexts.push(context)
     context.setDefaultTimeout(20_000)
     context.on('request', (request) => {
         const { protocol, hostname } = new URL(request.url())
