@@ -5,7 +5,7 @@ import {
     type Choices,
     type ComparedWeek,
 } from '../contract/payDraft'
-import type { StubReview } from '../contract/payroll'
+import type { StubReview } from '../contract/payStub'
 import { dayOf, type Day, type Instant } from '../time/seoul'
 import { deductionTypeOf } from './deductions/forMonth'
 import type { Draft } from './draft'

@@ -1,4 +1,4 @@
-import type { PayStub } from '../contract/payroll'
+import type { PayStub } from '../contract/payStub'
 import type { Day } from '../time/seoul'
 
 type Sent = Pick<PayStub, 'net' | 'payDate' | 'paidSoFar'> & {

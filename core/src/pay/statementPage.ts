@@ -1,6 +1,6 @@
 // A stub as an A4 page, from which the phone or the browser makes a PDF.
 import escapeHtml from 'escape-html'
-import type { WholeStub } from '../contract/payroll'
+import type { WholeStub } from '../contract/payStub'
 import type { Statement } from '../contract/payStatement'
 import { formats } from '../i18n/format'
 import type { Language } from '../i18n/language'

@@ -1,5 +1,5 @@
 // Runs payroll through the API, as an owner would.
-import type { ListedStub, WholeStub } from '@staff/core/contract/payroll'
+import type { ListedStub, WholeStub } from '@staff/core/contract/payStub'
 import type { Day, Month } from '@staff/core/time/seoul'
 import {
     publishShift,

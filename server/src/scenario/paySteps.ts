@@ -1,5 +1,5 @@
 import { DayField, MonthField } from '@staff/core/contract/fields'
-import type { ListedStub } from '@staff/core/contract/payroll'
+import type { ListedStub } from '@staff/core/contract/payStub'
 import { BaseLineKind } from '@staff/core/contract/payStatement'
 import { agreedSlotOn } from '@staff/core/staff/agreedWeek'
 import { monthOf, type Month } from '@staff/core/time/seoul'

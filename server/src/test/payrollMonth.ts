@@ -1,5 +1,5 @@
 // The month that most payroll tests start from.
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { eachDay } from '@staff/core/time/seoul'
 import { addWorkedSession } from '../harness/clockSetUp'
 import { draftFor, workShifts } from '../harness/payrollSetUp'

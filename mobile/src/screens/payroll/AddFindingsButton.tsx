@@ -1,4 +1,4 @@
-import type { ListedStub } from '@staff/core/contract/payroll'
+import type { ListedStub } from '@staff/core/contract/payStub'
 import { addAll } from '@staff/core/pay/answers'
 import type { Month } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { stillToPay } from '@staff/core/pay/paidSoFar'
 import { dayOf } from '@staff/core/time/seoul'
 import { router } from 'expo-router'

@@ -1,6 +1,6 @@
 import { Reason } from '@staff/core/contract/attendance'
 import type { SlotAnswer } from '@staff/core/contract/payDraft'
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import type { Interval } from '@staff/core/time/interval'
 import type { Instant } from '@staff/core/time/seoul'
 import type { ReactNode } from 'react'

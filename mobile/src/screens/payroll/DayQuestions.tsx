@@ -1,5 +1,5 @@
 import type { AskedSlot } from '@staff/core/contract/payDraft'
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import type { Shift } from '@staff/core/contract/schedule'
 import { byStart, type Interval } from '@staff/core/time/interval'
 import type { Day } from '@staff/core/time/seoul'

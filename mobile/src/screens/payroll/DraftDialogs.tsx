@@ -3,11 +3,8 @@ import {
     OwnLineInput,
     OwnLineType,
 } from '@staff/core/contract/payDraft'
-import {
-    PaidSoFarInput,
-    PayDateInput,
-    type StubReview,
-} from '@staff/core/contract/payroll'
+import { PaidSoFarInput, PayDateInput } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { ItemisedKind } from '@staff/core/contract/payStatement'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'

@@ -1,5 +1,5 @@
 import type { DraftNote } from '@staff/core/contract/payDraft'
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

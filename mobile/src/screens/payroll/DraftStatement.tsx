@@ -1,4 +1,4 @@
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TouchableRipple } from 'react-native-paper'

@@ -1,5 +1,5 @@
 import type { Answer, Finding } from '@staff/core/contract/payDraft'
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { addAll } from '@staff/core/pay/answers'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

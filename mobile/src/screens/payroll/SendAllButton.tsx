@@ -1,4 +1,4 @@
-import type { ListedStub } from '@staff/core/contract/payroll'
+import type { ListedStub } from '@staff/core/contract/payStub'
 import type { Month } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,4 +1,4 @@
-import type { ListedStub } from '@staff/core/contract/payroll'
+import type { ListedStub } from '@staff/core/contract/payStub'
 import { stillToPay } from '@staff/core/pay/paidSoFar'
 import { monthOf } from '@staff/core/time/seoul'
 import { useState, type ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionTitle } from '@/components/SectionTitle'

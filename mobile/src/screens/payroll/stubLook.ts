@@ -1,4 +1,4 @@
-import type { ListedStub } from '@staff/core/contract/payroll'
+import type { ListedStub } from '@staff/core/contract/payStub'
 import { stillToPay } from '@staff/core/pay/paidSoFar'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'

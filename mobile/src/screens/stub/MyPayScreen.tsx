@@ -1,4 +1,4 @@
-import type { PayStub } from '@staff/core/contract/payroll'
+import type { PayStub } from '@staff/core/contract/payStub'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'

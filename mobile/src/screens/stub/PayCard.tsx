@@ -1,4 +1,4 @@
-import type { PayStub } from '@staff/core/contract/payroll'
+import type { PayStub } from '@staff/core/contract/payStub'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SummaryCard, type Tone } from '@/components/SummaryCard'

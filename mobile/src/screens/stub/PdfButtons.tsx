@@ -1,4 +1,4 @@
-import type { WholeStub } from '@staff/core/contract/payroll'
+import type { WholeStub } from '@staff/core/contract/payStub'
 import type { Language } from '@staff/core/i18n/language'
 import { statementFileName, statementPage } from '@staff/core/pay/statementPage'
 import type { ReactNode } from 'react'

@@ -1,5 +1,5 @@
 import type { SlotAnswer } from '@staff/core/contract/payDraft'
-import type { PayStub } from '@staff/core/contract/payroll'
+import type { PayStub } from '@staff/core/contract/payStub'
 import type { RateName } from '@staff/core/contract/rates'
 import type { Day, Instant } from '@staff/core/time/seoul'
 

@@ -1,6 +1,7 @@
 // The owner's choices for a draft.
 import { MAX_OWN_LINES, type Choices } from '@staff/core/contract/payDraft'
-import type { payrollRoutes, StubReview } from '@staff/core/contract/payroll'
+import type { payrollRoutes } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { ItemisedKind } from '@staff/core/contract/payStatement'
 import { addAll, withAnswers } from '@staff/core/pay/answers'
 import { deductionTypeOf } from '@staff/core/pay/deductions/forMonth'

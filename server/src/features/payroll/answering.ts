@@ -1,6 +1,7 @@
 // The owner's answers about shifts and agreed days that were not worked as planned.
 import type { SlotAnswer } from '@staff/core/contract/payDraft'
-import type { payrollRoutes, StubReview } from '@staff/core/contract/payroll'
+import type { payrollRoutes } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { translatorFor } from '@staff/core/i18n/translator'
 import { emptyAgreedSlots } from '@staff/core/pay/questions'
 import { spanOfDays } from '@staff/core/time/interval'

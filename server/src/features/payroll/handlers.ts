@@ -1,8 +1,8 @@
 import {
-    ListedStub,
     MAX_LISTED_STUBS,
     type payrollRoutes,
 } from '@staff/core/contract/payroll'
+import { ListedStub } from '@staff/core/contract/payStub'
 import { sumOf } from '@staff/core/utils/lists'
 import type { Handlers } from '../../http/context'
 import { adjustingHandlers } from './adjusting'

@@ -1,6 +1,6 @@
 // A stub as the owner sees it.
 import { REVIEW_PAGE } from '@staff/core/contract/attendance'
-import type { StubReview } from '@staff/core/contract/payroll'
+import type { StubReview } from '@staff/core/contract/payStub'
 import { itemisedNetOf } from '@staff/core/pay/draft'
 import { notesOn } from '@staff/core/pay/notes'
 import { spanOfDays } from '@staff/core/time/interval'

@@ -1,6 +1,7 @@
 // Sending a stub, and what can follow it.
 import type { Blocker, Choices } from '@staff/core/contract/payDraft'
-import type { payrollRoutes, WholeStub } from '@staff/core/contract/payroll'
+import type { payrollRoutes } from '@staff/core/contract/payroll'
+import type { WholeStub } from '@staff/core/contract/payStub'
 import { translatorFor } from '@staff/core/i18n/translator'
 import { withAnswers } from '@staff/core/pay/answers'
 import { factsOfMonth } from '@staff/core/pay/lookback'

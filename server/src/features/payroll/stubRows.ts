@@ -1,5 +1,5 @@
 import { Choices } from '@staff/core/contract/payDraft'
-import type { PayStub } from '@staff/core/contract/payroll'
+import type { PayStub } from '@staff/core/contract/payStub'
 import { Statement } from '@staff/core/contract/payStatement'
 import { inChunks } from '@staff/core/utils/lists'
 import type { Db } from '../../db/database'

@@ -1,6 +1,6 @@
 // Where a stub stands now: a draft's figures and what it waits for, or how a sent stub is out of date.
 import type { Blocker, Choices } from '@staff/core/contract/payDraft'
-import type { ListedStub } from '@staff/core/contract/payroll'
+import type { ListedStub } from '@staff/core/contract/payStub'
 import type { Statement } from '@staff/core/contract/payStatement'
 import {
     blockersOf,
