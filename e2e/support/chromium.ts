@@ -6,14 +6,18 @@ import {
     type BrowserContextOptions,
 } from 'playwright-core'
 
+// The headless shell is the same engine as the whole browser, which takes far longer to start.
+const PROGRAMS = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+]
+
 function findChromium(): string {
     const onPath = (process.env.PATH ?? '')
         .split(delimiter)
-        .flatMap((folder) =>
-            ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
-                join(folder, name),
-            ),
-        )
+        .flatMap((folder) => PROGRAMS.map((name) => join(folder, name)))
     const program =
         process.env.CHROMIUM ?? onPath.find((path) => existsSync(path))
     if (!program)
